@@ -1,0 +1,106 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type MouseEvent,
+  type ReactElement,
+} from 'react';
+import type { Region } from '../../../src/domain/geometry';
+import type { MapViewProps } from '../../../src/services/mapView';
+import { Backdrop } from './Backdrop';
+import {
+  fitCamera,
+  getVisibleRegion,
+  moveCamera,
+  unprojectPoint,
+  type Camera,
+  type CameraMove,
+} from './camera';
+import { getLocalPoint, subscribeToGestures } from './gestures';
+import { Line, Marker } from './Overlays';
+import { useViewport } from './useViewport';
+
+/** The camera counts as being at rest after this time without a change. */
+const IDLE_DELAY_MS = 120;
+
+export function MapView({
+  ref,
+  initialRegion,
+  lines,
+  markers,
+  palette,
+  padding,
+  isInteractive,
+  onPress,
+  onMarkerPress,
+  onRegionChange,
+}: MapViewProps): ReactElement {
+  const elementRef = useRef<HTMLDivElement>(null);
+  const viewport = useViewport(elementRef, padding);
+  const [camera, setCamera] = useState<Camera | null>(null);
+  const [requestedRegion, setRequestedRegion] = useState<Region | null>(initialRegion);
+
+  // A region can be requested before the map has a size, so it is applied during rendering.
+  if (requestedRegion && viewport) {
+    setCamera(fitCamera(requestedRegion, viewport));
+    setRequestedRegion(null);
+  }
+  useImperativeHandle(ref, () => ({ showRegion: setRequestedRegion }), []);
+
+  const applyMove = useEffectEvent((move: CameraMove) => {
+    setCamera(current => current && viewport && moveCamera(current, move, viewport));
+  });
+  useEffect(() => {
+    const element = elementRef.current;
+    return element && isInteractive ? subscribeToGestures(element, applyMove) : undefined;
+  }, [isInteractive]);
+
+  const reportRegion = useEffectEvent((region: Region) => onRegionChange?.(region));
+  useEffect(() => {
+    if (!camera || !viewport) {
+      return undefined;
+    }
+    const timer = setTimeout(() => reportRegion(getVisibleRegion(camera, viewport)), IDLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [camera, viewport]);
+
+  function reportPress(event: MouseEvent): void {
+    if (camera && viewport) {
+      onPress?.(unprojectPoint(getLocalPoint(event.currentTarget, event), camera, viewport));
+    }
+  }
+
+  return (
+    <div
+      ref={elementRef}
+      className="map"
+      data-testid="map-view"
+      data-interactive={isInteractive}
+      data-ready={camera !== null}
+      style={{ background: palette.land }}
+      onClick={reportPress}
+    >
+      {camera && viewport && (
+        <>
+          <svg aria-hidden>
+            <Backdrop camera={camera} viewport={viewport} palette={palette} />
+            {lines.map(line => (
+              <Line key={line.id} line={line} camera={camera} viewport={viewport} />
+            ))}
+          </svg>
+          {markers.map(marker => (
+            <Marker
+              key={marker.id}
+              marker={marker}
+              camera={camera}
+              viewport={viewport}
+              onPress={onMarkerPress}
+            />
+          ))}
+        </>
+      )}
+    </div>
+  );
+}

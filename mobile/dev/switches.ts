@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { PositionResult } from '../src/services/types';
+
+/** The state of the simulated phone. Stand-ins read it; the dev panel and flows write it. */
+export interface Switches {
+  /** The difference between the running clock and the system time. */
+  clockOffsetMs: number;
+  /** The epoch time at which the clock is paused, or `null` while it runs. */
+  clockPausedAtMs: number | null;
+  uses24HourClock: boolean;
+  isOffline: boolean;
+  networkDelayMs: number;
+  placeSearchSource: 'server' | 'fake';
+  locationStatus: PositionResult['status'];
+  /** Changing it relaunches the app, because a build's map key is constant. */
+  hasMapKey: boolean;
+  failsStorageWrites: boolean;
+}
+
+const DEFAULT_SWITCHES: Switches = {
+  clockOffsetMs: 0,
+  clockPausedAtMs: null,
+  uses24HourClock: true,
+  isOffline: false,
+  networkDelayMs: 0,
+  placeSearchSource: 'server',
+  locationStatus: 'found',
+  hasMapKey: true,
+  failsStorageWrites: false,
+};
+
+export const useSwitches = create<Switches>()(
+  persist(() => DEFAULT_SWITCHES, { name: 'timepoint-preview-switches' }),
+);
+
+export function getSwitches(): Switches {
+  return useSwitches.getState();
+}
+
+export function setSwitches(changes: Partial<Switches>): void {
+  useSwitches.setState(changes);
+}
+
+/** Calls `listener` when a switch in `names` changes. Returns the unsubscribe function. */
+export function subscribeToSwitches(
+  names: readonly (keyof Switches)[],
+  listener: () => void,
+): () => void {
+  return useSwitches.subscribe((switches, previousSwitches) => {
+    if (names.some(name => switches[name] !== previousSwitches[name])) {
+      listener();
+    }
+  });
+}
