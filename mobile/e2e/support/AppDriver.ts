@@ -1,0 +1,166 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import type { Locator, Page } from '@playwright/test';
+import type {} from '../../dev/controls';
+import { buildSampleNetwork } from '../../dev/sampleNetwork';
+import type { Switches } from '../../dev/switches';
+import { MapDriver } from './MapDriver';
+import { getPagePoint, performGesture, type GestureOptions, type Point } from './touch';
+
+/** A file on disk, a file with the given text, or an object to serialise as JSON. */
+export type FileSource =
+  { path: string } | { name: string; text: string } | { formatVersion: number };
+
+export interface TextFile {
+  name: string;
+  text: string;
+}
+
+export interface OpenOptions {
+  /** The export file to import before the launch. Absent means a fresh install. */
+  data?: 'sample' | FileSource;
+  /** Local time, as `YYYY-MM-DDTHH:mm`. The clock stays paused there. */
+  now?: string;
+  colorScheme?: 'light' | 'dark';
+  switches?: Partial<Switches>;
+}
+
+const DEFAULT_NOW = '2027-01-12T08:06';
+const LOAD_TIMEOUT_MS = 60_000;
+const DRAG_OPTIONS: GestureOptions = { holdMs: 600, settleMs: 300 };
+
+async function readFileSource(source: FileSource): Promise<TextFile> {
+  if ('path' in source) {
+    return { name: path.basename(source.path), text: await fs.readFile(source.path, 'utf8') };
+  }
+  return 'text' in source ? source : { name: 'routes.json', text: JSON.stringify(source) };
+}
+
+/** Drives the preview as a user does, and sets the state of the simulated phone. */
+export class AppDriver {
+  readonly map: MapDriver;
+
+  constructor(readonly page: Page) {
+    this.map = new MapDriver(page);
+  }
+
+  async open({ data, now = DEFAULT_NOW, colorScheme, switches }: OpenOptions = {}): Promise<void> {
+    await this.page.emulateMedia({ colorScheme });
+    await this.page.goto('/preview/app?launch=manual');
+    await this.waitUntilLoaded();
+    await this.page.evaluate(() => window.previewControls.setClockPaused(true));
+    await this.setClock(now);
+    const { failsStorageWrites = false, ...launchSwitches } = switches ?? {};
+    await this.setSwitches({ placeSearchSource: 'fake', ...launchSwitches });
+    if (data) {
+      const file = await readFileSource(data === 'sample' ? buildSampleNetwork() : data);
+      await this.page.evaluate(text => window.previewControls.importText(text), file.text);
+    } else {
+      await this.page.evaluate(() => window.previewControls.relaunchApp());
+    }
+    await this.setSwitches({ failsStorageWrites });
+  }
+
+  /** Reloads the page once IndexedDB holds every write. Switches and the clock persist. */
+  async reload(): Promise<void> {
+    await this.page.evaluate(() => window.previewControls.flushStorage());
+    await this.page.reload();
+    await this.waitUntilLoaded();
+  }
+
+  /** Like `page.getByText` with an exact match, but skips the screens that are covered. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  async setSwitches(switches: Partial<Switches>): Promise<void> {
+    await this.page.evaluate(changes => window.previewControls.setSwitches(changes), switches);
+  }
+
+  async setClock(localTime: string): Promise<void> {
+    await this.page.evaluate(time => window.previewControls.setClock(time), localTime);
+  }
+
+  async advanceClock(minutes: number): Promise<void> {
+    await this.page.evaluate(amount => window.previewControls.advanceClock(amount), minutes);
+  }
+
+  getSettingsOpenCount(): Promise<number> {
+    return this.page.evaluate(() => window.previewControls.getSettingsOpenCount());
+  }
+
+  /** Long-presses `source`, then drags it onto the centre of `target` or by a pixel offset. */
+  async drag(source: Locator, target: Locator | Point, options?: GestureOptions): Promise<void> {
+    await source.scrollIntoViewIfNeeded();
+    const from = await getPagePoint(source);
+    const to =
+      'x' in target ? { x: from.x + target.x, y: from.y + target.y } : await getPagePoint(target);
+    await performGesture(this.page, [{ from, to }], { ...DRAG_OPTIONS, ...options });
+  }
+
+  /** Swipes from the centre of `source` by `offset` pixels, without a long press. */
+  async swipe(source: Locator, offset: Point): Promise<void> {
+    await this.drag(source, offset, { holdMs: 0, settleMs: 0 });
+  }
+
+  /** Taps `trigger`, and answers the file picker that it opens with `source`. */
+  async pickFile(trigger: Locator, source: FileSource): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), trigger.tap()]);
+    if ('path' in source) {
+      await chooser.setFiles(source.path);
+    } else {
+      const { name, text } = await readFileSource(source);
+      await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+    }
+  }
+
+  /** Opens `source` with the app, as "Open with" in another app does. */
+  async openFile(source: FileSource): Promise<void> {
+    const file = await readFileSource(source);
+    await this.page.evaluate(({ name, text }) => window.previewControls.openFile(name, text), file);
+  }
+
+  /** Taps `trigger`, and returns the first file that the app then shares. */
+  async captureSharedFile(trigger: Locator): Promise<TextFile> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), trigger.tap()]);
+    const text = await fs.readFile(await download.path(), 'utf8');
+    return { name: download.suggestedFilename(), text };
+  }
+
+  /** Selects `isoDate` (`YYYY-MM-DD`) in the open date picker. */
+  async pickDate(isoDate: string): Promise<void> {
+    const monthIndex = Number(isoDate.slice(5, 7)) - 1;
+    await this.selectPickerOption('Year', Number(isoDate.slice(0, 4)));
+    await this.selectPickerOption('Month', monthIndex);
+    await this.getPicker().locator(`[data-date="${isoDate}"]`).tap();
+  }
+
+  /** Selects `time` (`HH:mm`, 24-hour) in the open time picker. */
+  async pickTime(time: string): Promise<void> {
+    await this.selectPickerOption('Hour', Number(time.slice(0, 2)));
+    await this.selectPickerOption('Minute', Number(time.slice(3)));
+  }
+
+  private getPicker(): Locator {
+    return this.page.getByTestId('date-time-picker').filter({ visible: true });
+  }
+
+  private async selectPickerOption(label: string, value: number): Promise<void> {
+    const select = this.getPicker().getByLabel(label, { exact: true });
+    await select.selectOption({ value: String(value) });
+  }
+
+  private async waitUntilLoaded(): Promise<void> {
+    const errors = await this.page.pageErrors({ filter: 'since-navigation' });
+    if (errors[0]) {
+      throw errors[0];
+    }
+    await this.page.waitForFunction(() => 'previewControls' in window, null, {
+      timeout: LOAD_TIMEOUT_MS,
+    });
+  }
+}
