@@ -32,9 +32,7 @@ export interface PlaceSearch {
 }
 
 export type PositionResult =
-  | { status: 'found'; coordinate: Coordinate }
-  | { status: 'denied' }
-  | { status: 'unavailable' };
+  { status: 'found'; coordinate: Coordinate } | { status: 'denied' } | { status: 'unavailable' };
 
 export interface LocationProvider {
   /** Asks for the permission if necessary, then reads the position once. Never rejects. */

@@ -1,0 +1,28 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import type { DateRange, IsoDate } from './model';
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function toIsoDate(instant: Date): IsoDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns local noon on `date`, a time that no clock change moves to another date. */
+export function toLocalDate(date: IsoDate): Date {
+  return parseISO(`${date}T12:00`);
+}
+
+export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(addDays(toLocalDate(date), dayCount));
+}
+
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
+}
+
+export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
+  const length = Math.max(0, countDaysBetween(startDate, endDate) + 1);
+  return Array.from({ length }, (_, index) => shiftDate(startDate, index));
+}

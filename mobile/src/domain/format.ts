@@ -1,0 +1,122 @@
+import { format } from 'date-fns/format';
+import { countDaysBetween, toIsoDate, toLocalDate } from './dates';
+import { floorToMinute, MILLISECONDS_PER_MINUTE } from './departures';
+import { MINUTES_PER_DAY } from './limits';
+import type { Coordinate, DayType, IsoDate } from './model';
+
+const COUNTDOWN_LIMIT_MINUTES = 60;
+
+export const DAY_TYPE_LABELS: Record<DayType, string> = {
+  weekday: 'Weekday',
+  weekend: 'Weekend',
+  holiday: 'Holiday',
+};
+
+/** Formats a service time as a clock time: 1470 is "00:30" or "12:30 AM". See `isNextDay`. */
+export function formatMinutes(minutes: number, use24h: boolean): string {
+  const hour = Math.floor(minutes / 60) % 24;
+  const minuteText = String(minutes % 60).padStart(2, '0');
+  return use24h
+    ? `${String(hour).padStart(2, '0')}:${minuteText}`
+    : `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export function isNextDay(minutes: number): boolean {
+  return minutes >= MINUTES_PER_DAY;
+}
+
+/** Like `formatMinutes`, with a mark on a time after midnight: "00:30 +1". */
+export function formatServiceTime(minutes: number, use24h: boolean): string {
+  return formatMinutes(minutes, use24h) + (isNextDay(minutes) ? ' +1' : '');
+}
+
+/** Formats the local clock time of `instant` (epoch milliseconds). */
+export function formatClockTime(instant: number, use24h: boolean): string {
+  const date = new Date(instant);
+  return formatMinutes(date.getHours() * 60 + date.getMinutes(), use24h);
+}
+
+/** "Mon 6 Sep" */
+export function formatDate(date: IsoDate): string {
+  return format(toLocalDate(date), 'EEE d MMM');
+}
+
+/** "today", "tomorrow" or "Mon 6 Sep" */
+export function formatRelativeDate(date: IsoDate, now: Date): string {
+  return ['today', 'tomorrow'][countDaysBetween(toIsoDate(now), date)] ?? formatDate(date);
+}
+
+export type Countdown =
+  | { kind: 'now' }
+  | { kind: 'minutes'; minuteCount: number }
+  /** `dayLabel` is set for a day other than today. */
+  | { kind: 'clock'; clockTime: string; dayLabel?: string };
+
+export function getCountdown(departsAt: number, now: Date, use24h: boolean): Countdown {
+  const minuteCount = Math.round((departsAt - floorToMinute(now)) / MILLISECONDS_PER_MINUTE);
+  if (minuteCount <= 0) {
+    return { kind: 'now' };
+  }
+  if (minuteCount < COUNTDOWN_LIMIT_MINUTES) {
+    return { kind: 'minutes', minuteCount };
+  }
+  const date = toIsoDate(new Date(departsAt));
+  return {
+    kind: 'clock',
+    clockTime: formatClockTime(departsAt, use24h),
+    dayLabel: date === toIsoDate(now) ? undefined : formatRelativeDate(date, now),
+  };
+}
+
+/** "50,000" */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 stop", "1,264 stops" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "A", "A and B", "A, B, C and 4 more" */
+export function formatNameList(names: readonly string[], maxNameCount = 3): string {
+  const items =
+    names.length > maxNameCount + 1
+      ? [...names.slice(0, maxNameCount), `${formatInteger(names.length - maxNameCount)} more`]
+      : names;
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
+}
+
+/** "18 min", "1 h 5 min" */
+export function formatDuration(minuteCount: number): string {
+  const hourCount = Math.floor(minuteCount / 60);
+  if (hourCount === 0) {
+    return `${minuteCount} min`;
+  }
+  return minuteCount % 60 === 0 ? `${hourCount} h` : `${hourCount} h ${minuteCount % 60} min`;
+}
+
+/** "850 m", "4.2 km" */
+export function formatDistance(meters: number): string {
+  const roundedMeters = Math.round(meters / 10) * 10;
+  return roundedMeters < 1000 ? `${roundedMeters} m` : `${(meters / 1000).toFixed(1)} km`;
+}
+
+/** "48.858400, 2.294500" */
+export function formatCoordinate({ lat, lng }: Coordinate): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}
+
+/** Returns a leading route number ("L1", "35", "A"), or else up to two initials. */
+export function getBadgeText(routeName: string): string {
+  const words = routeName.split(/[\s\-–—:.,/()"“”&]+/).filter(Boolean);
+  const [firstWord = ''] = words;
+  if (/^([A-Za-z]{0,2}\d{1,3}[A-Za-z]?|[A-Z]{1,3})$/.test(firstWord) && firstWord.length <= 4) {
+    return firstWord.toUpperCase();
+  }
+  return words
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

@@ -1,0 +1,50 @@
+import type { Services } from '../services/types';
+import { createActions, type Actions } from './actions';
+import { openDeletedRoutesStore, type DeletedRoutesStore } from './deletedRoutesStore';
+import { recoverJournal } from './journal';
+import { openNetworkStore, type NetworkStore } from './networkStore';
+import { countQuarantinedValues } from './quarantine';
+import { openSettingsStore, type SettingsStore } from './settingsStore';
+import { migrateStorage, readStorageVersion } from './storageVersion';
+
+export type StoreServices = Pick<
+  Services,
+  'clock' | 'device' | 'recordStorage' | 'settingsStorage'
+>;
+
+export interface DataStores {
+  networkStore: NetworkStore;
+  deletedRoutesStore: DeletedRoutesStore;
+  actions: Actions;
+  /** How many stored values this launch found unreadable and set aside. */
+  quarantinedCount: number;
+}
+
+export interface AppStores extends DataStores {
+  settingsStore: SettingsStore;
+}
+
+/** Throws `NewerStorageVersionError`, before any write, for data from a newer release. */
+export function openDataStores({
+  recordStorage,
+  clock,
+}: Pick<Services, 'clock' | 'recordStorage'>): DataStores {
+  readStorageVersion(recordStorage);
+  recoverJournal(recordStorage);
+  migrateStorage(recordStorage);
+
+  const previousQuarantinedCount = countQuarantinedValues(recordStorage);
+  const networkStore = openNetworkStore(recordStorage, clock);
+  const deletedRoutesStore = openDeletedRoutesStore(recordStorage, clock);
+  return {
+    networkStore,
+    deletedRoutesStore,
+    actions: createActions(networkStore, deletedRoutesStore, clock),
+    quarantinedCount: countQuarantinedValues(recordStorage) - previousQuarantinedCount,
+  };
+}
+
+export async function openAppStores(services: StoreServices): Promise<AppStores> {
+  const settingsStore = await openSettingsStore(services.settingsStorage, services.device);
+  return { ...openDataStores(services), settingsStore };
+}

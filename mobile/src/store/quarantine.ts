@@ -1,0 +1,36 @@
+import type { RecordStorage } from '../services/types';
+import { commitWrites } from './journal';
+import { parseJson } from './json';
+
+const QUARANTINE_PREFIX = 'quarantine/';
+
+/** Returns the write that sets an unreadable value aside, under a key of its own. */
+export function createQuarantineWrite(key: string, text: string, now: Date): [string, string] {
+  return [`${QUARANTINE_PREFIX}${now.toISOString()}/${key}`, text];
+}
+
+export function countQuarantinedValues(storage: RecordStorage): number {
+  return storage.getAllKeys().filter(key => key.startsWith(QUARANTINE_PREFIX)).length;
+}
+
+/** Returns the JSON values stored under `prefix`, by key. An unreadable one is quarantined. */
+export function loadValues<Value>(
+  storage: RecordStorage,
+  prefix: string,
+  isValid: (value: unknown, key: string) => value is Value,
+  now: Date,
+): Map<string, Value> {
+  const values = new Map<string, Value>();
+  const writes = new Map<string, string | null>();
+  for (const key of storage.getAllKeys().filter(storedKey => storedKey.startsWith(prefix))) {
+    const text = storage.getString(key) ?? '';
+    const value = parseJson(text);
+    if (isValid(value, key)) {
+      values.set(key, value);
+    } else {
+      writes.set(...createQuarantineWrite(key, text, now)).set(key, null);
+    }
+  }
+  commitWrites(storage, writes);
+  return values;
+}

@@ -1,0 +1,64 @@
+import type { NetworkChange, RecordKind, ValueByKind } from '../domain/network';
+
+/** A record as it is stored: its value, and the metadata that sync needs. */
+export type StoredRecord = {
+  [Kind in RecordKind]: {
+    kind: Kind;
+    id: string;
+    updatedAt: string;
+    /** A tombstone keeps its `data`. */
+    deleted: boolean;
+    /** Whether the record has changed since the server last acknowledged it. */
+    isDirty: boolean;
+    /** The `updatedAt` of the last version that the server acknowledged, if any. */
+    syncedUpdatedAt?: string;
+    data: ValueByKind[Kind];
+  };
+}[RecordKind];
+
+export const RECORD_KEY_PREFIX = 'record/';
+
+export function getRecordKey({ kind, id }: { kind: string; id: string }): string {
+  return `${RECORD_KEY_PREFIX}${kind}/${id}`;
+}
+
+/** Checks only the envelope: launch has no time to validate every record's content. */
+export function isStoredRecord(value: unknown, key: string): value is StoredRecord {
+  const record = value as StoredRecord | null;
+  return (
+    typeof record?.data === 'object' &&
+    record.data !== null &&
+    typeof record.updatedAt === 'string' &&
+    getRecordKey(record) === key
+  );
+}
+
+export function toChange({ kind, id, deleted, data }: StoredRecord): NetworkChange {
+  return { kind, id, value: deleted ? null : data } as NetworkChange;
+}
+
+/**
+ * Returns the dirty record that results from a local `change`, or `undefined` when there is nothing
+ * to delete. Its `updatedAt` is later than the previous one even if the clock went back.
+ */
+export function createEditedRecord(
+  change: NetworkChange,
+  previous: StoredRecord | undefined,
+  now: Date,
+): StoredRecord | undefined {
+  const data = change.value ?? previous?.data;
+  if (!data) {
+    return undefined;
+  }
+  const earliest = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+  const updatedAt = new Date(Math.max(now.getTime(), earliest)).toISOString();
+  return {
+    kind: change.kind,
+    id: change.id,
+    updatedAt,
+    deleted: change.value === null,
+    isDirty: true,
+    syncedUpdatedAt: previous?.syncedUpdatedAt,
+    data: 'updatedAt' in data ? { ...data, updatedAt } : data,
+  } as StoredRecord;
+}

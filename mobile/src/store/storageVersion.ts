@@ -1,0 +1,40 @@
+import type { RecordStorage } from '../services/types';
+import { commitWrites, type Writes } from './journal';
+
+const VERSION_KEY = 'storageVersion';
+
+/** Returns the writes that upgrade the storage by one version. */
+export type Migration = (storage: RecordStorage) => Writes;
+
+/** The item at index `n` upgrades version `n` to `n + 1`. Version 0 is an empty storage. */
+const MIGRATIONS: readonly Migration[] = [() => new Map()];
+
+export class NewerStorageVersionError extends Error {
+  override name = 'NewerStorageVersionError';
+}
+
+/** Throws for data from a newer release, which this one must not overwrite. */
+export function readStorageVersion(
+  storage: RecordStorage,
+  migrations: readonly Migration[] = MIGRATIONS,
+): number {
+  const version = Number(storage.getString(VERSION_KEY) ?? 0);
+  if (!(version <= migrations.length)) {
+    throw new NewerStorageVersionError(
+      `storageVersion is ${version}, but the highest supported version is ${migrations.length}.`,
+    );
+  }
+  return version;
+}
+
+/** Runs each outstanding migration, in one commit with its new version number. */
+export function migrateStorage(
+  storage: RecordStorage,
+  migrations: readonly Migration[] = MIGRATIONS,
+): void {
+  const storedVersion = readStorageVersion(storage, migrations);
+  migrations.slice(storedVersion).forEach((migrate, index) => {
+    const version = String(storedVersion + index + 1);
+    commitWrites(storage, new Map([...migrate(storage), [VERSION_KEY, version]]));
+  });
+}
