@@ -1,0 +1,7 @@
+<resources>
+    <color name="accent">#0A7F58</color>
+    <color name="background">#EEF2F0</color>
+    <color name="icon_background">#0A7F58</color>
+    <color name="launch_background">#0A7F58</color>
+    <color name="launch_mark">#FFFFFF</color>
+</resources>
