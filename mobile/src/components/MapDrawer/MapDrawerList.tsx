@@ -1,0 +1,28 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useContext, type ReactElement } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { MapDrawerContext } from './MapDrawerContext';
+
+export type MapDrawerListProps<Item> = Pick<
+  FlatListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'extraData'
+  | 'initialNumToRender'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+>;
+
+/** The scrolling content of a `MapDrawer`. It has no horizontal padding. */
+export function MapDrawerList<Item>(props: MapDrawerListProps<Item>): ReactElement {
+  const { isInBottomSheet, bottomInset } = useContext(MapDrawerContext);
+  const listProps = {
+    ...props,
+    keyboardShouldPersistTaps: 'handled' as const,
+    contentContainerStyle: { paddingBottom: bottomInset + spacing.lg },
+  };
+  return isInBottomSheet ? <BottomSheetFlatList {...listProps} /> : <FlatList {...listProps} />;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Text } from '../Text/Text';
+
+export interface MapHintProps {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A short note over a map. Touches pass through it. */
+export function MapHint({ label, style }: MapHintProps): ReactElement {
+  const { colors, shadows } = useTheme();
+  return (
+    <View
+      style={[styles.hint, { backgroundColor: colors.surface, boxShadow: shadows.card }, style]}
+    >
+      <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    paddingVertical: 7,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    pointerEvents: 'none',
+  },
+});

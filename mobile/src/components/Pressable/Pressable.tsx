@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable as NativePressable,
+  StyleSheet,
+  type PressableProps as NativePressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export interface PressableProps extends Omit<
+  NativePressableProps,
+  'children' | 'style' | 'disabled'
+> {
+  /** What a screen reader says in place of the children. */
+  'aria-label': string;
+  /** `scale` suits buttons and cards; `fade` suits rows and bare icons. */
+  feedback?: 'scale' | 'fade';
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of everything that can be tapped. */
+export function Pressable({
+  role = 'button',
+  feedback = 'scale',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: PressableProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const pressedStyle = feedback === 'scale' && !isMotionReduced ? styles.scaled : styles.faded;
+  return (
+    <NativePressable
+      role={role}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && pressedStyle, isDisabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scaled: { opacity: 0.85, transform: [{ scale: 0.98 }] },
+  faded: { opacity: 0.55 },
+  disabled: { opacity: 0.45 },
+});

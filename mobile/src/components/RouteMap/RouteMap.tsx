@@ -1,0 +1,116 @@
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { fitRegion, type Region } from '../../domain/geometry';
+import type { MapHandle, MapMarker, MapViewProps } from '../../services/mapView';
+import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { MapHint } from '../MapHint/MapHint';
+import { NetworkDrawing } from '../NetworkDrawing/NetworkDrawing';
+import { StopPin } from '../StopPin/StopPin';
+import { listCoordinates, NO_PADDING, type MapPin, type RoutePath } from './mapFeatures';
+import { toMapLines } from './mapLines';
+
+const NO_PATHS: readonly RoutePath[] = [];
+const NO_PINS: readonly MapPin[] = [];
+const NO_MARKERS: readonly MapMarker[] = [];
+
+export interface RouteMapProps extends Pick<
+  MapViewProps,
+  'ref' | 'padding' | 'onPress' | 'onMarkerPress' | 'onRegionChange'
+> {
+  /** Memoise `paths`, `pins` and `extraMarkers`: a new array redraws them. */
+  paths?: readonly RoutePath[];
+  pins?: readonly MapPin[];
+  /** Markers with content of their own, such as clusters. */
+  extraMarkers?: readonly MapMarker[];
+  /** The area to show. Defaults to one that fits the paths and the pins. */
+  region?: Region;
+  /** `always` moves the camera when the area or the padding changes; `once` leaves it to the user. */
+  fitMode?: 'always' | 'once';
+  isInteractive?: boolean;
+  /** Without a height here, the map fills its parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Routes and stops on the map, or on a drawing when the build has no map. */
+export function RouteMap({
+  ref,
+  paths = NO_PATHS,
+  pins = NO_PINS,
+  extraMarkers = NO_MARKERS,
+  region,
+  fitMode = 'always',
+  isInteractive = true,
+  padding = NO_PADDING,
+  style,
+  ...handlers
+}: RouteMapProps): ReactElement {
+  const { MapView } = useServices();
+  const theme = useTheme();
+  const mapRef = useRef<MapHandle>(null);
+  useImperativeHandle(ref, () => ({ showRegion: next => mapRef.current?.showRegion(next) }), []);
+
+  const lines = useMemo(() => toMapLines(paths, theme), [paths, theme]);
+  const markers = useMemo(
+    () => [...pins.map(pin => toMarker(pin, theme.isDark)), ...extraMarkers],
+    [pins, extraMarkers, theme.isDark],
+  );
+  const targetRegion = useMemo(
+    () => region ?? fitRegion(listCoordinates(paths, pins)),
+    [region, paths, pins],
+  );
+
+  // Compared by value, so that an equal region does not undo the user's panning.
+  const cameraKey = JSON.stringify([targetRegion, padding]);
+  const shownCameraKey = useRef(cameraKey);
+  useEffect(() => {
+    if (fitMode === 'always' && cameraKey !== shownCameraKey.current) {
+      shownCameraKey.current = cameraKey;
+      mapRef.current?.showRegion(targetRegion);
+    }
+  }, [fitMode, cameraKey, targetRegion]);
+
+  return (
+    <View style={[styles.container, { backgroundColor: theme.mapPalette.land }, style]}>
+      {MapView ? (
+        <MapView
+          {...handlers}
+          ref={mapRef}
+          initialRegion={targetRegion}
+          lines={lines}
+          markers={markers}
+          palette={theme.mapPalette}
+          padding={padding}
+          isInteractive={isInteractive}
+        />
+      ) : (
+        <>
+          <NetworkDrawing paths={paths} pins={pins} region={targetRegion} padding={padding} />
+          <MapHint
+            label="Street map unavailable"
+            style={[
+              styles.notice,
+              { top: padding.top + spacing.sm, left: padding.left + spacing.sm },
+            ]}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+function toMarker({ id, coordinate, label, ...appearance }: MapPin, isDark: boolean): MapMarker {
+  return {
+    id,
+    coordinate,
+    accessibilityLabel: label,
+    content: <StopPin {...appearance} />,
+    appearanceKey: [appearance.variant, appearance.color, appearance.number, isDark].join(),
+  };
+}
+
+const styles = StyleSheet.create({
+  container: { height: '100%', overflow: 'hidden' },
+  notice: { position: 'absolute' },
+});

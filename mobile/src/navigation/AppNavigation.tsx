@@ -1,0 +1,42 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { OverlayProvider } from '../components/Overlay/OverlayProvider';
+import type { Theme } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { linking } from './linking';
+import { StackNavigator } from './StackNavigator';
+
+function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export function AppNavigation(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <OverlayProvider>
+        <StackNavigator />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,17 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackParamList } from './types';
+
+const URL_PREFIX = 'timepoint://';
+
+export const linking: LinkingOptions<StackParamList> = {
+  prefixes: [URL_PREFIX],
+  // File URLs from "Open with" arrive through `Linking` too; the `Files` service handles them.
+  filter: url => url.startsWith(URL_PREFIX),
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      StopDetail: 'stop/:stopId',
+      RouteDetail: 'route/:routeId',
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DayType } from '../domain/model';
+
+export type TabParamList = {
+  Home: undefined;
+  Routes: undefined;
+  Map: undefined;
+  Settings: undefined;
+};
+
+/** Parameters hold ids, never records. The record may be deleted while its screen is open. */
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  RouteDetail: { routeId: string };
+  /** Without `routeId`, the editor creates a route. */
+  RouteEditor: { routeId?: string } | undefined;
+  StopDetail: { stopId: string };
+  StopEditor: { stopId: string };
+  ScheduleEditor: { routeId: string; dayType: DayType };
+  Holidays: undefined;
+  Import: undefined;
+  /** `routeIds` are the routes that start selected. */
+  Export: { routeIds?: readonly string[] } | undefined;
+  RecentlyDeleted: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<StackParamList>
+>;
+
+// Types `useNavigation()` in every component.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

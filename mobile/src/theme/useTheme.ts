@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+import { lightTheme, type Theme } from './tokens';
+
+export const ThemeContext = createContext<Theme>(lightTheme);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
