@@ -1,0 +1,14 @@
+// The entry point of debug builds.
+import type { ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../app.json';
+import { App } from '../src/App';
+import { createNativeServices } from '../src/native/createNativeServices';
+
+const services = createNativeServices();
+
+function DebugApp(): ReactElement {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => DebugApp);
