@@ -10,9 +10,13 @@ import { setSwitches, type Switches } from './switches';
 export interface PreviewControls {
   /** Mounts a new instance of the app, which reads the storage again. */
   relaunchApp(): void;
+  /** Relaunches the app as the link `timepoint://<path>` does. */
+  openLink(path: string): void;
   /** Imports an export file with the app's own code, then relaunches the app. */
   importText(text: string): Promise<void>;
   eraseData(): void;
+  /** Returns the record storage's values by key. */
+  getRecords(): Record<string, string | undefined>;
   flushStorage(): Promise<void>;
   openFile(name: string, text: string): void;
   setSwitches(changes: Partial<Switches>): void;
@@ -30,13 +34,20 @@ declare global {
 }
 
 export function createControls(storage: PreviewStorage): PreviewControls {
-  function relaunchApp(): void {
+  function launchAtPath(path: string): void {
     terminateApp();
+    // In a browser, React Navigation takes the first screen from the address.
+    window.history.replaceState(null, '', path);
     launchApp(createPreviewServices(storage));
+  }
+
+  function relaunchApp(): void {
+    launchAtPath('/preview/app');
   }
 
   return {
     relaunchApp,
+    openLink: path => launchAtPath(`/${path}`),
     async importText(text) {
       terminateApp();
       try {
@@ -51,6 +62,10 @@ export function createControls(storage: PreviewStorage): PreviewControls {
       storage.settings.clear();
       relaunchApp();
     },
+    getRecords: () =>
+      Object.fromEntries(
+        storage.records.getAllKeys().map(key => [key, storage.records.getString(key)]),
+      ),
     async flushStorage() {
       await Promise.all([storage.records.flush(), storage.settings.flush()]);
     },

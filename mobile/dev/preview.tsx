@@ -17,9 +17,7 @@ async function startPreview(rootElement: HTMLElement): Promise<void> {
   mountPanel(controls);
 
   // A flow sets the switches and the data first, then launches the app itself.
-  if (window.location.search === '?launch=manual') {
-    window.history.replaceState(null, '', window.location.pathname);
-  } else {
+  if (window.location.search !== '?launch=manual') {
     controls.relaunchApp();
   }
   subscribeToSwitches(['hasMapKey'], controls.relaunchApp);

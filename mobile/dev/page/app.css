@@ -34,9 +34,22 @@ textarea {
   outline: none;
 }
 
+/*
+ * SafeAreaProvider measures an element that is padded by env(safe-area-inset-*), which a page
+ * cannot set. These are the insets of a phone with a camera cutout and a home indicator.
+ */
+[style*='env(safe-area-inset-top)'] {
+  padding: 54px 0 34px !important;
+}
+
 /* A covered screen keeps its size, as on a phone. At zero height, FlashList mounts every row. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
+  visibility: hidden;
+}
+
+/* An inactive tab stays painted behind the active one, where a flow would count it as visible. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
 

@@ -45,7 +45,7 @@
   font: inherit;
 }
 
-#panel button {
+#panel .buttons button {
   flex: auto;
   background: light-dark(#e6f4ed, #163528);
   color: light-dark(#0a6f4d, #44c391);

@@ -12,10 +12,16 @@
   touch-action: none;
 }
 
-.map > svg {
-  display: block;
-  width: 100%;
-  height: 100%;
+.map-layer {
+  position: absolute;
+  inset: 0;
+  transform-origin: 0 0;
+  will-change: transform;
+}
+
+.map-layer > svg {
+  position: absolute;
+  overflow: visible;
   pointer-events: none;
 }
 

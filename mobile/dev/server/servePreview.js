@@ -39,7 +39,12 @@ function sendFile(response, fileName) {
   }
 }
 
-/** Connect middleware for every URL under `/preview`. */
+/** React Navigation writes the current screen to the address, which a reload then requests. */
+function isScreenRequest(request, pathname) {
+  return request.headers.accept?.startsWith('text/html') && path.extname(pathname) === '';
+}
+
+/** Connect middleware for the preview's pages, files and API requests. */
 function servePreview(request, response, next) {
   const pathname = request.url.replace(/\/?(\?.*)?$/, '');
   if (pathname.startsWith(`${API_PREFIX}/`)) {
@@ -48,6 +53,8 @@ function servePreview(request, response, next) {
     sendContent(response, '.css', buildFontStylesheet());
   } else if (pathname === '/preview' || pathname.startsWith('/preview/')) {
     sendFile(response, PAGE_FILE_NAMES[pathname] ?? path.basename(pathname));
+  } else if (isScreenRequest(request, pathname)) {
+    sendFile(response, 'app.html');
   } else {
     next();
   }

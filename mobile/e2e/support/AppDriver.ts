@@ -61,11 +61,21 @@ export class AppDriver {
     await this.setSwitches({ failsStorageWrites });
   }
 
-  /** Reloads the page once IndexedDB holds every write. Switches and the clock persist. */
+  /** Reloads the page once IndexedDB holds every write. The app launches on Home. */
   async reload(): Promise<void> {
     await this.page.evaluate(() => window.previewControls.flushStorage());
     await this.page.reload();
     await this.waitUntilLoaded();
+  }
+
+  /** Relaunches the app as the link `timepoint://<linkPath>` does. */
+  async openLink(linkPath: string): Promise<void> {
+    await this.page.evaluate(target => window.previewControls.openLink(target), linkPath);
+  }
+
+  /** Returns the record storage's values by key, to compare before and after an action. */
+  getRecords(): Promise<Record<string, string | undefined>> {
+    return this.page.evaluate(() => window.previewControls.getRecords());
   }
 
   /** Like `page.getByText` with an exact match, but skips the screens that are covered. */

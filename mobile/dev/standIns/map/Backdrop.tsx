@@ -4,6 +4,14 @@ import { projectWorldOrigin, type Camera, type Viewport } from './camera';
 
 const TILE_SIZE = 900;
 const ROTATION_DEGREES = -8;
+const BASE_SCALE = 0.85;
+/** Covers a tablet's screen at any offset and scale of the pattern. */
+const PATTERN_BOUNDS = {
+  left: -2 * TILE_SIZE,
+  top: -2 * TILE_SIZE,
+  width: 6 * TILE_SIZE,
+  height: 6 * TILE_SIZE,
+};
 
 const STREETS_PATH = [
   ...[20, 88, 216, 290, 352, 424, 560, 628, 790, 858].map(x => `M${x} 0V${TILE_SIZE}`),
@@ -25,13 +33,13 @@ const PARKS = [
 /** Anchors the pattern to the world. Its size repeats at each doubling of the scale. */
 function getPatternTransform(camera: Camera, viewport: Viewport): string {
   const zoomLevel = Math.log2(camera.pixelsPerDegree);
-  const scale = 2 ** (zoomLevel - Math.round(zoomLevel));
+  const scale = BASE_SCALE * 2 ** (zoomLevel - Math.round(zoomLevel));
   const origin = new DOMMatrix()
     .scale(1 / scale)
     .rotate(-ROTATION_DEGREES)
     .transformPoint(projectWorldOrigin(camera, viewport));
-  const offset = `${origin.x % TILE_SIZE} ${origin.y % TILE_SIZE}`;
-  return `rotate(${ROTATION_DEGREES}) scale(${scale}) translate(${offset})`;
+  const offset = `${origin.x % TILE_SIZE}px, ${origin.y % TILE_SIZE}px`;
+  return `rotate(${ROTATION_DEGREES}deg) scale(${scale}) translate(${offset})`;
 }
 
 interface BackdropProps {
@@ -44,22 +52,18 @@ interface BackdropProps {
 export function Backdrop({ camera, viewport, palette }: BackdropProps): ReactElement {
   const patternId = useId();
   return (
-    <>
-      <pattern
-        id={patternId}
-        width={TILE_SIZE}
-        height={TILE_SIZE}
-        patternUnits="userSpaceOnUse"
-        patternTransform={getPatternTransform(camera, viewport)}
-      >
-        {PARKS.map(park => (
-          <rect key={park.x} {...park} rx={18} fill={palette.park} />
-        ))}
-        <path d={STREETS_PATH} stroke={palette.road} strokeWidth={2.5} />
-        <path d={HIGHWAYS_PATH} stroke={palette.highway} strokeWidth={8} />
-        <path d={LAKE_PATH} fill={palette.water} />
-      </pattern>
-      <rect width="100%" height="100%" fill={`url(#${patternId})`} />
-    </>
+    <div className="map-layer" style={{ transform: getPatternTransform(camera, viewport) }}>
+      <svg style={PATTERN_BOUNDS} aria-hidden>
+        <pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse">
+          {PARKS.map(park => (
+            <rect key={park.x} {...park} rx={18} fill={palette.park} />
+          ))}
+          <path d={STREETS_PATH} stroke={palette.road} strokeWidth={2.5} />
+          <path d={HIGHWAYS_PATH} stroke={palette.highway} strokeWidth={8} />
+          <path d={LAKE_PATH} fill={palette.water} />
+        </pattern>
+        <rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      </svg>
+    </div>
   );
 }

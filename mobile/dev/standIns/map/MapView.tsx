@@ -19,7 +19,7 @@ import {
   type CameraMove,
 } from './camera';
 import { getLocalPoint, subscribeToGestures } from './gestures';
-import { Line, Marker } from './Overlays';
+import { Overlays } from './Overlays';
 import { useViewport } from './useViewport';
 
 /** The camera counts as being at rest after this time without a change. */
@@ -40,11 +40,14 @@ export function MapView({
   const elementRef = useRef<HTMLDivElement>(null);
   const viewport = useViewport(elementRef, padding);
   const [camera, setCamera] = useState<Camera | null>(null);
+  const [idleCamera, setIdleCamera] = useState<Camera | null>(null);
   const [requestedRegion, setRequestedRegion] = useState<Region | null>(initialRegion);
 
   // A region can be requested before the map has a size, so it is applied during rendering.
   if (requestedRegion && viewport) {
-    setCamera(fitCamera(requestedRegion, viewport));
+    const fittedCamera = fitCamera(requestedRegion, viewport);
+    setCamera(fittedCamera);
+    setIdleCamera(fittedCamera);
     setRequestedRegion(null);
   }
   useImperativeHandle(ref, () => ({ showRegion: setRequestedRegion }), []);
@@ -62,7 +65,10 @@ export function MapView({
     if (!camera || !viewport) {
       return undefined;
     }
-    const timer = setTimeout(() => reportRegion(getVisibleRegion(camera, viewport)), IDLE_DELAY_MS);
+    const timer = setTimeout(() => {
+      setIdleCamera(camera);
+      reportRegion(getVisibleRegion(camera, viewport));
+    }, IDLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [camera, viewport]);
 
@@ -82,23 +88,17 @@ export function MapView({
       style={{ background: palette.land }}
       onClick={reportPress}
     >
-      {camera && viewport && (
+      {camera && idleCamera && viewport && (
         <>
-          <svg aria-hidden>
-            <Backdrop camera={camera} viewport={viewport} palette={palette} />
-            {lines.map(line => (
-              <Line key={line.id} line={line} camera={camera} viewport={viewport} />
-            ))}
-          </svg>
-          {markers.map(marker => (
-            <Marker
-              key={marker.id}
-              marker={marker}
-              camera={camera}
-              viewport={viewport}
-              onPress={onMarkerPress}
-            />
-          ))}
+          <Backdrop camera={camera} viewport={viewport} palette={palette} />
+          <Overlays
+            lines={lines}
+            markers={markers}
+            idleCamera={idleCamera}
+            camera={camera}
+            viewport={viewport}
+            onMarkerPress={onMarkerPress}
+          />
         </>
       )}
     </div>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { MapLine, MapMarker } from '../../../src/services/mapView';
 import { projectCoordinate, projectPath, type Camera, type Viewport } from './camera';
 
@@ -9,11 +9,8 @@ interface OverlayProps {
   viewport: Viewport;
 }
 
-export function Line({ line, camera, viewport }: OverlayProps & { line: MapLine }): ReactElement {
-  const coordinatesJson = useMemo(
-    () => JSON.stringify(line.coordinates.map(({ lat, lng }) => ({ lat, lng }))),
-    [line.coordinates],
-  );
+function Line({ line, camera, viewport }: OverlayProps & { line: MapLine }): ReactElement {
+  const coordinatesJson = JSON.stringify(line.coordinates.map(({ lat, lng }) => ({ lat, lng })));
   const points = projectPath(line.coordinates, camera, viewport)
     .map(({ x, y }) => `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`)
     .join(' ');
@@ -40,7 +37,7 @@ interface MarkerProps extends OverlayProps {
   onPress?(markerId: string): void;
 }
 
-export function Marker({ marker, camera, viewport, onPress }: MarkerProps): ReactElement {
+function Marker({ marker, camera, viewport, onPress }: MarkerProps): ReactElement {
   const { x, y } = projectCoordinate(marker.coordinate, camera, viewport);
   return (
     <div
@@ -56,6 +53,50 @@ export function Marker({ marker, camera, viewport, onPress }: MarkerProps): Reac
       }}
     >
       {marker.content}
+    </div>
+  );
+}
+
+const MemoizedLine = memo(Line);
+const MemoizedMarker = memo(Marker);
+
+interface OverlaysProps extends OverlayProps {
+  lines: readonly MapLine[];
+  markers: readonly MapMarker[];
+  /** The camera that the overlays are drawn for. During a gesture, it lags behind `camera`. */
+  idleCamera: Camera;
+  onMarkerPress?(markerId: string): void;
+}
+
+/** Follows a gesture with a CSS transform, because redrawing everything takes several frames. */
+export function Overlays({
+  lines,
+  markers,
+  idleCamera,
+  camera,
+  viewport,
+  onMarkerPress,
+}: OverlaysProps): ReactElement {
+  const scale = camera.pixelsPerDegree / idleCamera.pixelsPerDegree;
+  const idleCenter = projectCoordinate(idleCamera.center, camera, viewport);
+  const x = idleCenter.x - viewport.center.x * scale;
+  const y = idleCenter.y - viewport.center.y * scale;
+  return (
+    <div className="map-layer" style={{ transform: `translate(${x}px, ${y}px) scale(${scale})` }}>
+      <svg width="100%" height="100%" aria-hidden>
+        {lines.map(line => (
+          <MemoizedLine key={line.id} line={line} camera={idleCamera} viewport={viewport} />
+        ))}
+      </svg>
+      {markers.map(marker => (
+        <MemoizedMarker
+          key={marker.id}
+          marker={marker}
+          camera={idleCamera}
+          viewport={viewport}
+          onPress={onMarkerPress}
+        />
+      ))}
     </div>
   );
 }
