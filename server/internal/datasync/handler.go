@@ -1,0 +1,112 @@
+package datasync
+
+import (
+	"slices"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/compress"
+	"golang.org/x/sync/semaphore"
+
+	"timepoint/server/api"
+	"timepoint/server/internal/apierror"
+	"timepoint/server/internal/auth"
+	"timepoint/server/internal/httpserver"
+)
+
+// These limits bound a replica's memory. Further requests wait in order, until their timeout.
+const (
+	maxConcurrentSyncs = 8
+	bodyBudgetBytes    = 24 << 20
+	// unbudgetedBodyBytes keeps everyday edits from waiting behind slow, large uploads.
+	unbudgetedBodyBytes = 64 << 10
+)
+
+var errOverloaded = apierror.NewUnavailable("the server is overloaded")
+
+type bodyKey struct{}
+
+type handler struct {
+	service    *Service
+	bodyBudget *semaphore.Weighted
+	syncSlots  *semaphore.Weighted
+}
+
+// RegisterRoutes adds the pull and push routes.
+func RegisterRoutes(router fiber.Router, service *Service, requireSession fiber.Handler) {
+	h := handler{
+		service:    service,
+		bodyBudget: semaphore.NewWeighted(bodyBudgetBytes),
+		syncSlots:  semaphore.NewWeighted(maxConcurrentSyncs),
+	}
+	compressResponse := compress.New()
+	router.Get("/sync", requireSession, h.acquireSlot, compressResponse, h.pull)
+	// The timeout restarts after the upload, whose duration depends on the client's network.
+	router.Post("/sync", requireSession, h.readBody, httpserver.StartTimeout, h.acquireSlot, compressResponse, h.push)
+}
+
+func (h handler) acquireSlot(c *fiber.Ctx) error {
+	if h.syncSlots.Acquire(c.UserContext(), 1) != nil {
+		return errOverloaded
+	}
+	defer h.syncSlots.Release(1)
+	return c.Next()
+}
+
+func (h handler) readBody(c *fiber.Ctx) error {
+	size, err := httpserver.GetBodySize(c, maxPushBytes)
+	if err != nil {
+		return err
+	}
+	if size > unbudgetedBodyBytes {
+		if h.bodyBudget.Acquire(c.UserContext(), int64(size)) != nil {
+			return errOverloaded
+		}
+		defer h.bodyBudget.Release(int64(size))
+	}
+	body, err := httpserver.ReadBody(c, maxPushBytes)
+	if err != nil {
+		return err
+	}
+	c.Locals(bodyKey{}, body)
+	defer c.Locals(bodyKey{}, nil)
+	return c.Next()
+}
+
+func (h handler) pull(c *fiber.Ctx) error {
+	response, err := h.service.Pull(c.UserContext(), auth.GetSession(c).AccountID, c.Query("since"))
+	if err != nil {
+		return err
+	}
+	return c.JSON(response)
+}
+
+func (h handler) push(c *fiber.Ctx) error {
+	request, err := decodePushRequest(c.Locals(bodyKey{}).([]byte))
+	if err != nil {
+		return err
+	}
+	response, err := h.service.Push(c.UserContext(), auth.GetSession(c).AccountID, request)
+	if err != nil {
+		return err
+	}
+	return c.JSON(response)
+}
+
+func decodePushRequest(body []byte) (api.PushRequest, error) {
+	// The decoder discards what exceeds an array. A slice would allocate for millions of tiny elements.
+	var request struct {
+		Since   string                                `json:"since"`
+		Records *[maxPushRecords + 1]api.PushedRecord `json:"records"`
+	}
+	if err := httpserver.DecodeJSON(body, &request); err != nil {
+		return api.PushRequest{}, err
+	}
+	if request.Records == nil {
+		return api.PushRequest{}, apierror.NewInvalidRequest("records is required")
+	}
+	recordCount := slices.IndexFunc(request.Records[:], func(raw api.PushedRecord) bool { return raw == nil })
+	if recordCount < 0 {
+		return api.PushRequest{}, apierror.New(fiber.StatusRequestEntityTooLarge, api.ErrorCodeTooManyRecords, "records has more than %d elements", maxPushRecords)
+	}
+	return api.PushRequest{Since: request.Since, Records: request.Records[:recordCount]}, nil
+}
