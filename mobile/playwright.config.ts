@@ -1,7 +1,14 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium';
 
 const METRO_PORT = 8091;
+const ENV_FILE_PATH = path.resolve(__dirname, '../.env');
+
+if (fs.existsSync(ENV_FILE_PATH)) {
+  process.loadEnvFile(ENV_FILE_PATH);
+}
 const runningServerUrl = process.env.PREVIEW_URL;
 
 // Workers inherit this value, so each run has one output directory that no other run clears.

@@ -2,13 +2,22 @@
 
 const BUNDLE_URL = '/dev/preview.bundle?platform=web&dev=true&minify=false';
 
+function showLoadError(message) {
+  const statusElement = document.getElementById('loading-status');
+  if (statusElement) {
+    statusElement.textContent = `The preview failed to load.\n\n${message}`;
+    statusElement.role = 'alert';
+  }
+}
+
 /** Metro describes a failed build in the response body, which a script element cannot read. */
 async function showBuildError() {
   const response = await fetch(BUNDLE_URL);
-  const { message } = await response.json();
-  document.getElementById('loading-status').textContent = `The build failed.\n\n${message}`;
-  console.error(`The preview bundle failed to build: ${message}`);
+  showLoadError(response.ok ? 'Reload the page.' : (await response.json()).message);
 }
+
+window.addEventListener('error', event => showLoadError(event.message));
+window.addEventListener('unhandledrejection', event => showLoadError(event.reason));
 
 const script = document.createElement('script');
 script.src = BUNDLE_URL;

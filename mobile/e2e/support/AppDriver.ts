@@ -165,12 +165,15 @@ export class AppDriver {
   }
 
   private async waitUntilLoaded(): Promise<void> {
-    const errors = await this.page.pageErrors({ filter: 'since-navigation' });
-    if (errors[0]) {
-      throw errors[0];
+    const errorSelector = '#loading-status[role="alert"]';
+    await this.page.waitForFunction(
+      selector => 'previewControls' in window || document.querySelector(selector) !== null,
+      errorSelector,
+      { timeout: LOAD_TIMEOUT_MS },
+    );
+    const [errorMessage] = await this.page.locator(errorSelector).allTextContents();
+    if (errorMessage) {
+      throw new Error(errorMessage);
     }
-    await this.page.waitForFunction(() => 'previewControls' in window, null, {
-      timeout: LOAD_TIMEOUT_MS,
-    });
   }
 }
