@@ -80,6 +80,10 @@ module.exports = {
         layer === 'domain' ? [...DEVICE_LIBRARIES, 'react', 'react-native'] : DEVICE_LIBRARIES,
       ),
     })),
-    { files: ['test/**'], env: { jest: true } },
+    {
+      files: ['test/**', ...TEST_FILES],
+      env: { jest: true },
+      globals: { setTimeZone: 'readonly' },
+    },
   ],
 };

@@ -4,8 +4,12 @@ export function createMemoryStorage(entries = new Map<string, string>()): Record
   return {
     getAllKeys: () => [...entries.keys()],
     getString: key => entries.get(key),
-    set: (key, value) => void entries.set(key, value),
-    remove: key => void entries.delete(key),
+    set: (key, value) => {
+      entries.set(key, value);
+    },
+    remove: key => {
+      entries.delete(key);
+    },
     trim: () => {},
   };
 }
@@ -13,7 +17,9 @@ export function createMemoryStorage(entries = new Map<string, string>()): Record
 export function createMemorySettingsStorage(entries = new Map<string, string>()): SettingsStorage {
   return {
     getItem: async key => entries.get(key) ?? null,
-    setItem: async (key, value) => void entries.set(key, value),
+    setItem: async (key, value) => {
+      entries.set(key, value);
+    },
   };
 }
 
@@ -30,6 +36,37 @@ export function createFakeClock(initialNow: Date): Clock & { setNow(now: Date): 
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+  };
+}
+
+/**
+ * Wraps `storage` so that writes throw from number `failingWriteIndex` on, as if the app had been
+ * killed there; with `failureCount`, only that many do, as on a disk that is briefly full.
+ */
+export function createFailingStorage(
+  storage: RecordStorage,
+  failingWriteIndex: number,
+  failureCount = Infinity,
+): RecordStorage & { getWriteCount(): number } {
+  let writeCount = 0;
+  function countWrite(): void {
+    const writeIndex = writeCount;
+    writeCount += 1;
+    if (writeIndex >= failingWriteIndex && writeIndex < failingWriteIndex + failureCount) {
+      throw new Error(`Write ${writeIndex} failed.`);
+    }
+  }
+  return {
+    ...storage,
+    getWriteCount: () => writeCount,
+    set(key, value) {
+      countWrite();
+      storage.set(key, value);
+    },
+    remove(key) {
+      countWrite();
+      storage.remove(key);
     },
   };
 }

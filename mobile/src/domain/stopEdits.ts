@@ -29,8 +29,8 @@ export function transformSchedules(route: Route, transform: Transform): Route['s
         schedule.trips
           .map(trip => ({
             ...trip,
-            stopMinutes: transform(trip.stopMinutes).map(
-              minutes => minutes && clampMinutes(minutes),
+            stopMinutes: transform(trip.stopMinutes).map(minutes =>
+              minutes === null ? null : clampMinutes(minutes),
             ),
           }))
           .filter(trip => listTimes(trip.stopMinutes).length > 0),

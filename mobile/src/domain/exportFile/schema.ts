@@ -12,19 +12,6 @@ import { STOP_LIMIT_MESSAGE, TRIP_LIMIT_MESSAGE } from '../routeLimits';
 export const FORMAT_VERSION = 1;
 const MAX_SERVICE_RANGES = 366;
 
-/** An array that is truncated before its items are checked, so a huge one fails quickly. */
-function createBoundedArray<Item extends z.ZodType>(
-  item: Item,
-  maxLength: number,
-  message?: string,
-): z.ZodType<z.output<Item>[]> {
-  return z.preprocess(
-    value =>
-      Array.isArray(value) && value.length > maxLength ? value.slice(0, maxLength + 1) : value,
-    z.array(item).max(maxLength, message),
-  );
-}
-
 const idSchema = z.guid().toLowerCase();
 /** Checked against the route's stops, which is cheaper than checking its format as well. */
 const stopReferenceSchema = z.string();
@@ -45,8 +32,8 @@ export const routeSchema = z.object({
     .toLowerCase(),
   description: FIELD_SCHEMAS.description.nullish(),
   direction: FIELD_SCHEMAS.direction.nullish(),
-  stopIds: createBoundedArray(idSchema, MAX_STOPS_PER_ROUTE, STOP_LIMIT_MESSAGE),
-  serviceRanges: createBoundedArray(dateRangeSchema, MAX_SERVICE_RANGES).nullish(),
+  stopIds: z.array(idSchema).max(MAX_STOPS_PER_ROUTE, STOP_LIMIT_MESSAGE),
+  serviceRanges: z.array(dateRangeSchema).max(MAX_SERVICE_RANGES).nullish(),
   isFavorite: z.boolean().nullish(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -66,11 +53,12 @@ export const stopSchema = z.object({
 
 export const tripSchema = z.object({
   id: idSchema,
-  stopTimes: createBoundedArray(
-    z.object({ stopId: stopReferenceSchema, minutes: minutesSchema, stopIndex: stopIndexSchema }),
-    MAX_STOPS_PER_ROUTE,
-  ),
-  daysOfWeek: createBoundedArray(z.int().min(1).max(7), 7).nullish(),
+  stopTimes: z
+    .array(
+      z.object({ stopId: stopReferenceSchema, minutes: minutesSchema, stopIndex: stopIndexSchema }),
+    )
+    .max(MAX_STOPS_PER_ROUTE),
+  daysOfWeek: z.array(z.int().min(1).max(7)).max(7).nullish(),
 });
 
 /** A schedule whose trips are not checked yet: the reader checks them one at a time. */
@@ -78,7 +66,7 @@ export const scheduleHeaderSchema = z.object({
   id: idSchema,
   routeId: idSchema,
   dayType: z.enum(DAY_TYPES),
-  trips: createBoundedArray(z.unknown(), MAX_TRIPS_PER_SCHEDULE, TRIP_LIMIT_MESSAGE),
+  trips: z.array(z.unknown()).max(MAX_TRIPS_PER_SCHEDULE, TRIP_LIMIT_MESSAGE),
   updatedAt: timestampSchema,
 });
 
@@ -87,10 +75,15 @@ export const generatorRuleSchema = z.object({
   first: minutesSchema,
   last: minutesSchema,
   intervalMin: z.int().min(1).max(MAX_INTERVAL_MINUTES),
-  offsets: createBoundedArray(
-    z.object({ stopId: stopReferenceSchema, offsetMin: minutesSchema, stopIndex: stopIndexSchema }),
-    MAX_STOPS_PER_ROUTE,
-  ),
+  offsets: z
+    .array(
+      z.object({
+        stopId: stopReferenceSchema,
+        offsetMin: minutesSchema,
+        stopIndex: stopIndexSchema,
+      }),
+    )
+    .max(MAX_STOPS_PER_ROUTE),
 });
 
 export const holidaySchema = z.object({

@@ -1,0 +1,74 @@
+import {
+  formatCount,
+  formatDistance,
+  formatDuration,
+  formatNameList,
+  formatServiceTime,
+  getBadgeText,
+  getCountdown,
+} from './format';
+
+test.each([
+  [425, true, '07:05'],
+  [0, false, '12:00 AM'],
+  [720, false, '12:00 PM'],
+  [1470, false, '12:30 AM +1'],
+  [1470, true, '00:30 +1'],
+])('formatServiceTime(%i, use24h %s) is %s', (minutes, use24h, expected) => {
+  expect(formatServiceTime(minutes, use24h)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-12T08:06', { kind: 'now' }],
+  ['2027-01-12T08:07', { kind: 'minutes', minuteCount: 1 }],
+  ['2027-01-12T09:05', { kind: 'minutes', minuteCount: 59 }],
+  ['2027-01-12T09:06', { kind: 'clock', clockTime: '09:06' }],
+  ['2027-01-13T07:00', { kind: 'clock', clockTime: '07:00', dayLabel: 'tomorrow' }],
+  ['2027-01-18T07:00', { kind: 'clock', clockTime: '07:00', dayLabel: 'Mon 18 Jan' }],
+])('getCountdown at 08:06:45 for %s', (time, expected) => {
+  const now = new Date('2027-01-12T08:06:45');
+
+  expect(getCountdown(new Date(time).getTime(), now, true)).toEqual(expected);
+});
+
+test.each([
+  ['L1 Aranda (Circular)', 'L1'],
+  ['35 Keskusta', '35'],
+  ['A Green Campus Loop', 'A'],
+  ['North Campus Express', 'NC'],
+  ['School 2', 'S2'],
+  ['écoles', 'É'],
+  ['🚌 Shuttle', '🚌S'],
+])('getBadgeText(%s) is %s', (name, expected) => {
+  expect(getBadgeText(name)).toBe(expected);
+});
+
+test.each([
+  [['A'], 'A'],
+  [['A', 'B', 'C'], 'A, B and C'],
+  [['A', 'B', 'C', 'D', 'E'], 'A, B, C and 2 more'],
+])('formatNameList(%j) is %s', (names, expected) => {
+  expect(formatNameList(names)).toBe(expected);
+});
+
+test.each([
+  [1, '1 stop'],
+  [1264, '1,264 stops'],
+])('formatCount(%i) is %s', (count, expected) => {
+  expect(formatCount(count, 'stop')).toBe(expected);
+});
+
+test.each([
+  [18, '18 min'],
+  [60, '1 h'],
+  [65, '1 h 5 min'],
+])('formatDuration(%i) is %s', (minuteCount, expected) => {
+  expect(formatDuration(minuteCount)).toBe(expected);
+});
+
+test.each([
+  [848, '850 m'],
+  [998, '1.0 km'],
+])('formatDistance(%i) is %s', (meters, expected) => {
+  expect(formatDistance(meters)).toBe(expected);
+});

@@ -1,0 +1,21 @@
+import { createMemoryStorage } from '../../test/fakes';
+import { migrateStorage } from './storageVersion';
+
+test('a new storage gets the current version', () => {
+  const storage = createMemoryStorage();
+
+  migrateStorage(storage);
+
+  expect(storage.getString('storageVersion')).toBe('1');
+});
+
+test('only the outstanding migrations run, in order', () => {
+  const entries = new Map(Object.entries({ storageVersion: '1', value: '' }));
+  const migrations = ['a', 'b', 'c'].map(
+    letter => storage => new Map([['value', storage.getString('value') + letter]]),
+  );
+
+  migrateStorage(createMemoryStorage(entries), migrations);
+
+  expect(Object.fromEntries(entries)).toEqual({ storageVersion: '3', value: 'bc' });
+});
