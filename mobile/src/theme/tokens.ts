@@ -65,7 +65,7 @@ export interface Theme {
   isDark: boolean;
   colors: Colors;
   /** Values for the `boxShadow` style. */
-  shadows: Record<'card' | 'floating' | 'dragged', string>;
+  shadows: Record<'card' | 'control' | 'floating' | 'dragged', string>;
   mapPalette: MapPalette;
 }
 
@@ -74,6 +74,7 @@ export const lightTheme: Theme = {
   colors: lightColors,
   shadows: {
     card: '0 2px 6px rgba(0, 0, 0, 0.06)',
+    control: '0 2px 6px rgba(0, 0, 0, 0.09)',
     floating: '0 8px 20px rgba(0, 0, 0, 0.07), 0 1px 4px rgba(0, 0, 0, 0.06)',
     dragged: '0 10px 30px rgba(0, 0, 0, 0.13)',
   },
@@ -94,6 +95,7 @@ export const darkTheme: Theme = {
   // A shadow is faint on a dark background, so floating parts also get a one-point outline.
   shadows: {
     card: '0 2px 6px rgba(0, 0, 0, 0.2)',
+    control: `0 2px 6px rgba(0, 0, 0, 0.3), 0 0 0 1px ${darkColors.border}`,
     floating: `0 8px 20px rgba(0, 0, 0, 0.35), 0 0 0 1px ${darkColors.border}`,
     dragged: `0 10px 30px rgba(0, 0, 0, 0.5), 0 0 0 1px ${darkColors.border}`,
   },
@@ -125,7 +127,7 @@ export const sizes = {
   column: 640,
   /** The window width from which the tablet layouts apply. */
   tabletBreakpoint: 720,
-  mapPanel: 380,
+  mapPanel: 400,
 } as const;
 
 /** Each weight is its own family: `fontWeight` would make Android fall back to the system font. */

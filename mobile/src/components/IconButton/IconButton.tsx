@@ -45,7 +45,7 @@ export function IconButton({
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
-        variant === 'surface' && { boxShadow: shadows.card },
+        variant === 'surface' && { boxShadow: shadows.control },
       ]}
     >
       <Icon icon={icon} color={iconColor ?? variantIconColor} isFilled={isFilled} />

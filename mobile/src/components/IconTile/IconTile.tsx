@@ -15,7 +15,13 @@ export function IconTile({ icon, tone = 'accent', size = 'medium' }: IconTilePro
   const { colors } = useTheme();
   const { background, content } = TONE_COLORS[tone];
   return (
-    <View style={[styles.tile, styles[size], { backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.tile,
+        styles[size],
+        { backgroundColor: colors[background], borderColor: colors.surface },
+      ]}
+    >
       <Icon icon={icon} color={content} size={size === 'large' ? 30 : sizes.icon} />
     </View>
   );
@@ -24,5 +30,5 @@ export function IconTile({ icon, tone = 'accent', size = 'medium' }: IconTilePro
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
   medium: { width: 40, height: 40, borderRadius: radii.sm },
-  large: { width: 68, height: 68, borderRadius: radii.card },
+  large: { width: 72, height: 72, borderWidth: 3, borderRadius: radii.card },
 });

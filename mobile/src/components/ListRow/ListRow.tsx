@@ -78,7 +78,7 @@ export function ListRow({
         {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {!isLargeText && trailing}
-      {hasChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />}
+      {hasChevron && !isLargeText && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </>
   );
 

@@ -14,7 +14,7 @@ export function MapHint({ label, style }: MapHintProps): ReactElement {
   const { colors, shadows } = useTheme();
   return (
     <View
-      style={[styles.hint, { backgroundColor: colors.surface, boxShadow: shadows.card }, style]}
+      style={[styles.hint, { backgroundColor: colors.surface, boxShadow: shadows.control }, style]}
     >
       <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
         {label}

@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { DialogProvider } from '../Dialog/DialogProvider';
-import { ToastProvider } from '../Toast/ToastProvider';
+import { Toast } from '../Toast/Toast';
+import { ToastContext } from '../Toast/ToastContext';
+import { useToastState } from '../Toast/useToastState';
 import { OverlayHost } from './OverlayHost';
 import { createOverlayStore, OverlayStoreContext } from './overlayStore';
 
@@ -8,16 +10,20 @@ export interface OverlayProviderProps {
   children: ReactNode;
 }
 
-/** Gives `children` sheets, dialogs and toasts. */
+/** Gives `children` sheets, dialogs and toasts. A toast stays under the other two. */
 export function OverlayProvider({ children }: OverlayProviderProps): ReactElement {
   const [store] = useState(createOverlayStore);
+  const { toast, toastApi, closeToast } = useToastState();
   return (
     <OverlayStoreContext value={store}>
-      <ToastProvider>
+      <ToastContext value={toastApi}>
         <DialogProvider>
-          <OverlayHost>{children}</OverlayHost>
+          <OverlayHost>
+            {children}
+            {toast && <Toast key={toast.message} {...toast} onClose={closeToast} />}
+          </OverlayHost>
         </DialogProvider>
-      </ToastProvider>
+      </ToastContext>
     </OverlayStoreContext>
   );
 }

@@ -91,7 +91,7 @@ export function RouteMap({
             label="Street map unavailable"
             style={[
               styles.notice,
-              { top: padding.top + spacing.sm, left: padding.left + spacing.sm },
+              { top: padding.top + spacing.sm, right: padding.right + spacing.sm },
             ]}
           />
         </>

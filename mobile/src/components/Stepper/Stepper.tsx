@@ -20,6 +20,8 @@ export interface StepperProps {
   min?: number;
   max: number;
   step?: number;
+  /** Shown before the number, such as "+" for an offset. */
+  prefix?: string;
 }
 
 /** A non-negative integer that the user steps or types. `onChange` receives values in range. */
@@ -30,6 +32,7 @@ export function Stepper({
   min = 0,
   max,
   step = 1,
+  prefix = '',
 }: StepperProps): ReactElement {
   const { fontScale } = useWindowLayout();
   // Text that is not a value yet: empty, or the first digits of a number of at least `min`.
@@ -62,7 +65,7 @@ export function Stepper({
         variant="mono"
         inputMode="numeric"
         selectTextOnFocus
-        value={incompleteText ?? String(value)}
+        value={incompleteText ?? `${prefix}${value}`}
         onChangeText={handleChangeText}
         onBlur={() => setIncompleteText(null)}
         style={[styles.input, { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { fonts, spacing } from '../../theme/tokens';
 import { Field, fieldInputStyle, type FieldProps } from '../Field/Field';
 import { TextInput, type TextInputProps } from '../TextInput/TextInput';
 
@@ -44,12 +44,18 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[fieldInputStyle, inputProps.multiline && styles.multiline]}
+        style={[
+          fieldInputStyle,
+          inputProps.multiline && styles.multiline,
+          inputProps.value === '' && inputProps.variant !== 'mono' && styles.empty,
+        ]}
       />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  // A lighter weight tells the placeholder from typed text.
+  empty: { fontFamily: fonts.regular },
   multiline: { minHeight: 76, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top' },
 });

@@ -1,0 +1,28 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { ToastApi, ToastOptions } from './ToastContext';
+
+const MESSAGE_TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 10_000;
+
+export interface ToastState {
+  toast: ToastOptions | null;
+  toastApi: ToastApi;
+  closeToast(): void;
+}
+
+/** Holds the current toast, and clears it after its timeout. */
+export function useToastState(): ToastState {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const toastApi = useMemo<ToastApi>(() => ({ show: setToast }), []);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timeoutMs = toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+    const timer = setTimeout(() => setToast(null), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return { toast, toastApi, closeToast: () => setToast(null) };
+}
