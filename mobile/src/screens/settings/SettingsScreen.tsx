@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { AppSection } from './AppSection';
+import { BackupSection } from './BackupSection';
+import { TimetablesSection } from './TimetablesSection';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Settings" />} />;
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <TimetablesSection />
+      <BackupSection />
+      <AppSection />
+    </Screen>
+  );
 }

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { version } from '../../../package.json';
+import { AppearanceRow } from './AppearanceRow';
+import { SettingsRow } from './SettingsRow';
+import { SettingsSection } from './SettingsSection';
+
+export function AppSection(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <SettingsSection title="App">
+      <AppearanceRow />
+      <SettingsRow
+        icon={ShieldCheck}
+        title="Privacy"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <SettingsRow
+        icon={ScrollText}
+        title="Licences"
+        onPress={() => navigation.navigate('Licences')}
+      />
+      <SettingsRow icon={Info} title="Version" subtitle={version} />
+    </SettingsSection>
+  );
+}
