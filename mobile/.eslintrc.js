@@ -1,7 +1,7 @@
 /** The directories of `src` that each directory must not import from. */
 const FORBIDDEN_LAYERS = {
   domain: ['services', 'api', 'store', 'tasks', 'theme', 'hooks', 'components', 'screens'],
-  services: ['api', 'store', 'tasks', 'hooks', 'components', 'screens'],
+  services: ['store', 'tasks', 'hooks', 'components', 'screens'],
   api: ['store', 'tasks', 'theme', 'hooks', 'components', 'screens'],
   store: ['tasks', 'theme', 'hooks', 'components', 'screens'],
   tasks: ['hooks', 'components', 'screens'],
