@@ -22,7 +22,11 @@ export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
 }
 
-export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
-  const length = Math.max(0, countDaysBetween(startDate, endDate) + 1);
-  return Array.from({ length }, (_, index) => shiftDate(startDate, index));
+export function listDates(range: DateRange): IsoDate[] {
+  const length = countRangeDays(range);
+  return Array.from({ length }, (_, index) => shiftDate(range.startDate, index));
+}
+
+export function countRangeDays({ startDate, endDate }: DateRange): number {
+  return Math.max(0, countDaysBetween(startDate, endDate) + 1);
 }

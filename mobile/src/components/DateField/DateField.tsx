@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { toIsoDate, toLocalDate } from '../../domain/dates';
-import { formatDate } from '../../domain/format';
+import { formatDateWithYear } from '../../domain/dateText';
 import type { IsoDate } from '../../domain/model';
 import { useServices } from '../../services/ServicesContext';
 import type { FieldProps } from '../Field/Field';
@@ -20,14 +20,14 @@ export function DateField({
   placeholder = 'Choose',
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const { clock } = useServices();
+  const today = toIsoDate(useServices().clock.getNow());
   return (
     <PickerField
       {...fieldProps}
       mode="date"
-      valueText={value === null ? null : formatDate(value)}
+      valueText={value === null ? null : formatDateWithYear(value, today)}
       placeholder={placeholder}
-      initialValue={toLocalDate(value ?? minimumDate ?? toIsoDate(clock.getNow()))}
+      initialValue={toLocalDate(value ?? minimumDate ?? today)}
       minimumDate={minimumDate === undefined ? undefined : toLocalDate(minimumDate)}
       onConfirm={date => onChange(toIsoDate(date))}
     />

@@ -1,7 +1,114 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner/Banner';
+import { Button } from '../../components/Button/Button';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { getRowPosition, type RowPosition } from '../../components/ListRow/rowPosition';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { listDates, toIsoDate } from '../../domain/dates';
+import { formatDateRange } from '../../domain/dateText';
+import { formatCount } from '../../domain/format';
+import { groupHolidays, type HolidayRange } from '../../domain/holidays';
+import { useAppStores } from '../../hooks/useAppStores';
+import { useDialog } from '../../hooks/useDialog';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useNow } from '../../hooks/useNow';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { HolidayRow } from './HolidayRow';
+import { HolidaySheet } from './HolidaySheet';
+
+const EXPLANATION =
+  'On a holiday, each route runs its Holiday schedule. A route without one has no service that day.';
+
+/** A section's title, or one of its rows. */
+type ListItem = string | { range: HolidayRange; position: RowPosition };
+
+function buildSection(title: string, ranges: readonly HolidayRange[]): ListItem[] {
+  const rows = ranges.map((range, index) => ({
+    range,
+    position: getRowPosition(index, ranges.length),
+  }));
+  return rows.length > 0 ? [title, ...rows] : [];
+}
 
 export function HolidaysScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Holidays" leading="back" />} />;
+  const { actions } = useAppStores();
+  const { holidays } = useNetwork();
+  const today = toIsoDate(useNow());
+  const dialog = useDialog();
+  const runSaveAction = useSaveAction();
+  const contentStyle = useListContentStyle({ hasFooter: true });
+  const [sheet, setSheet] = useState<{ editedRange?: HolidayRange } | null>(null);
+
+  const items = useMemo(() => {
+    const ranges = groupHolidays(holidays.values());
+    const upcomingRanges = ranges.filter(range => range.endDate >= today);
+    const pastRanges = ranges.filter(range => range.endDate < today).reverse();
+    return [...buildSection('Upcoming', upcomingRanges), ...buildSection('Past', pastRanges)];
+  }, [holidays, today]);
+
+  async function deleteRange(range: HolidayRange): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: range.label ? `Delete “${range.label}”?` : 'Delete this holiday?',
+      message: `Routes will run their usual schedules on ${formatDateRange(range, today)}.`,
+      confirmLabel: 'Delete holiday',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runSaveAction(() => actions.saveHolidays([], listDates(range)));
+    }
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    return typeof item === 'string' ? (
+      <SectionLabel placement="list">{item}</SectionLabel>
+    ) : (
+      <HolidayRow
+        {...item}
+        today={today}
+        onEdit={() => setSheet({ editedRange: item.range })}
+        onDelete={() => deleteRange(item.range)}
+      />
+    );
+  }
+
+  const isEmpty = items.length === 0;
+  const addButton = <Button label="Add holiday" icon={Plus} onPress={() => setSheet({})} />;
+  return (
+    <>
+      <Screen
+        header={
+          <ScreenHeader
+            title="Holidays"
+            subtitle={isEmpty ? undefined : formatCount(holidays.size, 'day')}
+            leading="back"
+          />
+        }
+        layout={isEmpty ? 'scroll' : 'fixed'}
+        footer={!isEmpty && addButton}
+      >
+        {isEmpty ? (
+          <EmptyState icon={CalendarDays} title="No holidays yet" message={EXPLANATION}>
+            {addButton}
+          </EmptyState>
+        ) : (
+          <FlashList
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={item => (typeof item === 'string' ? item : item.range.startDate)}
+            getItemType={item => typeof item}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={<Banner title="For all your routes" message={EXPLANATION} />}
+            contentContainerStyle={contentStyle}
+          />
+        )}
+      </Screen>
+      {sheet && <HolidaySheet {...sheet} today={today} onClose={() => setSheet(null)} />}
+    </>
+  );
 }
