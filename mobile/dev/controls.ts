@@ -1,9 +1,27 @@
 import { createPreviewServices, type PreviewStorage } from './createPreviewServices';
 import { importExportText } from './importExportText';
 import { launchApp, terminateApp } from './PhoneScreen';
+import { storeControls } from './standIns/billing';
 import { advanceClock, clock, setClock, setClockPaused } from './standIns/clock';
 import { useSettingsOpenCount } from './standIns/device';
 import { openFileWithApp } from './standIns/files';
+import { bringToForeground, setForeground } from './standIns/lifecycle';
+import {
+  clearLiveActivities,
+  dismissLiveActivity,
+  getRunningActivities,
+  type RunningActivity,
+} from './standIns/liveActivities';
+import {
+  clearNotifications,
+  pressNotification,
+  sortByFireTime,
+  useNotifications,
+  type NotificationLists,
+} from './standIns/notifier';
+import { tokenStorage } from './standIns/tokenStorage';
+import { selectWidgetContent, type WidgetContent } from './standIns/widgetContent';
+import { clearWidgetFiles, useWidgetFiles } from './standIns/widgetPublisher';
 import { setSwitches, type Switches } from './switches';
 
 /** The operations on the simulated phone that the dev panel and the Playwright fixture share. */
@@ -14,7 +32,12 @@ export interface PreviewControls {
   openLink(path: string): void;
   /** Imports an export file with the app's own code, then relaunches the app. */
   importText(text: string): Promise<void>;
-  eraseData(): void;
+  /** Simulates a reinstall. Only the switches and the store account remain. */
+  eraseData(): Promise<void>;
+  /** Unmounts the app until the next launch, so that only the system's parts keep working. */
+  terminateApp(): void;
+  sendToBackground(): void;
+  bringToForeground(): void;
   /** Returns the record storage's values by key. */
   getRecords(): Record<string, string | undefined>;
   flushStorage(): Promise<void>;
@@ -24,6 +47,16 @@ export interface PreviewControls {
   setClockPaused(isPaused: boolean): void;
   advanceClock(minutes: number): void;
   getSettingsOpenCount(): number;
+  getNotifications(): NotificationLists;
+  pressNotification(id: string): void;
+  /** Terminates the app, then launches it with a tap on the notification. */
+  launchFromNotification(id: string): void;
+  /** Without `stopId`, the widget shows the first favourite stop. */
+  getWidgetContent(stopId?: string): WidgetContent;
+  getLiveActivities(): RunningActivity[];
+  dismissLiveActivity(activityId: string): void;
+  approvePendingPurchase(): Promise<void>;
+  expireSubscription(): Promise<void>;
 }
 
 declare global {
@@ -36,6 +69,7 @@ declare global {
 export function createControls(storage: PreviewStorage): PreviewControls {
   function launchAtPath(path: string): void {
     terminateApp();
+    setForeground(true);
     // In a browser, React Navigation takes the first screen from the address.
     window.history.replaceState(null, '', path);
     launchApp(createPreviewServices(storage));
@@ -56,12 +90,19 @@ export function createControls(storage: PreviewStorage): PreviewControls {
         relaunchApp();
       }
     },
-    eraseData() {
+    async eraseData() {
       terminateApp();
       storage.records.clear();
       storage.settings.clear();
+      clearNotifications();
+      clearWidgetFiles();
+      clearLiveActivities();
+      await Promise.all([tokenStorage.removeToken(), storeControls.simulateReinstall()]);
       relaunchApp();
     },
+    terminateApp,
+    sendToBackground: () => setForeground(false),
+    bringToForeground,
     getRecords: () =>
       Object.fromEntries(
         storage.records.getAllKeys().map(key => [key, storage.records.getString(key)]),
@@ -75,5 +116,24 @@ export function createControls(storage: PreviewStorage): PreviewControls {
     setClockPaused,
     advanceClock,
     getSettingsOpenCount: useSettingsOpenCount.getState,
+    getNotifications() {
+      const { pending, delivered } = useNotifications.getState();
+      return { pending: sortByFireTime(pending), delivered };
+    },
+    pressNotification(id) {
+      setForeground(true);
+      pressNotification(id);
+    },
+    launchFromNotification(id) {
+      terminateApp();
+      pressNotification(id);
+      relaunchApp();
+    },
+    getWidgetContent: stopId =>
+      selectWidgetContent(useWidgetFiles.getState(), clock.getNow(), stopId),
+    getLiveActivities: getRunningActivities,
+    dismissLiveActivity,
+    approvePendingPurchase: storeControls.approvePendingPurchase,
+    expireSubscription: storeControls.expireSubscription,
   };
 }

@@ -1,15 +1,22 @@
-import { createApiClient } from '../src/api/client';
+import { createApiClient, type ApiClient } from '../src/api/client';
 import { createPlaceSearch } from '../src/api/placeSearch';
 import type { PlaceSearch, Services } from '../src/services/types';
+import { billing } from './standIns/billing';
 import { clock } from './standIns/clock';
 import { dateTimePicker } from './standIns/dateTimePicker';
 import { device } from './standIns/device';
 import { fakePlaceSearch } from './standIns/fakePlaceSearch';
 import { files } from './standIns/files';
+import { lifecycle } from './standIns/lifecycle';
+import { liveActivities } from './standIns/liveActivities';
 import { location } from './standIns/location';
 import { MapView } from './standIns/map/MapView';
 import { connectivity, fetchWithSwitches } from './standIns/network';
+import { notifier } from './standIns/notifier';
+import { pollChangeEvents } from './standIns/pollChangeEvents';
 import { createSettingsStorage, type BrowserStorage } from './standIns/storage';
+import { tokenStorage } from './standIns/tokenStorage';
+import { widgetPublisher } from './standIns/widgetPublisher';
 import { getSwitches } from './switches';
 
 export interface PreviewStorage {
@@ -17,29 +24,37 @@ export interface PreviewStorage {
   settings: BrowserStorage;
 }
 
-function createSwitchedPlaceSearch(): PlaceSearch {
-  // Metro forwards this path to API_BASE_URL.
-  const baseUrl = `${window.location.origin}/preview/api`;
-  const sources = {
-    server: createPlaceSearch(createApiClient({ baseUrl, fetch: fetchWithSwitches })),
-    fake: fakePlaceSearch,
-  };
+function createSwitchedPlaceSearch(client: ApiClient): PlaceSearch {
+  const sources = { server: createPlaceSearch(client), fake: fakePlaceSearch };
   return {
     search: (query, signal) => sources[getSwitches().placeSearchSource].search(query, signal),
   };
 }
 
 export function createPreviewServices(storage: PreviewStorage): Services {
+  // Metro forwards this path to API_BASE_URL.
+  const baseUrl = `${window.location.origin}/preview/api`;
+  const client = createApiClient({ baseUrl, fetch: fetchWithSwitches });
   return {
+    billing,
     clock,
     connectivity,
     dateTimePicker,
     device,
     files,
+    lifecycle,
+    liveActivities,
     location,
     MapView: getSwitches().hasMapKey ? MapView : null,
-    placeSearch: createSwitchedPlaceSearch(),
+    notifier,
+    placeSearch: createSwitchedPlaceSearch(client),
     recordStorage: storage.records,
     settingsStorage: createSettingsStorage(storage.settings),
+    syncServer: {
+      client,
+      openChangeEvents: (token, handlers) => pollChangeEvents(client, token, handlers),
+    },
+    tokenStorage,
+    widgetPublisher,
   };
 }

@@ -4,8 +4,10 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/native/createNativeServices';
+import { createPhoneBilling } from './createPhoneBilling';
 
-const services = createNativeServices();
+const nativeServices = createNativeServices();
+const services = { ...nativeServices, billing: createPhoneBilling(nativeServices) };
 
 function DebugApp(): ReactElement {
   return <App services={services} />;

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { createControls } from './controls';
 import { mountPanel } from './panel/Panel';
 import { PhoneScreen } from './PhoneScreen';
+import { startNotificationDelivery } from './standIns/notifier';
 import { openBrowserStorage } from './standIns/storage';
 import { subscribeToSwitches } from './switches';
 
@@ -15,6 +16,7 @@ async function startPreview(rootElement: HTMLElement): Promise<void> {
   const controls = createControls({ records, settings });
   createRoot(rootElement).render(<PhoneScreen />);
   mountPanel(controls);
+  startNotificationDelivery();
 
   // A flow sets the switches and the data first, then launches the app itself.
   if (window.location.search !== '?launch=manual') {

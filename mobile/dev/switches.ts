@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import type { NotificationPermission } from '../src/services/notifier';
 import type { PositionResult } from '../src/services/types';
+import { DEFAULT_BILLING_SWITCHES, type BillingSwitches } from './fakeBilling';
 
 /** The state of the simulated phone. Stand-ins read it; the dev panel and flows write it. */
-export interface Switches {
+export interface Switches extends BillingSwitches {
   /** The difference between the running clock and the system time. */
   clockOffsetMs: number;
   /** The epoch time at which the clock is paused, or `null` while it runs. */
@@ -16,6 +18,13 @@ export interface Switches {
   /** Changing it relaunches the app, because a build's map key is constant. */
   hasMapKey: boolean;
   failsStorageWrites: boolean;
+  notificationPermission: NotificationPermission;
+  /** What the user replies when the app requests an `undetermined` permission. */
+  notificationPromptAnswer: 'granted' | 'denied';
+  failsNotificationScheduling: boolean;
+  failsWidgetWrites: boolean;
+  allowsLiveActivities: boolean;
+  failsLiveActivities: boolean;
 }
 
 const DEFAULT_SWITCHES: Switches = {
@@ -28,6 +37,13 @@ const DEFAULT_SWITCHES: Switches = {
   locationStatus: 'found',
   hasMapKey: true,
   failsStorageWrites: false,
+  notificationPermission: 'undetermined',
+  notificationPromptAnswer: 'granted',
+  failsNotificationScheduling: false,
+  failsWidgetWrites: false,
+  allowsLiveActivities: true,
+  failsLiveActivities: false,
+  ...DEFAULT_BILLING_SWITCHES,
 };
 
 export const useSwitches = create<Switches>()(

@@ -2,7 +2,8 @@ import { format } from 'date-fns';
 import { useSyncExternalStore } from 'react';
 import { clock } from './standIns/clock';
 
-function subscribeToTicks(listener: () => void): () => void {
+/** Calls `listener` every second, and when the stand-in clock jumps. */
+export function subscribeToTicks(listener: () => void): () => void {
   const timer = setInterval(listener, 1000);
   const unsubscribe = clock.subscribe(listener);
   return () => {

@@ -8,6 +8,7 @@
     <link rel="stylesheet" href="/preview/fonts.css" />
     <link rel="stylesheet" href="/preview/frame.css" />
     <link rel="stylesheet" href="/preview/panel.css" />
+    <link rel="stylesheet" href="/preview/systemViews.css" />
   </head>
   <body>
     <!-- An iframe gives the app a window of the phone's size. Its bundle also renders the panel. -->

@@ -45,6 +45,10 @@
   font: inherit;
 }
 
+#panel select {
+  max-width: 70%;
+}
+
 #panel .buttons button {
   flex: auto;
   background: light-dark(#e6f4ed, #163528);

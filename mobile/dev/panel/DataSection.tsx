@@ -28,7 +28,7 @@ export function DataSection({ controls }: { controls: PreviewControls }): ReactE
 
   function eraseData(): void {
     setErrorMessage('');
-    controls.eraseData();
+    void controls.eraseData();
   }
 
   return (

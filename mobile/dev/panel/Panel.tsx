@@ -4,7 +4,11 @@ import type { PreviewControls } from '../controls';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
 import { DeviceSection } from './DeviceSection';
+import { LiveActivitySection } from './LiveActivitySection';
 import { NetworkSection } from './NetworkSection';
+import { NotificationsSection } from './NotificationsSection';
+import { StoreSection } from './StoreSection';
+import { WidgetsSection } from './WidgetsSection';
 
 function Panel({ controls }: { controls: PreviewControls }): ReactElement {
   return (
@@ -14,6 +18,10 @@ function Panel({ controls }: { controls: PreviewControls }): ReactElement {
       <ClockSection />
       <NetworkSection />
       <DeviceSection />
+      <NotificationsSection controls={controls} />
+      <WidgetsSection controls={controls} />
+      <LiveActivitySection controls={controls} />
+      <StoreSection controls={controls} />
     </>
   );
 }

@@ -4,8 +4,12 @@ import type { Locator, Page } from '@playwright/test';
 import type {} from '../../dev/controls';
 import { buildSampleNetwork } from '../../dev/sampleNetwork';
 import type { Switches } from '../../dev/switches';
+import { LiveActivityDriver } from './LiveActivityDriver';
 import { MapDriver } from './MapDriver';
+import { NotificationsDriver } from './NotificationsDriver';
+import { StoreDriver } from './StoreDriver';
 import { getPagePoint, performGesture, type GestureOptions, type Point } from './touch';
+import { WidgetDriver } from './WidgetDriver';
 
 /** A file on disk, a file with the given text, or an object to serialise as JSON. */
 export type FileSource =
@@ -39,9 +43,17 @@ async function readFileSource(source: FileSource): Promise<TextFile> {
 /** Drives the preview as a user does, and sets the state of the simulated phone. */
 export class AppDriver {
   readonly map: MapDriver;
+  readonly notifications: NotificationsDriver;
+  readonly widget: WidgetDriver;
+  readonly liveActivity: LiveActivityDriver;
+  readonly store: StoreDriver;
 
   constructor(readonly page: Page) {
     this.map = new MapDriver(page);
+    this.notifications = new NotificationsDriver(page);
+    this.widget = new WidgetDriver(page);
+    this.liveActivity = new LiveActivityDriver(page);
+    this.store = new StoreDriver(page);
   }
 
   async open({ data, now = DEFAULT_NOW, colorScheme, switches }: OpenOptions = {}): Promise<void> {
@@ -66,6 +78,25 @@ export class AppDriver {
     await this.page.evaluate(() => window.previewControls.flushStorage());
     await this.page.reload();
     await this.waitUntilLoaded();
+  }
+
+  /** Erases the app's data and launches it. Only the switches and the store account remain. */
+  async reinstall(): Promise<void> {
+    await this.page.evaluate(() => window.previewControls.eraseData());
+  }
+
+  /** Unmounts the app until the next launch, such as `reload`. */
+  async terminate(): Promise<void> {
+    await this.page.evaluate(() => window.previewControls.terminateApp());
+  }
+
+  async sendToBackground(): Promise<void> {
+    await this.page.evaluate(() => window.previewControls.sendToBackground());
+  }
+
+  /** Returns to the app, leaving it first if it is in the foreground. */
+  async bringToForeground(): Promise<void> {
+    await this.page.evaluate(() => window.previewControls.bringToForeground());
   }
 
   /** Relaunches the app as the link `timepoint://<linkPath>` does. */

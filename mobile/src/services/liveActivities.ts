@@ -18,6 +18,7 @@ export interface LiveActivities {
   requestPermission(): Promise<boolean>;
   /** Returns the new activity's id. */
   start(content: LiveActivityContent): Promise<string>;
+  /** Does nothing for an activity that has already ended. */
   update(activityId: string, content: LiveActivityContent): Promise<void>;
   /** Does nothing for an activity that has already ended. */
   end(activityId: string): Promise<void>;

@@ -10,10 +10,14 @@ export interface PendingNotification {
   body: string;
 }
 
-/** Local notifications. It holds at most `MAX_PENDING_NOTIFICATIONS`, and drops the oldest. */
+/**
+ * Local notifications. It holds at most `MAX_PENDING_NOTIFICATIONS`, and drops the one that was
+ * scheduled first, so cancel obsolete notifications before scheduling new ones.
+ */
 export interface Notifier {
   /** Replaces a pending notification that has the same `id`. Rejects when `fireAt` has passed. */
   schedule(id: string, fireAt: Date, title: string, body: string): Promise<void>;
+  /** Leaves a delivered notification on screen. */
   cancel(id: string): Promise<void>;
   pending(): Promise<PendingNotification[]>;
   getPermission(): Promise<NotificationPermission>;

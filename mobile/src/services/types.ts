@@ -1,7 +1,13 @@
 import type { Coordinate, Place } from '../domain/model';
+import type { Billing } from './billing';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Files } from './files';
+import type { Lifecycle } from './lifecycle';
+import type { LiveActivities } from './liveActivities';
 import type { MapViewComponent } from './mapView';
+import type { Notifier } from './notifier';
+import type { SyncServer, TokenStorage } from './syncServer';
+import type { WidgetPublisher } from './widgetPublisher';
 
 export type Unsubscribe = () => void;
 
@@ -52,15 +58,22 @@ export interface Device {
 
 /** Everything outside the JavaScript runtime. An entry point passes one of these to `App`. */
 export interface Services {
+  billing: Billing;
   clock: Clock;
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   device: Device;
   files: Files;
+  lifecycle: Lifecycle;
+  liveActivities: LiveActivities;
   location: LocationProvider;
   /** `null` when the build has no map key. */
   MapView: MapViewComponent | null;
+  notifier: Notifier;
   placeSearch: PlaceSearch;
   recordStorage: RecordStorage;
   settingsStorage: SettingsStorage;
+  syncServer: SyncServer;
+  tokenStorage: TokenStorage;
+  widgetPublisher: WidgetPublisher;
 }
