@@ -1,6 +1,6 @@
 import { MIN_SCHEDULED_STOP_COUNT } from './limits';
 import type { GeneratorRule, Route, StopMinutes } from './model';
-import { clampMinutes, countStopTimes, listTimes, sortTrips } from './trips';
+import { clampMinutes, countStopTimes, listAllTrips, listTimes, sortTrips } from './trips';
 
 /** Maps a trip's times, or a generator rule's offsets. */
 type Transform = (stopMinutes: StopMinutes) => StopMinutes;
@@ -73,6 +73,17 @@ export function moveStop(route: Route, fromIndex: number, toIndex: number): Rout
       );
     }),
   };
+}
+
+/** Returns whether `moveStop` takes the visit past another that one of its trips also serves. */
+export function reassignsTimes(route: Route, fromIndex: number, toIndex: number): boolean {
+  const startIndex = Math.min(fromIndex, toIndex);
+  const endIndex = Math.max(fromIndex, toIndex) + 1;
+  return listAllTrips(route).some(
+    ({ stopMinutes }) =>
+      stopMinutes[fromIndex] !== null &&
+      listTimes(stopMinutes.slice(startIndex, endIndex)).length > 1,
+  );
 }
 
 /** Removes a visit and its times. A route that is left with one stop loses its schedules. */

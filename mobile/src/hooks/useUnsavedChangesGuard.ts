@@ -1,6 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
+import type { ConfirmOptions } from '../components/Dialog/DialogContext';
 import { useDialog } from './useDialog';
+
+export const DISCARD_CHANGES_PROMPT: ConfirmOptions = {
+  title: 'Discard changes?',
+  message: 'What you changed here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 export interface UnsavedChangesGuard {
   /** Runs `navigate` (by default, goes back) without the prompt. Call it after a save. */
@@ -14,16 +23,7 @@ export function useUnsavedChangesGuard(hasChanges: boolean): UnsavedChangesGuard
   const isPromptSkipped = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldLeave =
-      isPromptSkipped.current ||
-      (await dialog.confirm({
-        title: 'Discard changes?',
-        message: 'What you changed here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (shouldLeave) {
+    if (isPromptSkipped.current || (await dialog.confirm(DISCARD_CHANGES_PROMPT))) {
       navigation.dispatch(data.action);
     }
   });

@@ -1,7 +1,70 @@
-import type { ReactElement } from 'react';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useMemo, type ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import type { RoutePath } from '../../components/RouteMap/mapFeatures';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import type { Stop } from '../../domain/model';
+import { getRoutesAtStop, getRouteStops } from '../../domain/network';
+import { useAppStores } from '../../hooks/useAppStores';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { StackScreenProps } from '../../navigation/types';
+import { StopForm } from './StopForm';
+import { useStopForm, type StopFields } from './useStopForm';
 
-export function StopEditorScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Edit stop" leading="close" />} />;
+export function StopEditorScreen({ route }: StackScreenProps<'StopEditor'>): ReactElement {
+  const stop = useNetwork().stops.get(route.params.stopId);
+  if (!stop) {
+    return (
+      <Screen header={<ScreenHeader title="Edit stop" leading="close" />}>
+        <EmptyState
+          icon={MapPinOff}
+          title="Stop not found"
+          message="It was deleted, or removed from its last route."
+        />
+      </Screen>
+    );
+  }
+  return <StoredStopEditor key={stop.id} stop={stop} />;
+}
+
+function StoredStopEditor({ stop }: { stop: Stop }): ReactElement {
+  const network = useNetwork();
+  const { actions } = useAppStores();
+  const runSaveAction = useSaveAction();
+  const form = useStopForm(stop);
+  const { leaveWithoutPrompt } = useUnsavedChangesGuard(form.hasChanges);
+
+  const routes = useMemo(() => getRoutesAtStop(network, stop.id), [network, stop.id]);
+  const paths = useMemo(
+    () =>
+      routes.map((route): RoutePath => ({
+        id: route.id,
+        color: route.color,
+        coordinates: getRouteStops(network.stops, route),
+        isDimmed: true,
+      })),
+    [network.stops, routes],
+  );
+  const searchOrigins = useMemo(() => [stop], [stop]);
+
+  function saveStop(fields: StopFields): void {
+    void runSaveAction(
+      () => form.hasChanges && actions.saveStop({ ...stop, ...fields }),
+      () => leaveWithoutPrompt(),
+    );
+  }
+
+  return (
+    <StopForm
+      title="Edit stop"
+      form={form}
+      paths={paths}
+      searchOrigins={searchOrigins}
+      routeNames={routes.map(route => route.name)}
+      onSave={saveStop}
+    />
+  );
 }

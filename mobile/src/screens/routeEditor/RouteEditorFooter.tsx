@@ -1,0 +1,40 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner/Banner';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import type { RouteDraftEditor } from './useRouteDraft';
+
+export interface RouteEditorFooterProps {
+  editor: RouteDraftEditor;
+  onAddStop(): void;
+}
+
+/** Stays on screen, so that its notice and its offer are seen at any scroll position. */
+export function RouteEditorFooter({ editor, onAddStop }: RouteEditorFooterProps): ReactElement {
+  return (
+    <>
+      {editor.draft.hasReassignedTimes && (
+        <Banner
+          variant="warning"
+          icon={ArrowUpDown}
+          title="Times follow the new order"
+          message="The first stop takes each trip’s first time, and so on."
+        />
+      )}
+      <ButtonRow>
+        <Button label="Add stop" icon={Plus} variant="tonal" onPress={onAddStop} />
+        {editor.estimableIndexes.length > 0 && (
+          <Button
+            label="Estimate times"
+            icon={Clock}
+            variant="outline"
+            onPress={editor.estimateTimes}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}

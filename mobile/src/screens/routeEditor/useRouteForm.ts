@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { Route } from '../../domain/model';
+import {
+  applyRouteDetails,
+  findDetailErrors,
+  getRouteDetails,
+  listUnsavedStops,
+  type RouteDetails,
+} from '../../domain/routeDraft';
+import { useAppStores } from '../../hooks/useAppStores';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { StackScreenProps } from '../../navigation/types';
+import { useRouteDraft, type RouteDraftEditor } from './useRouteDraft';
+
+export interface RouteFormState {
+  details: RouteDetails;
+  editor: RouteDraftEditor;
+  hasChanges: boolean;
+  isValid: boolean;
+  updateDetails(changes: Partial<RouteDetails>): void;
+  /** Commits the route, and opens Route Detail. */
+  saveRoute(): void;
+}
+
+/** The Route Editor's unsaved state. Leaving the screen with changes asks first. */
+export function useRouteForm(initialRoute: Route, isNew: boolean): RouteFormState {
+  const navigation = useNavigation<StackScreenProps<'RouteEditor'>['navigation']>();
+  const network = useNetwork();
+  const { actions } = useAppStores();
+  const runSaveAction = useSaveAction();
+  const editor = useRouteDraft(initialRoute);
+  const initialDetails = getRouteDetails(initialRoute);
+  const [details, setDetails] = useState(initialDetails);
+  const hasChanges =
+    editor.hasChanges || JSON.stringify(details) !== JSON.stringify(initialDetails);
+  const { leaveWithoutPrompt } = useUnsavedChangesGuard(hasChanges);
+
+  function openRouteDetail(): void {
+    const params = { routeId: initialRoute.id };
+    if (isNew) {
+      navigation.replace('RouteDetail', params);
+    } else {
+      navigation.popTo('RouteDetail', params);
+    }
+  }
+
+  function saveRoute(): void {
+    const route = applyRouteDetails(editor.draft.route, details);
+    void runSaveAction(
+      // Without changes, a write would only overwrite a newer edit from another device.
+      () => hasChanges && actions.saveRoute(route, listUnsavedStops(network, editor.draft)),
+      () => leaveWithoutPrompt(openRouteDetail),
+    );
+  }
+
+  return {
+    details,
+    editor,
+    hasChanges,
+    isValid: Object.values(findDetailErrors(details)).every(error => error === undefined),
+    updateDetails: changes => setDetails(current => ({ ...current, ...changes })),
+    saveRoute,
+  };
+}
