@@ -1,3 +1,4 @@
+import type { DaysOfWeek } from './daysOfWeek';
 import { createId } from './ids';
 import { MAX_GENERATED_TRIPS, MAX_INTERVAL_MINUTES, MAX_SERVICE_MINUTES } from './limits';
 import type { GeneratorRule, StopMinutes, Trip } from './model';
@@ -60,16 +61,21 @@ export function findGeneratorError(rule: GeneratorRule): GeneratorError | undefi
   return overrunError ? { field: 'last', message: overrunError } : undefined;
 }
 
-export function createTrip(startMinutes: number, offsets: StopMinutes): Trip {
+export function createTrip(
+  startMinutes: number,
+  offsets: StopMinutes,
+  daysOfWeek?: DaysOfWeek,
+): Trip {
   return {
     id: createId(),
     stopMinutes: offsets.map(offset => (offset === null ? null : startMinutes + offset)),
+    daysOfWeek,
   };
 }
 
 /** `rule` must pass `findGeneratorError`. */
-export function generateTrips(rule: GeneratorRule): Trip[] {
+export function generateTrips(rule: GeneratorRule, daysOfWeek?: DaysOfWeek): Trip[] {
   return Array.from({ length: countGeneratedTrips(rule) }, (_, index) =>
-    createTrip(rule.first + index * rule.intervalMin, rule.offsets),
+    createTrip(rule.first + index * rule.intervalMin, rule.offsets, daysOfWeek),
   );
 }

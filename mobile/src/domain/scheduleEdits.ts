@@ -1,7 +1,20 @@
+import { normalizeDaysOfWeek } from './daysOfWeek';
 import { createId } from './ids';
 import { MAX_SERVICE_MINUTES, MINUTES_PER_DAY } from './limits';
 import { DAY_TYPES, type DayType, type GeneratorRule, type Route, type Trip } from './model';
-import { findDecreasingIndex, getSchedule, getStartMinutes, listTimes, sortTrips } from './trips';
+import {
+  clampMinutes,
+  findDecreasingIndex,
+  getDurationMinutes,
+  getSchedule,
+  getStartMinutes,
+  listTimes,
+  sortTrips,
+} from './trips';
+
+export const DEFAULT_START_MINUTES = 7 * 60;
+const DEFAULT_GAP_MINUTES = 30;
+const TIME_RANGE_MESSAGE = 'A time must be between 00:00 and 03:59 the next day.';
 
 /**
  * Returns `route` with `trips` as its schedule for `dayType`; no trips removes the schedule.
@@ -90,11 +103,96 @@ export function findTripError({ stopMinutes }: Trip): TripError | undefined {
     minutes => minutes !== null && (minutes < 0 || minutes > MAX_SERVICE_MINUTES),
   );
   if (outOfRangeIndex !== -1) {
-    const message = 'A time must be between 00:00 and 03:59 the next day.';
-    return { stopIndex: outOfRangeIndex, message };
+    return { stopIndex: outOfRangeIndex, message: TIME_RANGE_MESSAGE };
   }
   const stopIndex = findDecreasingIndex(stopMinutes);
   return stopIndex === -1
     ? undefined
     : { stopIndex, message: 'This time is earlier than the stop before it.' };
+}
+
+/** Moves the times from `firstStopIndex` on. Check the result with `findTripError`. */
+export function shiftTrip(trip: Trip, minuteCount: number, firstStopIndex = 0): Trip {
+  return {
+    ...trip,
+    stopMinutes: trip.stopMinutes.map((minutes, index) =>
+      minutes === null || index < firstStopIndex ? minutes : minutes + minuteCount,
+    ),
+  };
+}
+
+/** Like `setTripTime`, and moves the later times by as much as this one changes. */
+export function moveTripTime(trip: Trip, stopIndex: number, minutes: number): Trip {
+  const editedTrip = setTripTime(trip, stopIndex, minutes);
+  const newMinutes = editedTrip.stopMinutes[stopIndex] ?? minutes;
+  const oldMinutes = trip.stopMinutes[stopIndex] ?? newMinutes;
+  return shiftTrip(editedTrip, newMinutes - oldMinutes, stopIndex + 1);
+}
+
+/** Returns the error of `trip` in words that fit a form for the time at `stopIndex`. */
+export function findTimeError(trip: Trip, stopIndex: number): string | undefined {
+  const error = findTripError(trip);
+  const isAfterNextStop =
+    error &&
+    error.stopIndex > stopIndex &&
+    error.stopIndex === findDecreasingIndex(trip.stopMinutes);
+  return isAfterNextStop ? 'This time is later than the stop after it.' : error?.message;
+}
+
+/** Returns why `trip` cannot join `trips`, or replace the one with its id. */
+export function findTripConflict(trips: readonly Trip[], trip: Trip): string | undefined {
+  const key = getTripKey(trip);
+  return trips.some(other => other.id !== trip.id && getTripKey(other) === key)
+    ? 'The schedule already has this trip.'
+    : undefined;
+}
+
+/** Adds `trip`, or replaces the one with its id. */
+export function upsertTrip(trips: readonly Trip[], trip: Trip): Trip[] {
+  return sortTrips([...trips.filter(({ id }) => id !== trip.id), trip]);
+}
+
+/**
+ * Returns copies of `trips` for `dayType`, with new ids and without duplicates. A trip limited to
+ * days that `dayType` lacks runs on all of its days.
+ */
+export function copyTrips(trips: readonly Trip[], dayType: DayType): Trip[] {
+  const copies = trips.map(trip => ({
+    ...trip,
+    id: createId(),
+    daysOfWeek: normalizeDaysOfWeek(trip.daysOfWeek, dayType),
+  }));
+  return [...new Map(copies.map(trip => [getTripKey(trip), trip])).values()];
+}
+
+/** Returns the start that continues the pattern of `trips`: the last start plus the last gap. */
+export function suggestStartMinutes(trips: readonly Trip[]): number {
+  const [lastStart, previousStart] = trips.slice(-2).map(getStartMinutes).reverse();
+  if (lastStart === undefined) {
+    return DEFAULT_START_MINUTES;
+  }
+  return clampMinutes(
+    lastStart + (lastStart - (previousStart ?? lastStart) || DEFAULT_GAP_MINUTES),
+  );
+}
+
+/** Returns why `trips` cannot all move by `minuteCount`, which is negative for earlier. */
+export function findShiftError(trips: readonly Trip[], minuteCount: number): string | undefined {
+  if (!Number.isInteger(minuteCount) || minuteCount === 0) {
+    return 'Enter a whole number of minutes.';
+  }
+  const isOutOfRange = trips.some(trip => {
+    const start = getStartMinutes(trip) + minuteCount;
+    return start < 0 || start + getDurationMinutes(trip) > MAX_SERVICE_MINUTES;
+  });
+  return isOutOfRange ? TIME_RANGE_MESSAGE : undefined;
+}
+
+/** Returns a copy of `trip`, with a new id, halfway to the next of `trips` or after the last. */
+export function duplicateTrip(trips: readonly Trip[], trip: Trip): Trip {
+  const start = getStartMinutes(trip);
+  const nextStart = trips.map(getStartMinutes).find(minutes => minutes > start);
+  const gap =
+    nextStart === undefined ? suggestStartMinutes(trips) - start : (nextStart - start) / 2;
+  return { ...shiftTrip(trip, Math.floor(gap)), id: createId() };
 }

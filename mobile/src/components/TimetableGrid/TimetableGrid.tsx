@@ -1,0 +1,178 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { formatMinutes } from '../../domain/format';
+import type { Trip } from '../../domain/model';
+import { useSettings } from '../../hooks/useSettings';
+import { sizes, spacing } from '../../theme/tokens';
+import { Card } from '../Card/Card';
+import { MAX_FONT_SCALE } from '../Text/Text';
+import { computeGridLayout, listMountedIndexes } from './gridLayout';
+import { StopColumn } from './StopColumn';
+import { TripColumn } from './TripColumn';
+
+const DEFAULT_MAX_HEIGHT_FRACTION = 0.5;
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+export interface TimetableGridProps {
+  /** One name per entry of `Trip.stopMinutes`. */
+  stopNames: readonly string[];
+  trips: readonly Trip[];
+  /** Short text under a trip's number, such as "Wed only". */
+  getCaption?(trip: Trip): string | undefined;
+  /** The grid scrolls to this trip when it mounts, and whenever the trip is out of view after a change. */
+  highlightedTripId?: string;
+  /** Above this height the rows scroll. Defaults to half of the window. */
+  maxHeight?: number;
+  onPressTrip?(trip: Trip): void;
+  onPressCell?(trip: Trip, stopIndex: number): void;
+}
+
+/**
+ * Stops by trips, with a fixed stop column and header row. It mounts only the cells near the
+ * viewport and uses plain scroll views, so it can sit inside a scrolling screen or list.
+ */
+export function TimetableGrid({
+  stopNames,
+  trips,
+  getCaption,
+  highlightedTripId,
+  maxHeight,
+  onPressTrip,
+  onPressCell,
+}: TimetableGridProps): ReactElement {
+  const { use24h } = useSettings();
+  const windowSize = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState<number>();
+  const [firstStopIndex, setFirstStopIndex] = useState(0);
+  const [firstTripIndex, setFirstTripIndex] = useState(0);
+  const horizontalRef = useRef<ScrollView>(null);
+  const scrollX = useRef(0);
+  const scrollY = useSharedValue(0);
+
+  const gridWidth = measuredWidth ?? Math.min(windowSize.width, sizes.column) - 2 * spacing.lg;
+  const captions = useMemo(() => trips.map(trip => getCaption?.(trip)), [trips, getCaption]);
+  const layout = useMemo(
+    () =>
+      computeGridLayout({
+        gridWidth,
+        fontScale: Math.min(windowSize.fontScale, MAX_FONT_SCALE),
+        tripCount: trips.length,
+        timeLength: formatMinutes(0, use24h).length,
+        captionLength: Math.max(0, ...captions.map(caption => caption?.length ?? 0)),
+      }),
+    [gridWidth, windowSize.fontScale, trips.length, use24h, captions],
+  );
+  const { columnWidth, rowHeight } = layout;
+  const contentHeight = layout.headerHeight + stopNames.length * rowHeight;
+  const height = Math.min(
+    contentHeight,
+    maxHeight ?? windowSize.height * DEFAULT_MAX_HEIGHT_FRACTION,
+  );
+  const viewportWidth = gridWidth - layout.stopColumnWidth;
+
+  const stopIndexes = useMemo(
+    () => listMountedIndexes(firstStopIndex, Math.ceil(height / rowHeight), stopNames.length),
+    [firstStopIndex, height, rowHeight, stopNames.length],
+  );
+  const tripIndexes = listMountedIndexes(
+    firstTripIndex,
+    Math.ceil(viewportWidth / columnWidth),
+    trips.length,
+  );
+
+  const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateY: scrollY.get() }] }));
+  const handleVerticalScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    const stopIndex = Math.floor(contentOffset.y / rowHeight);
+    if (stopIndex !== Math.floor(scrollY.get() / rowHeight)) {
+      scheduleOnRN(setFirstStopIndex, Math.max(0, stopIndex));
+    }
+    scrollY.set(contentOffset.y);
+  });
+
+  const highlightedIndex = trips.findIndex(trip => trip.id === highlightedTripId);
+  const isMeasured = measuredWidth !== undefined;
+  useEffect(() => {
+    const left = highlightedIndex * columnWidth;
+    const isInView =
+      left >= scrollX.current && left + columnWidth <= scrollX.current + viewportWidth;
+    if (isMeasured && highlightedIndex !== -1 && !isInView) {
+      const x = Math.max(0, left - (viewportWidth - columnWidth) / 2);
+      setFirstTripIndex(Math.floor(x / columnWidth));
+      horizontalRef.current?.scrollTo({ x, animated: false });
+    }
+  }, [isMeasured, highlightedIndex, columnWidth, viewportWidth]);
+
+  return (
+    <Card
+      variant="flush"
+      style={{ height }}
+      // A covered screen can report a width of 0.
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width || undefined)}
+    >
+      <Animated.ScrollView
+        testID="timetable-rows"
+        nestedScrollEnabled
+        bounces={false}
+        scrollEnabled={contentHeight > height}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={handleVerticalScroll}
+      >
+        <View style={[styles.content, { height: contentHeight }]}>
+          <StopColumn
+            stopNames={stopNames}
+            stopIndexes={stopIndexes}
+            layout={layout}
+            stickyStyle={stickyStyle}
+          />
+          <ScrollView
+            ref={horizontalRef}
+            testID="timetable-columns"
+            horizontal
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+            onScroll={event => {
+              scrollX.current = event.nativeEvent.contentOffset.x;
+              setFirstTripIndex(Math.max(0, Math.floor(scrollX.current / columnWidth)));
+            }}
+          >
+            <View style={{ width: trips.length * columnWidth, height: contentHeight }}>
+              {tripIndexes.map(tripIndex => {
+                const trip = trips[tripIndex];
+                return (
+                  trip && (
+                    <TripColumn
+                      key={tripIndex}
+                      trip={trip}
+                      tripIndex={tripIndex}
+                      caption={captions[tripIndex]}
+                      isHighlighted={tripIndex === highlightedIndex}
+                      stopNames={stopNames}
+                      stopIndexes={stopIndexes}
+                      layout={layout}
+                      use24h={use24h}
+                      stickyStyle={stickyStyle}
+                      onPressTrip={onPressTrip}
+                      onPressCell={onPressCell}
+                    />
+                  )
+                );
+              })}
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row' },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { FieldError } from '../../components/FieldError/FieldError';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { Text } from '../../components/Text/Text';
+import { DAY_TYPE_LABELS, formatCount, formatNameList } from '../../domain/format';
+import type { GeneratorForm } from '../../domain/generatorForm';
+import type { SavePlan } from '../../domain/scheduleDraft';
+import { getTrips } from '../../domain/trips';
+import type { EditorProps } from './useScheduleEditor';
+
+/** "9 weekday trips and no weekend trips" */
+export function describeSavePlan({ route, dayTypes }: SavePlan): string {
+  return formatNameList(
+    dayTypes.map(dayType => {
+      const tripCount = getTrips(route, dayType).length;
+      const noun = `${DAY_TYPE_LABELS[dayType].toLowerCase()} trip`;
+      return tripCount === 0 ? `no ${noun}s` : formatCount(tripCount, noun);
+    }),
+  );
+}
+
+interface SaveBarProps extends EditorProps {
+  onSave(): void;
+}
+
+/** States what the save button will write, across all day types. */
+export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
+  const { generatorResult, savePlan, trips, form } = editor;
+  const isPlanEmpty = savePlan.dayTypes.length === 0;
+  const duplicateCount = generatorResult?.error ? 0 : (generatorResult?.duplicateCount ?? 0);
+  const duplicateText =
+    duplicateCount > 0 ? ` Skips ${formatCount(duplicateCount, 'duplicate')}.` : '';
+  return (
+    <>
+      {generatorResult && trips.length > 0 && (
+        <SegmentedControl<GeneratorForm['mergeMode']>
+          aria-label="Existing trips"
+          segments={[
+            { value: 'replace', label: `Replace ${formatCount(trips.length, 'trip')}` },
+            { value: 'append', label: trips.length === 1 ? 'Add to it' : 'Add to them' },
+          ]}
+          value={form.mergeMode}
+          onChange={mergeMode => editor.updateForm({ mergeMode })}
+        />
+      )}
+      {/* An error in the visible form is shown beside its field. */}
+      {savePlan.error && !generatorResult?.error && <FieldError message={savePlan.error} />}
+      {!savePlan.error && !isPlanEmpty && (
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+          {`Saves ${describeSavePlan(savePlan)}.${duplicateText}`}
+        </Text>
+      )}
+      <Button
+        label={generatorResult ? 'Apply' : 'Save'}
+        isDisabled={isPlanEmpty || Boolean(savePlan.error)}
+        onPress={onSave}
+      />
+    </>
+  );
+}

@@ -1,0 +1,127 @@
+import List from 'lucide-react-native/icons/list';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card/Card';
+import { Chip } from '../../components/Chip/Chip';
+import type { IconComponent } from '../../components/Icon/Icon';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { DAY_TYPE_LABELS } from '../../domain/format';
+import { DAY_TYPES, type DayType, type Route } from '../../domain/model';
+import type { EditorMode } from '../../domain/scheduleDraft';
+import { useAppStores } from '../../hooks/useAppStores';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { useToast } from '../../hooks/useToast';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { spacing } from '../../theme/tokens';
+import { OffsetList } from './OffsetList';
+import { RepeatFields } from './RepeatFields';
+import { RepeatPreview } from './RepeatPreview';
+import { describeSavePlan, SaveBar } from './SaveBar';
+import { TripList } from './TripList';
+import { useScheduleEditor, type EditorProps } from './useScheduleEditor';
+
+/** One way to enter trips: its chip, and its parts in screen order. */
+interface ModeView {
+  label: string;
+  icon: IconComponent;
+  /** Inside the top card. */
+  Fields?: ComponentType<EditorProps>;
+  AboveOffsets?: ComponentType<EditorProps>;
+  offsetsTitle: string;
+  BelowOffsets?: ComponentType<EditorProps>;
+}
+
+const MODE_VIEWS: Record<EditorMode, ModeView> = {
+  repeat: {
+    label: 'Repeat',
+    icon: Repeat,
+    Fields: RepeatFields,
+    offsetsTitle: 'Minutes from the first stop',
+    BelowOffsets: RepeatPreview,
+  },
+  list: {
+    label: 'List times',
+    icon: List,
+    AboveOffsets: TripList,
+    offsetsTitle: 'New trips · minutes from the start',
+  },
+};
+const MODES = Object.keys(MODE_VIEWS) as EditorMode[];
+
+const DAY_TYPE_SEGMENTS = DAY_TYPES.map(value => ({ value, label: DAY_TYPE_LABELS[value] }));
+
+interface ScheduleEditorProps {
+  /** The saved route. Its `stopIds` must not change while the editor is mounted. */
+  route: Route;
+  initialDayType: DayType;
+}
+
+export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): ReactElement {
+  const { actions } = useAppStores();
+  const runSaveAction = useSaveAction();
+  const toast = useToast();
+  const editor = useScheduleEditor(route, initialDayType);
+  const { leaveWithoutPrompt } = useUnsavedChangesGuard(editor.hasChanges);
+  const { Fields, AboveOffsets, offsetsTitle, BelowOffsets } = MODE_VIEWS[editor.mode];
+
+  function saveSchedules(): void {
+    void runSaveAction(
+      () => actions.saveRoute(editor.savePlan.route),
+      () => {
+        toast.show({ message: `Saved with ${describeSavePlan(editor.savePlan)}` });
+        leaveWithoutPrompt();
+      },
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Schedule" subtitle={route.name} leading="close" />}
+      layout="fixed"
+      footer={<SaveBar editor={editor} onSave={saveSchedules} />}
+    >
+      <OffsetList
+        editor={editor}
+        title={offsetsTitle}
+        header={
+          <>
+            <Card>
+              <SegmentedControl
+                aria-label="Day type"
+                segments={DAY_TYPE_SEGMENTS}
+                value={editor.dayType}
+                onChange={editor.setDayType}
+              />
+              <View style={styles.modes}>
+                {MODES.map(mode => (
+                  <Chip
+                    key={mode}
+                    label={MODE_VIEWS[mode].label}
+                    icon={MODE_VIEWS[mode].icon}
+                    isSelected={mode === editor.mode}
+                    onPress={() => editor.setMode(mode)}
+                  />
+                ))}
+              </View>
+              {Fields && <Fields editor={editor} />}
+            </Card>
+            {AboveOffsets && <AboveOffsets editor={editor} />}
+          </>
+        }
+        footer={BelowOffsets && <BelowOffsets editor={editor} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  modes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+});
