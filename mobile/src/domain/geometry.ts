@@ -9,6 +9,7 @@ export interface Region extends Coordinate {
 export const WORLD_REGION: Region = { lat: 25, lng: 10, latDelta: 110, lngDelta: 160 };
 
 const EARTH_RADIUS_METERS = 6_371_000;
+const MAX_MERCATOR_LATITUDE = 85;
 const MIN_REGION_DELTA = 0.004;
 const REGION_MARGIN_FACTOR = 1.35;
 
@@ -16,9 +17,27 @@ function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
 /** Maps any longitude, or difference of longitudes, to the range [-180, 180). */
 export function wrapLongitude(lng: number): number {
   return lng - 360 * Math.floor((lng + 180) / 360);
+}
+
+function clampLatitude(lat: number): number {
+  return Math.min(MAX_MERCATOR_LATITUDE, Math.max(-MAX_MERCATOR_LATITUDE, lat));
+}
+
+/** Returns the Web Mercator distance north of the equator, in degrees of longitude. */
+export function toMercatorY(lat: number): number {
+  return toDegrees(Math.asinh(Math.tan(toRadians(clampLatitude(lat)))));
+}
+
+/** The inverse of `toMercatorY`. */
+export function toLatitude(mercatorY: number): number {
+  return clampLatitude(toDegrees(Math.atan(Math.sinh(toRadians(mercatorY)))));
 }
 
 /** Returns the great-circle distance in meters. */

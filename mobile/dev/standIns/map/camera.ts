@@ -1,4 +1,4 @@
-import { wrapLongitude, type Region } from '../../../src/domain/geometry';
+import { toLatitude, toMercatorY, wrapLongitude, type Region } from '../../../src/domain/geometry';
 import type { Coordinate } from '../../../src/domain/model';
 
 export interface Point {
@@ -19,28 +19,11 @@ export interface Camera {
   pixelsPerDegree: number;
 }
 
-const MAX_LATITUDE = 85;
 const MIN_PIXELS_PER_DEGREE = 0.7;
 const MAX_PIXELS_PER_DEGREE = 750_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 function clampScale(pixelsPerDegree: number): number {
-  return clamp(pixelsPerDegree, MIN_PIXELS_PER_DEGREE, MAX_PIXELS_PER_DEGREE);
-}
-
-/** Returns the projected distance north of the equator, in degrees of longitude. */
-function toMercatorY(lat: number): number {
-  const radians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
-  return Math.asinh(Math.tan(radians)) / RADIANS_PER_DEGREE;
-}
-
-function toLatitude(mercatorY: number): number {
-  const lat = Math.atan(Math.sinh(mercatorY * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-  return clamp(lat, -MAX_LATITUDE, MAX_LATITUDE);
+  return Math.min(MAX_PIXELS_PER_DEGREE, Math.max(MIN_PIXELS_PER_DEGREE, pixelsPerDegree));
 }
 
 /** Returns the pixel position of the copy of `coordinate` that is nearest to the camera. */

@@ -6,11 +6,13 @@ import { Text } from '../Text/Text';
 
 export interface MapHintProps {
   label: string;
+  /** A second, lighter line. */
+  detail?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A short note over a map. Touches pass through it. */
-export function MapHint({ label, style }: MapHintProps): ReactElement {
+export function MapHint({ label, detail, style }: MapHintProps): ReactElement {
   const { colors, shadows } = useTheme();
   return (
     <View
@@ -19,6 +21,11 @@ export function MapHint({ label, style }: MapHintProps): ReactElement {
       <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
+      {detail ? (
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {detail}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -41,7 +41,7 @@ export function OptionSheet<Value>({
       <View role={isRadioGroup ? 'radiogroup' : undefined} style={styles.options}>
         {options.map(({ value, label, description, icon, isDestructive, isDisabled }, index) => (
           <ListRow
-            key={label}
+            key={index}
             role={isRadioGroup ? 'radio' : 'button'}
             aria-label={label}
             aria-checked={isRadioGroup ? value === selectedValue : undefined}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { fitRegion, type Region } from '../../domain/geometry';
 import type { MapHandle, MapMarker, MapViewProps } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { MapHint } from '../MapHint/MapHint';
 import { NetworkDrawing } from '../NetworkDrawing/NetworkDrawing';
@@ -29,6 +29,8 @@ export interface RouteMapProps extends Pick<
   /** `always` moves the camera when the area or the padding changes; `once` leaves it to the user. */
   fitMode?: 'always' | 'once';
   isInteractive?: boolean;
+  /** Gives each pin a 44-point target. Only for pins that clustering keeps apart. */
+  hasLargePinTargets?: boolean;
   /** Without a height here, the map fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
@@ -42,6 +44,7 @@ export function RouteMap({
   region,
   fitMode = 'always',
   isInteractive = true,
+  hasLargePinTargets = false,
   padding = NO_PADDING,
   style,
   ...handlers
@@ -53,8 +56,8 @@ export function RouteMap({
 
   const lines = useMemo(() => toMapLines(paths, theme), [paths, theme]);
   const markers = useMemo(
-    () => [...pins.map(pin => toMarker(pin, theme.isDark)), ...extraMarkers],
-    [pins, extraMarkers, theme.isDark],
+    () => [...pins.map(pin => toMarker(pin, theme.isDark, hasLargePinTargets)), ...extraMarkers],
+    [pins, extraMarkers, theme.isDark, hasLargePinTargets],
   );
   const targetRegion = useMemo(
     () => region ?? fitRegion(listCoordinates(paths, pins)),
@@ -100,12 +103,20 @@ export function RouteMap({
   );
 }
 
-function toMarker({ id, coordinate, label, ...appearance }: MapPin, isDark: boolean): MapMarker {
+function toMarker(
+  { id, coordinate, label, ...appearance }: MapPin,
+  isDark: boolean,
+  hasLargeTarget: boolean,
+): MapMarker {
   return {
     id,
     coordinate,
     accessibilityLabel: label,
-    content: <StopPin {...appearance} />,
+    content: (
+      <View style={hasLargeTarget && styles.pinTarget}>
+        <StopPin {...appearance} />
+      </View>
+    ),
     appearanceKey: [appearance.variant, appearance.color, appearance.number, isDark].join(),
   };
 }
@@ -113,4 +124,11 @@ function toMarker({ id, coordinate, label, ...appearance }: MapPin, isDark: bool
 const styles = StyleSheet.create({
   container: { height: '100%', overflow: 'hidden' },
   notice: { position: 'absolute' },
+  // The native map takes a marker's touch area from the size of its content.
+  pinTarget: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { version } from '../../../package.json';
+import about from './about.gen.json';
 import { AppearanceRow } from './AppearanceRow';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
@@ -23,7 +23,7 @@ export function AppSection(): ReactElement {
         title="Licences"
         onPress={() => navigation.navigate('Licences')}
       />
-      <SettingsRow icon={Info} title="Version" subtitle={version} />
+      <SettingsRow icon={Info} title="Version" subtitle={about.version} />
     </SettingsSection>
   );
 }

@@ -1,0 +1,62 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Text } from '../../components/Text/Text';
+import { Title } from '../../components/Title/Title';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { sizes, spacing } from '../../theme/tokens';
+
+/** The height of the drawer's handle and of a `DrawerHeader` with one row of controls. */
+export const PEEK_HEIGHT = 138;
+
+export interface DrawerHeaderProps {
+  title: string;
+  subtitle: string;
+  leading?: ReactNode;
+  /** Adds the button that clears the selection. */
+  onClose?(): void;
+  /** One row of chips or buttons. */
+  children?: ReactNode;
+}
+
+/** The part of the drawer that shows while it is collapsed. */
+export function DrawerHeader({
+  title,
+  subtitle,
+  leading,
+  onClose,
+  children,
+}: DrawerHeaderProps): ReactElement {
+  const lineCount = useWindowLayout().isTablet ? 3 : 1;
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        {leading}
+        <View style={styles.titles}>
+          <Title variant="sheetTitle" numberOfLines={lineCount}>
+            {title}
+          </Title>
+          <Text
+            variant="meta"
+            color="textMuted"
+            numberOfLines={lineCount}
+            maxFontSizeMultiplier={1.3}
+          >
+            {subtitle}
+          </Text>
+        </View>
+        {onClose && (
+          <IconButton icon={X} aria-label="Clear selection" variant="muted" onPress={onClose} />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.control },
+  titles: { flex: 1, gap: 2 },
+});

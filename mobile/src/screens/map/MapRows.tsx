@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { ListRow, type ListRowProps } from '../../components/ListRow/ListRow';
+import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
+import { formatCount, formatNameList } from '../../domain/format';
+import type { Route, Stop } from '../../domain/model';
+import { getRoutesAtStop, type Network } from '../../domain/network';
+
+const MAX_ROUTE_NAME_COUNT = 1;
+
+interface MapRowProps extends Pick<ListRowProps, 'position'> {
+  /** Shows the record on the map. */
+  onSelect(): void;
+  /** Opens the record's own screen. */
+  onOpen(): void;
+}
+
+/** "to Science Park · 6 stops" */
+export function describeRoute(route: Route): string {
+  return [route.direction, formatCount(route.stopIds.length, 'stop')].filter(Boolean).join(' · ');
+}
+
+/** "North Campus and 3 more" */
+export function describeStop(network: Network, stop: Stop): string {
+  const routeNames = getRoutesAtStop(network, stop.id).map(route => route.name);
+  return formatNameList(routeNames, MAX_ROUTE_NAME_COUNT);
+}
+
+export function RouteRow({ route, ...rowProps }: MapRowProps & { route: Route }): ReactElement {
+  return (
+    <MapRow
+      {...rowProps}
+      title={route.name}
+      subtitle={describeRoute(route)}
+      leading={<RouteBadge route={route} />}
+    />
+  );
+}
+
+export function StopRow({
+  network,
+  stop,
+  ...rowProps
+}: MapRowProps & { network: Network; stop: Stop }): ReactElement {
+  return (
+    <MapRow
+      {...rowProps}
+      title={stop.name}
+      subtitle={describeStop(network, stop)}
+      leading={<IconTile icon={MapPin} />}
+    />
+  );
+}
+
+function MapRow({ onSelect, onOpen, ...rowProps }: MapRowProps & ListRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      accessibilityHint="Shows it on the map"
+      onPress={onSelect}
+      action={
+        <IconButton
+          icon={ChevronRight}
+          aria-label={`Open ${rowProps.title}`}
+          variant="plain"
+          onPress={onOpen}
+        />
+      }
+    />
+  );
+}

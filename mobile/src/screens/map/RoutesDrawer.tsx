@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../components/Chip/Chip';
+import { MapDrawerList } from '../../components/MapDrawer/MapDrawerList';
+import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
+import { formatCount } from '../../domain/format';
+import type { RouteShape } from '../../domain/routeShapes';
+import { DrawerChips } from './DrawerChips';
+import { DrawerHeader } from './DrawerHeader';
+import type { MapActions } from './mapActions';
+import { RouteRow } from './MapRows';
+
+export interface RoutesDrawerProps {
+  shapes: readonly RouteShape[];
+  stopCount: number;
+  actions: MapActions;
+}
+
+export function RoutesDrawer({ shapes, stopCount, actions }: RoutesDrawerProps): ReactElement {
+  const header = (
+    <DrawerHeader
+      title="Routes in view"
+      subtitle={`${formatCount(shapes.length, 'route')} · ${formatCount(stopCount, 'stop')}`}
+    >
+      <DrawerChips
+        items={shapes}
+        renderChip={({ route }) => (
+          <Chip
+            key={route.id}
+            label={route.name}
+            aria-label={`Highlight ${route.name}`}
+            leading={<RouteBadge route={route} />}
+            onPress={() => actions.selectRoute(route)}
+          />
+        )}
+      />
+    </DrawerHeader>
+  );
+  return (
+    <MapDrawerList
+      data={shapes}
+      keyExtractor={({ route }) => route.id}
+      ListHeaderComponent={header}
+      renderItem={({ item: { route } }) => (
+        <RouteRow
+          route={route}
+          position="middle"
+          onSelect={() => actions.selectRoute(route)}
+          onOpen={() => actions.openRoute(route.id)}
+        />
+      )}
+    />
+  );
+}

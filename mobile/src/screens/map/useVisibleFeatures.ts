@@ -1,0 +1,59 @@
+import { useMemo, useState } from 'react';
+import type { MapContent } from '../../domain/mapContent';
+import type { MapViewport } from '../../domain/mapViewport';
+import type { Route } from '../../domain/model';
+import { getRouteStops, type Network } from '../../domain/network';
+import { findShapesInBounds, getRouteShape, type RouteShape } from '../../domain/routeShapes';
+import {
+  createClusterIndexCache,
+  findStopMarkers,
+  type ClusterIndex,
+  type StopMarkers,
+} from '../../domain/stopClusters';
+
+export interface VisibleFeatures {
+  shapes: readonly RouteShape[];
+  markers: StopMarkers;
+  /** The index that the ids of `markers.clusters` refer to. */
+  clusterIndex: ClusterIndex;
+}
+
+/**
+ * Returns the lines and markers in `viewport`; with a `highlightedRoute`, only its stops get
+ * markers. Without a `viewport`, it returns everything, unclustered.
+ */
+export function useVisibleFeatures(
+  network: Network,
+  content: MapContent,
+  highlightedRoute: Route | undefined,
+  viewport: MapViewport | undefined,
+): VisibleFeatures {
+  // A filter has its own cache, so that removing it does not rebuild the index of all stops.
+  const [getFullIndex] = useState(createClusterIndexCache);
+  const [getFilteredIndex] = useState(createClusterIndexCache);
+
+  const stops = useMemo(
+    () =>
+      highlightedRoute
+        ? [...new Set(getRouteStops(network.stops, highlightedRoute))]
+        : content.stops,
+    [network.stops, content.stops, highlightedRoute],
+  );
+  const getIndex = stops.length === network.stops.size ? getFullIndex : getFilteredIndex;
+  const clusterIndex = useMemo(() => getIndex(stops), [getIndex, stops]);
+  const shapes = useMemo(
+    () => content.routes.map(route => getRouteShape(network.stops, route)),
+    [network.stops, content.routes],
+  );
+
+  return useMemo(
+    () => ({
+      shapes: viewport ? findShapesInBounds(shapes, viewport.bounds) : shapes,
+      markers: viewport
+        ? findStopMarkers(clusterIndex, viewport)
+        : { stops, clusters: [], stopCount: stops.length },
+      clusterIndex,
+    }),
+    [shapes, stops, clusterIndex, viewport],
+  );
+}
