@@ -161,3 +161,60 @@ describe('undo', () => {
     expect(undo).toThrow('Your routes have changed since.');
   });
 });
+
+describe('import', () => {
+  test('stamps the record for sync, and keeps the edit time of its content', () => {
+    const { networkStore } = openTestStores(NETWORK);
+
+    expect(networkStore.records.get(ROUTE_KEY)).toMatchObject({
+      isDirty: true,
+      updatedAt: '2027-01-12T08:06:00.000Z',
+      data: { updatedAt: '2027-01-01T00:00:00.000Z' },
+    });
+  });
+
+  test('Replace writes nothing for an identical route', () => {
+    const { actions, entries } = openTestStores(NETWORK);
+    const previousEntries = new Map(entries);
+
+    actions.importContent(toImportContent(NETWORK), REPLACE_OPTIONS);
+
+    expect(entries).toEqual(previousEntries);
+  });
+
+  test('Replace archives a route when only one of its stops changes', () => {
+    const { actions, deletedRoutesStore } = openTestStores(NETWORK);
+    const source = buildNetwork({ routes: [route], stops: [{ ...STOP_A, name: 'Gate' }, STOP_B] });
+
+    actions.importContent(toImportContent(source), REPLACE_OPTIONS);
+
+    expect(deletedRoutesStore.getState().deletedRoutes).toMatchObject([{ routeId: route.id }]);
+  });
+});
+
+describe('restore', () => {
+  function restoreReplacedRoute() {
+    const stores = openTestStores(NETWORK);
+    stores.actions.importContent(NEXT_TERM, REPLACE_OPTIONS);
+    const [entry] = stores.deletedRoutesStore.getState().deletedRoutes;
+    const content = readExportText(stores.deletedRoutesStore.readExport(entry.id));
+    const undo = stores.actions.importContent(content, REPLACE_OPTIONS, entry.id);
+    return { ...stores, entry, undo };
+  }
+
+  test('removes the entry', () => {
+    const { restart, entry } = restoreReplacedRoute();
+
+    expect(restart().deletedRoutesStore.getState().deletedRoutes).not.toContainEqual(entry);
+  });
+
+  test('undo stores the entry again', () => {
+    const { restart, entry, undo } = restoreReplacedRoute();
+
+    undo();
+
+    const { deletedRoutesStore } = restart();
+    expect(deletedRoutesStore.getState().deletedRoutes).toEqual([entry]);
+    expect(readExportText(deletedRoutesStore.readExport(entry.id)).routes).toEqual([route]);
+  });
+});

@@ -1,5 +1,5 @@
 import {
-  findClashingRoutes,
+  findReplacedRoutes,
   planImport,
   type ImportOptions,
 } from '../domain/exportFile/importPlan';
@@ -10,7 +10,14 @@ import { invertChanges, type Network, type NetworkChange } from '../domain/netwo
 import { planFavorite, planRouteDeletion, planRouteSave } from '../domain/networkEdits';
 import { findRouteLimitError } from '../domain/routeLimits';
 import type { Clock } from '../services/types';
-import { archiveRoutes, type DeletedRoutesStore, type DeletionReason } from './deletedRoutesStore';
+import {
+  archiveRoutes,
+  createRemovalWrites,
+  EMPTY_ARCHIVE,
+  type Archive,
+  type DeletedRoutesStore,
+  type DeletionReason,
+} from './deletedRoutesStore';
 import type { NetworkStore } from './networkStore';
 
 /** Reverts an action. Throws an `InputError` if routes or stops have changed since. */
@@ -27,8 +34,11 @@ export interface Actions {
   setFavorite(id: string, isFavorite: boolean): void;
   /** Saves `holidays`, and deletes the other holidays among `replacedDates`. */
   saveHolidays(holidays: readonly Holiday[], replacedDates?: readonly IsoDate[]): void;
-  /** Each route that the import replaces goes to Recently deleted. */
-  importContent(content: ImportContent, options: ImportOptions): Undo;
+  /**
+   * Each route that the import changes goes to Recently deleted. `restoredEntryId` is the entry
+   * there that `content` was read from, which the same commit removes.
+   */
+  importContent(content: ImportContent, options: ImportOptions, restoredEntryId?: string): Undo;
 }
 
 export function createActions(
@@ -38,15 +48,25 @@ export function createActions(
 ): Actions {
   const getNetwork = (): Network => networkStore.getState().network;
 
-  function commitWithArchive(
+  function commitArchives(
+    changes: readonly NetworkChange[],
+    added: Archive,
+    removed: Archive,
+  ): void {
+    const extraWrites = new Map([...added.writes, ...createRemovalWrites(removed.entries)]);
+    networkStore.commitChanges(changes, { extraWrites, keepsEditTimes: true });
+    deletedRoutesStore.updateEntries(added.entries, removed.entries);
+  }
+
+  function commitWithUndo(
     changes: readonly NetworkChange[],
     lostRoutes: readonly Route[],
     reason: DeletionReason,
+    restoredArchive: Archive = EMPTY_ARCHIVE,
   ): Undo {
     const before = getNetwork();
     const archive = archiveRoutes(before, lostRoutes, reason, clock.getNow());
-    networkStore.commitChanges(changes, archive.writes);
-    deletedRoutesStore.addEntries(archive.entries);
+    commitArchives(changes, archive, restoredArchive);
     const after = getNetwork();
 
     return () => {
@@ -54,8 +74,7 @@ export function createActions(
       if (routes !== after.routes || stops !== after.stops) {
         throw new InputError('Your routes have changed since. Restore it from Recently deleted.');
       }
-      networkStore.commitChanges(invertChanges(before, changes));
-      deletedRoutesStore.removeEntries(archive.entries.map(entry => entry.id));
+      commitArchives(invertChanges(before, changes), restoredArchive, archive);
     };
   }
 
@@ -71,11 +90,7 @@ export function createActions(
     deleteRoute(routeId) {
       const network = getNetwork();
       const route = network.routes.get(routeId);
-      return commitWithArchive(
-        planRouteDeletion(network, routeId),
-        route ? [route] : [],
-        'deleted',
-      );
+      return commitWithUndo(planRouteDeletion(network, routeId), route ? [route] : [], 'deleted');
     },
 
     saveStop(stop) {
@@ -94,12 +109,15 @@ export function createActions(
       );
     },
 
-    importContent(content, options) {
+    importContent(content, options, restoredEntryId) {
       const network = getNetwork();
-      const clashingRoutes =
-        options.clashResolution === 'replace' ? findClashingRoutes(network, content) : [];
-      const replacedRoutes = clashingRoutes.flatMap(({ id }) => network.routes.get(id) ?? []);
-      return commitWithArchive(planImport(network, content, options), replacedRoutes, 'replaced');
+      const changes = planImport(network, content, options);
+      return commitWithUndo(
+        changes,
+        findReplacedRoutes(network, content, changes),
+        'replaced',
+        restoredEntryId ? deletedRoutesStore.readArchive(restoredEntryId) : EMPTY_ARCHIVE,
+      );
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { IncomingFile } from '../services/files';
 import type { Services } from '../services/types';
 import { createActions, type Actions } from './actions';
 import { openDeletedRoutesStore, type DeletedRoutesStore } from './deletedRoutesStore';
@@ -22,6 +23,8 @@ export interface DataStores {
 
 export interface AppStores extends DataStores {
   settingsStore: SettingsStore;
+  /** The files that other apps have opened with this one, by the id that Import receives. */
+  openedFiles: Map<string, Promise<IncomingFile>>;
 }
 
 /** Throws `NewerStorageVersionError`, before any write, for data from a newer release. */
@@ -46,5 +49,5 @@ export function openDataStores({
 
 export async function openAppStores(services: StoreServices): Promise<AppStores> {
   const settingsStore = await openSettingsStore(services.settingsStorage, services.device);
-  return { ...openDataStores(services), settingsStore };
+  return { ...openDataStores(services), settingsStore, openedFiles: new Map() };
 }

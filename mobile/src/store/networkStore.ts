@@ -16,6 +16,13 @@ export interface NetworkState {
   network: Network;
 }
 
+export interface CommitOptions {
+  /** Other storage writes that belong to the same atomic commit. */
+  extraWrites?: Writes;
+  /** Keeps each value's own `updatedAt`, for content that is copied rather than edited. */
+  keepsEditTimes?: boolean;
+}
+
 /** The live network. Subscribers run after each commit that changes it. */
 export interface NetworkStore extends Pick<
   StoreApi<NetworkState>,
@@ -23,11 +30,8 @@ export interface NetworkStore extends Pick<
 > {
   /** Every record by storage key, tombstones included. */
   records: ReadonlyMap<string, StoredRecord>;
-  /**
-   * Commits local edits, together with `extraWrites`, as dirty records. If the storage fails, it
-   * throws and nothing changes.
-   */
-  commitChanges(changes: readonly NetworkChange[], extraWrites?: Writes): void;
+  /** Commits local edits as dirty records. If the storage fails, it throws and nothing changes. */
+  commitChanges(changes: readonly NetworkChange[], options?: CommitOptions): void;
 }
 
 export function openNetworkStore(storage: RecordStorage, clock: Clock): NetworkStore {
@@ -52,10 +56,11 @@ export function openNetworkStore(storage: RecordStorage, clock: Clock): NetworkS
     getInitialState,
     subscribe,
     records,
-    commitChanges(changes, extraWrites) {
+    commitChanges(changes, { extraWrites, keepsEditTimes = false } = {}) {
       const now = clock.getNow();
       const editedRecords = changes.flatMap(
-        change => createEditedRecord(change, records.get(getRecordKey(change)), now) ?? [],
+        change =>
+          createEditedRecord(change, records.get(getRecordKey(change)), now, keepsEditTimes) ?? [],
       );
       commitRecords(editedRecords, extraWrites);
     },

@@ -1,6 +1,8 @@
 import { assertFileSize, readExportFile, type ImportContent } from '../domain/exportFile/read';
+import { countUtf8Bytes } from '../domain/exportFile/write';
 import { InputError } from '../domain/InputError';
 import type { IncomingFile } from '../services/files';
+import type { DeletedRoutesStore } from './deletedRoutesStore';
 import { runInSlices } from './runInSlices';
 
 /** Reads and validates an export file without blocking the UI. Rejects with an `InputError`. */
@@ -13,4 +15,11 @@ export async function readImportFile(
     throw new InputError('This file couldn’t be read as text, so it isn’t a Timepoint export.');
   });
   return runInSlices(readExportFile(text), onProgress);
+}
+
+/** Presents an entry of Recently deleted as a file, since restoring it is an import. */
+export function openDeletedRoute(store: DeletedRoutesStore, entryId: string): IncomingFile {
+  const entry = store.getState().deletedRoutes.find(({ id }) => id === entryId);
+  const text = store.readExport(entryId);
+  return { name: entry?.name ?? '', byteCount: countUtf8Bytes(text), readText: async () => text };
 }

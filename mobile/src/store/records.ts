@@ -5,6 +5,10 @@ export type StoredRecord = {
   [Kind in RecordKind]: {
     kind: Kind;
     id: string;
+    /**
+     * When the record was last written: the value that sync compares. `data.updatedAt` is when its
+     * content was last edited, which is earlier after an import or an undo.
+     */
     updatedAt: string;
     /** A tombstone keeps its `data`. */
     deleted: boolean;
@@ -45,6 +49,7 @@ export function createEditedRecord(
   change: NetworkChange,
   previous: StoredRecord | undefined,
   now: Date,
+  keepsEditTime: boolean,
 ): StoredRecord | undefined {
   const data = change.value ?? previous?.data;
   if (!data) {
@@ -59,6 +64,6 @@ export function createEditedRecord(
     deleted: change.value === null,
     isDirty: true,
     syncedUpdatedAt: previous?.syncedUpdatedAt,
-    data: 'updatedAt' in data ? { ...data, updatedAt } : data,
+    data: 'updatedAt' in data && !keepsEditTime ? { ...data, updatedAt } : data,
   } as StoredRecord;
 }

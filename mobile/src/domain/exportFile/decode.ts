@@ -123,6 +123,7 @@ export function decodeRoute(
     return [{ id: schedule.id, dayType, trips: sortTrips(trips), generatorRule }];
   });
 
+  const editInstants = [fileRoute, ...fileSchedules].map(record => Date.parse(record.updatedAt));
   const route: Route = {
     id: fileRoute.id,
     name: fileRoute.name,
@@ -133,7 +134,7 @@ export function decodeRoute(
     serviceRanges: fileRoute.serviceRanges?.length ? fileRoute.serviceRanges : undefined,
     schedules,
     createdAt: new Date(fileRoute.createdAt).toISOString(),
-    updatedAt: new Date(fileRoute.updatedAt).toISOString(),
+    updatedAt: new Date(Math.max(...editInstants)).toISOString(),
   };
   const limitError = findRouteLimitError(route);
   if (limitError) {

@@ -4,6 +4,7 @@ import type { Holiday, Route, Stop } from '../model';
 import type { Network, NetworkChange } from '../network';
 import { planFavorite, planRouteSave } from '../networkEdits';
 import type { ImportContent } from './read';
+import { compareRoutes } from './routeChanges';
 
 export type ClashResolution = 'keepBoth' | 'replace';
 
@@ -40,6 +41,22 @@ export function hasClash(network: Network, content: ImportContent): boolean {
     findClashingRoutes(network, content).length > 0 ||
     findClashingStops(network, content).length > 0
   );
+}
+
+function isSameRoute(local: Route | undefined, incoming: Route): boolean {
+  return local !== undefined && compareRoutes({ local, incoming }).length === 0;
+}
+
+/** Returns the network's version of each clashing route that `changes` alter, or alter a stop of. */
+export function findReplacedRoutes(
+  network: Network,
+  content: ImportContent,
+  changes: readonly NetworkChange[],
+): Route[] {
+  const changedIds = new Set(changes.map(change => change.id));
+  return content.routes
+    .flatMap(({ id }) => network.routes.get(id) ?? [])
+    .filter(route => changedIds.has(route.id) || route.stopIds.some(id => changedIds.has(id)));
 }
 
 export function findNewHolidays(network: Network, content: ImportContent): Holiday[] {
@@ -91,8 +108,13 @@ function planUpserts(network: Network, content: ImportContent): NetworkChange[] 
   const newFavoriteIds = isUpdate
     ? []
     : [...content.favoriteIds].filter(id => !network.stops.has(id));
+  const identicalRouteIds = new Set(
+    content.routes
+      .filter(route => isSameRoute(network.routes.get(route.id), route))
+      .map(route => route.id),
+  );
   return [
-    ...planRouteSave(network, content.routes, stops),
+    ...planRouteSave(network, content.routes, stops).filter(({ id }) => !identicalRouteIds.has(id)),
     ...newFavoriteIds.flatMap(id => planFavorite(network, id, true)),
   ];
 }

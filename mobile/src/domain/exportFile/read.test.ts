@@ -3,7 +3,7 @@ import { SEEDED } from '../../../test/arbitraries';
 import { buildId, buildNetwork, buildRoute, STOP_A, STOP_B } from '../../../test/builders';
 import { exportNetwork, readExportText } from '../../../test/exportFiles';
 import { InputError } from '../InputError';
-import { assertFileSize } from './read';
+import { assertFileSize, UnsupportedFileError } from './read';
 
 const LOOP = buildRoute({ stops: [STOP_A, STOP_B, STOP_A], weekday: ['07:00 07:10 07:27'] });
 const [CLEAN_TEXT] = exportNetwork(buildNetwork({ routes: [LOOP] }));
@@ -161,7 +161,7 @@ test('replacing any one value either imports or throws an InputError', () => {
         outcome = error;
       }
 
-      expect([Array, InputError]).toContain(outcome.constructor);
+      expect([Array, InputError, UnsupportedFileError]).toContain(outcome.constructor);
     },
   );
   fc.assert(property, { ...SEEDED, numRuns: 1000 });

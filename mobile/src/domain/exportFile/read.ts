@@ -35,6 +35,18 @@ interface RouteParts {
 /** The share of the work that is done once everything but the trips is read. */
 const HEADERS_PROGRESS = 0.15;
 
+export const UNSUPPORTED_FILE_TITLE = 'Unsupported file';
+
+/** The file's `formatVersion` is missing or unknown. */
+export class UnsupportedFileError extends InputError {
+  readonly explanation: string;
+
+  constructor(explanation: string) {
+    super(`${UNSUPPORTED_FILE_TITLE}. ${explanation}`);
+    this.explanation = explanation;
+  }
+}
+
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) {
     throw new InputError('This file is over 5 MB. Ask for the routes in several smaller files.');
@@ -61,10 +73,10 @@ function parseJson(text: string): unknown {
 function assertFormatVersion(value: unknown): void {
   const version = (value as { formatVersion?: unknown } | null)?.formatVersion;
   if (typeof version === 'number' && version > FORMAT_VERSION) {
-    throw new InputError('Unsupported file. It comes from a newer Timepoint: update the app.');
+    throw new UnsupportedFileError('It comes from a newer Timepoint: update the app.');
   }
   if (version !== FORMAT_VERSION) {
-    throw new InputError('Unsupported file. It isn’t a Timepoint export.');
+    throw new UnsupportedFileError('It isn’t a Timepoint export.');
   }
 }
 
