@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useOverlayStore, type OverlayEntry } from './overlayStore';
 
@@ -15,6 +15,7 @@ export function Overlay({ placement, onRequestClose, children }: OverlayProps): 
   const id = useId();
   const store = useOverlayStore();
   const screenNavigation = useContext(NavigationContext);
+  const [isHidden, setIsHidden] = useState(false);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -22,15 +23,24 @@ export function Overlay({ placement, onRequestClose, children }: OverlayProps): 
   }, [store, id]);
 
   useLayoutEffect(() => {
-    store
-      .getState()
-      .upsertEntry({ id, content: children, placement, onRequestClose, isClosing: false });
-  }, [store, id, children, placement, onRequestClose]);
+    store.getState().upsertEntry({
+      id,
+      content: children,
+      placement,
+      onRequestClose,
+      isClosing: false,
+      isHidden,
+    });
+  }, [store, id, children, placement, onRequestClose, isHidden]);
 
-  // A link can open another screen under the overlay.
+  // A link or an opened file can cover the screen. What the user typed must be there on return.
   useEffect(
-    () => screenNavigation?.addListener('blur', () => onRequestClose()),
-    [screenNavigation, onRequestClose],
+    () => screenNavigation?.addListener('blur', () => setIsHidden(true)),
+    [screenNavigation],
+  );
+  useEffect(
+    () => screenNavigation?.addListener('focus', () => setIsHidden(false)),
+    [screenNavigation],
   );
 
   return null;

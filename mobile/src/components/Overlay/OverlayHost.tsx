@@ -11,7 +11,7 @@ export interface OverlayHostProps {
 /** Draws the open overlays above `children`, and hides what they cover from screen readers. */
 export function OverlayHost({ children }: OverlayHostProps): ReactElement {
   const { entries, removeEntry } = useStore(useOverlayStore());
-  const topmostEntry = entries.filter(entry => !entry.isClosing).at(-1);
+  const topmostEntry = entries.filter(entry => !entry.isClosing && !entry.isHidden).at(-1);
 
   // The most recent listener runs first, so this one takes precedence over the navigator's.
   useEffect(() => {

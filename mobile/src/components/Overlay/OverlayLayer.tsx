@@ -24,7 +24,7 @@ export interface OverlayLayerProps {
 
 /** The scrim and the animated panel of one overlay. */
 export function OverlayLayer({ entry, isTopmost, onExited }: OverlayLayerProps): ReactElement {
-  const { id, content, placement, onRequestClose, isClosing } = entry;
+  const { id, content, placement, onRequestClose, isClosing, isHidden } = entry;
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const { isTablet } = useWindowLayout();
@@ -51,6 +51,7 @@ export function OverlayLayer({ entry, isTopmost, onExited }: OverlayLayerProps):
         StyleSheet.absoluteFill,
         { backgroundColor: colors.scrim },
         isClosing && styles.inert,
+        isHidden && styles.hidden,
         fadeStyle,
       ]}
     >
@@ -92,6 +93,7 @@ export function OverlayLayer({ entry, isTopmost, onExited }: OverlayLayerProps):
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   inert: { pointerEvents: 'none' },
   area: { flex: 1, pointerEvents: 'box-none' },
   dockedArea: { justifyContent: 'flex-end', paddingTop: spacing.xl },

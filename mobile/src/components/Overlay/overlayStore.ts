@@ -10,6 +10,8 @@ export interface OverlayEntry {
   onRequestClose(): void;
   /** True during the exit animation. */
   isClosing: boolean;
+  /** True while another screen covers the overlay's own. The content stays mounted. */
+  isHidden: boolean;
 }
 
 export interface OverlayState {
