@@ -2,14 +2,17 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { OverlayProvider } from '../components/Overlay/OverlayProvider';
 import type { Theme } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
+import type { StackParamList } from './types';
+import { useOpenedFiles } from './useOpenedFiles';
 
 function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   return {
@@ -28,8 +31,13 @@ function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 export function AppNavigation(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const navigation = useNavigationContainerRef<StackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useOpenedFiles(navigation, isReady);
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}

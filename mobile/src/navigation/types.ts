@@ -20,7 +20,8 @@ export type StackParamList = {
   StopEditor: { stopId: string };
   ScheduleEditor: { routeId: string; dayType: DayType };
   Holidays: undefined;
-  Import: undefined;
+  /** Without an id, the user picks a file. `deletedRouteId` is an entry of Recently deleted. */
+  Import: { openedFileId?: string; deletedRouteId?: string } | undefined;
   /** `routeIds` are the routes that start selected. */
   Export: { routeIds?: readonly string[] } | undefined;
   RecentlyDeleted: undefined;

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
+import { RescueExport } from './RescueExport';
 
 export type FailureCause = 'newerVersion' | 'storage' | 'crash';
 
@@ -45,6 +46,7 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactElem
     <Screen>
       <EmptyState {...emptyStateProps}>
         {retryLabel && <Button label={retryLabel} icon={RotateCcw} onPress={onRetry} />}
+        {cause === 'crash' && <RescueExport />}
       </EmptyState>
     </Screen>
   );

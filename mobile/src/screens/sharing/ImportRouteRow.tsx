@@ -1,0 +1,73 @@
+import Equal from 'lucide-react-native/icons/equal';
+import History from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card/Card';
+import { Icon } from '../../components/Icon/Icon';
+import { ListRow } from '../../components/ListRow/ListRow';
+import type { RowPosition } from '../../components/ListRow/rowPosition';
+import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
+import { Tag } from '../../components/Tag/Tag';
+import { Text } from '../../components/Text/Text';
+import type { RoutePreview } from '../../domain/exportFile/importPreview';
+import type { Network } from '../../domain/network';
+import { sizes, spacing } from '../../theme/tokens';
+import { describeChange, type ChangeLine } from './changeLines';
+import { formatRouteSize } from './routeText';
+
+export interface ImportRouteRowProps {
+  preview: RoutePreview;
+  stops: Network['stops'];
+  position: RowPosition;
+}
+
+export function ImportRouteRow({ preview, stops, position }: ImportRouteRowProps): ReactElement {
+  const { route, isNew, changes, isOlder } = preview;
+  const subtitle = formatRouteSize(route);
+  const status = isNew ? 'New' : 'You have this';
+  return (
+    <ListRow
+      title={route.name}
+      subtitle={subtitle}
+      aria-label={`${route.name}, ${subtitle}, ${status}`}
+      position={position}
+      leading={<RouteBadge route={route} />}
+      trailing={<Tag label={status} tone={isNew ? 'accent' : 'warning'} />}
+    >
+      {(!isNew || changes.length > 0) && (
+        <Card variant="inset">
+          {isOlder && <ChangeRow icon={History} text="Older than your version" color="warning" />}
+          {changes.length === 0 && (
+            <ChangeRow icon={Equal} text="Same as yours" color="textSecondary" />
+          )}
+          {changes.map((change, index) => (
+            <ChangeRow key={index} {...describeChange(change, stops)} />
+          ))}
+        </Card>
+      )}
+    </ListRow>
+  );
+}
+
+interface ChangeRowProps extends ChangeLine {
+  color?: 'text' | 'textSecondary' | 'warning';
+}
+
+function ChangeRow({ icon, text, color = 'text' }: ChangeRowProps): ReactElement {
+  return (
+    <View style={styles.change}>
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} size={sizes.smallIcon} />
+      </View>
+      <Text color={color} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: 2.5 },
+  text: { flex: 1 },
+});
