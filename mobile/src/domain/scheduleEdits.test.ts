@@ -1,5 +1,19 @@
 import { buildRoute, buildTrip } from '../../test/builders';
-import { appendTrips, findTripError, replaceTrips, setTrips, setTripTime } from './scheduleEdits';
+import {
+  appendTrips,
+  copyTrips,
+  duplicateTrip,
+  findShiftError,
+  findTimeError,
+  findTripConflict,
+  findTripError,
+  moveTripTime,
+  replaceTrips,
+  setTrips,
+  setTripTime,
+  shiftTrip,
+  suggestStartMinutes,
+} from './scheduleEdits';
 
 test('setTrips keeps one schedule, with the same id, per day type', () => {
   const route = buildRoute({ weekday: ['07:00 07:10'] });
@@ -64,4 +78,82 @@ test.each([
   ['27:50 28:00', 1],
 ])('findTripError reports %s at index %i', (times, expectedIndex) => {
   expect(findTripError(buildTrip(times)).stopIndex).toBe(expectedIndex);
+});
+
+test('setTripTime moves a first time forward across midnight', () => {
+  expect(setTripTime(buildTrip('23:58 24:10'), 0, 3).stopMinutes).toEqual([1443, 1450]);
+});
+
+test('moveTripTime moves only the later times', () => {
+  expect(moveTripTime(buildTrip('07:00 07:10 - 07:30'), 1, 435).stopMinutes).toEqual([
+    420,
+    435,
+    null,
+    455,
+  ]);
+});
+
+test('shiftTrip keeps the id and the skipped stops', () => {
+  const trip = buildTrip('07:00 - 07:30');
+
+  expect(shiftTrip(trip, -5)).toEqual({ id: trip.id, stopMinutes: [415, null, 445] });
+});
+
+test.each([
+  [1, 'This time is later than the stop after it.'],
+  [2, 'This time is earlier than the stop before it.'],
+])('findTimeError words the error for the edited stop index %i', (stopIndex, expected) => {
+  expect(findTimeError(buildTrip('07:00 07:40 07:30'), stopIndex)).toBe(expected);
+});
+
+test.each([
+  [-10, undefined],
+  [-11, 'A time must be between 00:00 and 03:59 the next day.'],
+  [9, undefined],
+  [10, 'A time must be between 00:00 and 03:59 the next day.'],
+  [NaN, 'Enter a whole number of minutes.'],
+])('findShiftError checks a shift of %d minutes', (minuteCount, expected) => {
+  const trips = [buildTrip('00:10 00:20'), buildTrip('27:40 27:50')];
+
+  expect(findShiftError(trips, minuteCount)).toBe(expected);
+});
+
+test('findTripConflict allows the same times on other days only', () => {
+  const trips = [buildTrip('07:00 07:10')];
+
+  expect(findTripConflict(trips, buildTrip('07:00 07:10'))).toBe(
+    'The schedule already has this trip.',
+  );
+  expect(findTripConflict(trips, buildTrip('07:00 07:10', { daysOfWeek: [3] }))).toBeUndefined();
+});
+
+test('copyTrips keeps the days that the day type allows, under a new id', () => {
+  const trip = buildTrip('07:00 07:10', { daysOfWeek: [3] });
+
+  const [copy] = copyTrips([trip], 'holiday');
+
+  expect(copy.daysOfWeek).toEqual([3]);
+  expect(copy.id).not.toBe(trip.id);
+});
+
+test('copyTrips merges trips that differ only in days that the day type lacks', () => {
+  const trips = [[1], [3]].map(daysOfWeek => buildTrip('07:00 07:10', { daysOfWeek }));
+
+  expect(copyTrips(trips, 'weekend')).toMatchObject([
+    { stopMinutes: [420, 430], daysOfWeek: undefined },
+  ]);
+});
+
+test.each([
+  [[], 420],
+  [['08:00 08:10'], 510],
+  [['08:00 08:10', '08:20 08:30'], 520],
+])('suggestStartMinutes continues %j', (times, expected) => {
+  expect(suggestStartMinutes(times.map(time => buildTrip(time)))).toBe(expected);
+});
+
+test('duplicateTrip starts halfway to the next trip', () => {
+  const trips = [buildTrip('08:00 08:10'), buildTrip('09:00 09:10')];
+
+  expect(duplicateTrip(trips, trips[0]).stopMinutes).toEqual([510, 520]);
 });

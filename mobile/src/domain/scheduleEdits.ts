@@ -67,22 +67,18 @@ export function replaceTrips(trips: readonly Trip[], newTrips: readonly Trip[]):
  * Reads `minutes` as the next day when it is earlier than `previousMinutes` and that reading fits
  * the service day: 00:05 after 23:59 is 1445. A step back of under 12 hours stays an earlier time.
  */
-export function continuePastMidnight(minutes: number, previousMinutes: number | undefined): number {
+export function continuePastMidnight(minutes: number, previousMinutes: number): number {
   const nextDayMinutes = minutes + MINUTES_PER_DAY;
   const hasCrossedMidnight =
-    previousMinutes !== undefined &&
-    previousMinutes - minutes > MINUTES_PER_DAY / 2 &&
-    nextDayMinutes <= MAX_SERVICE_MINUTES;
+    previousMinutes - minutes > MINUTES_PER_DAY / 2 && nextDayMinutes <= MAX_SERVICE_MINUTES;
   return hasCrossedMidnight ? nextDayMinutes : minutes;
 }
 
 /** Sets or clears one time. The result may be invalid: check it with `findTripError`. */
 export function setTripTime(trip: Trip, stopIndex: number, minutes: number | null): Trip {
-  const startMinutes = getStartMinutes(trip);
-  // The first time has no predecessor, but a trip that started after midnight stays there.
+  // The first time has no predecessor, so it continues from the trip's current start.
   const previousMinutes =
-    listTimes(trip.stopMinutes.slice(0, stopIndex)).at(-1) ??
-    (startMinutes >= MINUTES_PER_DAY ? startMinutes : undefined);
+    listTimes(trip.stopMinutes.slice(0, stopIndex)).at(-1) ?? getStartMinutes(trip);
   const value = minutes === null ? null : continuePastMidnight(minutes, previousMinutes);
   return {
     ...trip,

@@ -1,6 +1,6 @@
 import type { StopMinutes } from './model';
 
-/** One visit in the editor. A skipped visit keeps its `minutes`, so serving it again restores them. */
+/** One visit in the editor. A skipped visit keeps its `minutes` for when it is served again. */
 export interface StopOffset {
   minutes: number;
   isSkipped: boolean;

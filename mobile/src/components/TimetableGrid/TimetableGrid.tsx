@@ -25,7 +25,7 @@ export interface TimetableGridProps {
   trips: readonly Trip[];
   /** Short text under a trip's number, such as "Wed only". */
   getCaption?(trip: Trip): string | undefined;
-  /** The grid scrolls to this trip when it mounts, and whenever the trip is out of view after a change. */
+  /** Scrolled into view on mount, and when its position changes. */
   highlightedTripId?: string;
   /** Above this height the rows scroll. Defaults to half of the window. */
   maxHeight?: number;

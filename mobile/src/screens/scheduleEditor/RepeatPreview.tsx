@@ -7,14 +7,17 @@ import { formatDaysOfWeek } from '../../domain/daysOfWeek';
 import { formatCount } from '../../domain/format';
 import type { EditorProps } from './useScheduleEditor';
 
-export function RepeatPreview({ editor }: EditorProps): ReactElement {
+export function RepeatPreview({ editor }: EditorProps): ReactElement | null {
   const { generatorResult: result, stopNames, dayType } = editor;
-  if (!result || result.error) {
+  if (!result) {
+    return null;
+  }
+  if (result.error) {
     return (
       <>
         <SectionLabel>Preview</SectionLabel>
         <Card>
-          <Text color="textSecondary">Correct the error above to see the trips.</Text>
+          <Text color="textSecondary">{`No trips to show. ${result.error.message}`}</Text>
         </Card>
       </>
     );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { FieldError } from '../../components/FieldError/FieldError';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
@@ -7,6 +8,8 @@ import { DAY_TYPE_LABELS, formatCount, formatNameList } from '../../domain/forma
 import type { GeneratorForm } from '../../domain/generatorForm';
 import type { SavePlan } from '../../domain/scheduleDraft';
 import { getTrips } from '../../domain/trips';
+import { spacing } from '../../theme/tokens';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { EditorProps } from './useScheduleEditor';
 
 /** "9 weekday trips and no weekend trips" */
@@ -27,13 +30,15 @@ interface SaveBarProps extends EditorProps {
 /** States what the save button will write, across all day types. */
 export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
   const { generatorResult, savePlan, trips, form } = editor;
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isPlanEmpty = savePlan.dayTypes.length === 0;
   const duplicateCount = generatorResult?.error ? 0 : (generatorResult?.duplicateCount ?? 0);
   const duplicateText =
     duplicateCount > 0 ? ` Skips ${formatCount(duplicateCount, 'duplicate')}.` : '';
   return (
     <>
-      {generatorResult && trips.length > 0 && (
+      {/* With the keyboard open, a small phone needs this height for the focused field. */}
+      {generatorResult && trips.length > 0 && !isKeyboardVisible && (
         <SegmentedControl<GeneratorForm['mergeMode']>
           aria-label="Existing trips"
           segments={[
@@ -47,7 +52,13 @@ export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
       {/* An error in the visible form is shown beside its field. */}
       {savePlan.error && !generatorResult?.error && <FieldError message={savePlan.error} />}
       {!savePlan.error && !isPlanEmpty && (
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.summary}
+        >
           {`Saves ${describeSavePlan(savePlan)}.${duplicateText}`}
         </Text>
       )}
@@ -59,3 +70,7 @@ export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginVertical: -spacing.xs },
+});

@@ -1,8 +1,8 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -24,25 +24,15 @@ export function ScheduleEditorScreen({
     setDraftStopsKey(stopsKey);
   }
 
+  if (!route) {
+    return <DeletedRecordScreen kind="route" />;
+  }
   if (hasEnoughStops && stopsKey === draftStopsKey) {
     return <ScheduleEditor route={route} initialDayType={params.dayType} />;
   }
   return (
-    <Screen header={<ScreenHeader title="Schedule" subtitle={route?.name} leading="close" />}>
-      {!route && (
-        <EmptyState
-          icon={RouteOff}
-          tone="neutral"
-          title="This route was deleted"
-          message="You can restore it from Recently deleted, in Settings."
-        >
-          <Button
-            label="Go to Routes"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Routes' })}
-          />
-        </EmptyState>
-      )}
-      {route && !hasEnoughStops && (
+    <Screen header={<ScreenHeader title="Schedule" subtitle={route.name} leading="close" />}>
+      {!hasEnoughStops && (
         <EmptyState
           icon={MapPinPlus}
           title="Add stops first"

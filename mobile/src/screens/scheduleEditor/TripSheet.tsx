@@ -4,7 +4,12 @@ import { Sheet } from '../../components/Sheet/Sheet';
 import { formatDuration, formatServiceTime, isNextDay } from '../../domain/format';
 import { MINUTES_PER_DAY } from '../../domain/limits';
 import type { Trip } from '../../domain/model';
-import { findTripConflict, findTripError, shiftTrip } from '../../domain/scheduleEdits';
+import {
+  continuePastMidnight,
+  findTripConflict,
+  findTripError,
+  shiftTrip,
+} from '../../domain/scheduleEdits';
 import { getDurationMinutes, getStartMinutes } from '../../domain/trips';
 import { useSettings } from '../../hooks/useSettings';
 import { DaysOfWeekField } from './DaysOfWeekField';
@@ -32,11 +37,9 @@ export function TripSheet({
 }: TripSheetProps): ReactElement {
   const { use24h } = useSettings();
   const initialStart = getStartMinutes(trip);
-  const [clockMinutes, setClockMinutes] = useState(initialStart % MINUTES_PER_DAY);
-  const [startsNextDay, setStartsNextDay] = useState(isNextDay(initialStart));
+  const [start, setStart] = useState(initialStart);
   const [daysOfWeek, setDaysOfWeek] = useState(trip.daysOfWeek);
 
-  const start = clockMinutes + (startsNextDay ? MINUTES_PER_DAY : 0);
   const editedTrip = { ...shiftTrip(trip, start - initialStart), daysOfWeek };
   const error = findTripError(editedTrip)?.message ?? findTripConflict(editor.trips, editedTrip);
   const duration = getDurationMinutes(trip);
@@ -56,11 +59,15 @@ export function TripSheet({
     >
       <SteppedTimeField
         label="Start"
-        value={clockMinutes}
+        value={start}
         error={error}
-        onChange={setClockMinutes}
+        onChange={minutes => setStart(continuePastMidnight(minutes, start))}
       />
-      <SwitchField label="Starts next day" value={startsNextDay} onChange={setStartsNextDay} />
+      <SwitchField
+        label="Starts next day"
+        value={isNextDay(start)}
+        onChange={value => setStart((start % MINUTES_PER_DAY) + (value ? MINUTES_PER_DAY : 0))}
+      />
       <DaysOfWeekField dayType={editor.dayType} value={daysOfWeek} onChange={setDaysOfWeek} />
     </Sheet>
   );

@@ -35,7 +35,7 @@ export interface ScheduleEditorState {
   setDayType(dayType: DayType): void;
   setMode(mode: EditorMode): Promise<void>;
   updateForm(changes: Partial<GeneratorForm>): void;
-  /** Lists `edit.trips` and shows them. Over a size limit, it tells the user and changes nothing. */
+  /** Lists and shows `edit.trips`. Over a size limit, it only tells the user. */
   applyEdit(edit: ScheduleEdit, dayType?: DayType): void;
 }
 
