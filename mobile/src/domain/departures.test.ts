@@ -1,11 +1,5 @@
 import { buildNetwork, buildRoute, buildTrip, STOP_A, STOP_B } from '../../test/builders';
-import {
-  findBoardingDepartures,
-  findNextDepartures,
-  findNextRouteDeparture,
-  findNextRouteServiceDate,
-  findNextStopServiceDate,
-} from './departures';
+import { findBoardingDepartures, findNextDepartures, findNextRouteDeparture } from './departures';
 import { formatClockTime, getCountdown } from './format';
 import { applyChanges } from './network';
 
@@ -133,22 +127,4 @@ test('findNextRouteDeparture starts at the first stop that the trip serves', () 
   const departure = findNextRouteDeparture(buildNetwork({ routes: [route] }), route, TUESDAY_08_06);
 
   expect(departure).toMatchObject({ stopIndex: 1, minutes: 540 });
-});
-
-describe('next service date', () => {
-  const buildTermRoute = startDate =>
-    buildRoute({ weekday: ['07:30 07:50'], serviceRanges: [{ startDate, endDate: '2030-01-01' }] });
-
-  test('is the first weekday of the next term', () => {
-    const route = buildTermRoute('2027-09-04');
-    const network = buildNetwork({ routes: [route] });
-
-    expect(findNextRouteServiceDate(network, route, TUESDAY_08_06)).toBe('2027-09-06');
-  });
-
-  test('is absent when service resumes after more than a year', () => {
-    const network = buildNetwork({ routes: [buildTermRoute('2028-02-01')] });
-
-    expect(findNextStopServiceDate(network, STOP_A.id, TUESDAY_08_06)).toBeUndefined();
-  });
 });

@@ -1,9 +1,7 @@
-import { toIsoDate } from './dates';
 import { MAX_SERVICE_MINUTES } from './limits';
 import type { IsoDate, Route } from './model';
 import type { Network } from './network';
 import {
-  findNextServiceDay,
   isTripRunning,
   listSearchDays,
   SEARCH_DAY_COUNT,
@@ -136,29 +134,11 @@ export function findNextRouteDeparture(
   return searchDepartures(network, getStartTimeIndex(route), { now, limit: 1 })[0];
 }
 
-function findNextServiceDate(network: Network, index: TimeIndex, now: Date): IsoDate | undefined {
-  if (Object.values(index).every(times => times.length === 0)) {
-    return undefined;
-  }
-  return findNextServiceDay(toIsoDate(now), network.holidays, day =>
-    index[day.dayType].some(({ route, trip }) => isTripRunning(route, trip, day)),
-  )?.date;
+export function getDepartureStopId({ route, stopIndex }: ScheduledTime): string {
+  return route.stopIds[stopIndex] ?? '';
 }
 
-/** Returns the first date after today, within a year, on which a trip serves the stop. */
-export function findNextStopServiceDate(
-  network: Network,
-  stopId: string,
-  now: Date,
-): IsoDate | undefined {
-  return findNextServiceDate(network, getStopTimeIndex(network, stopId), now);
-}
-
-/** Returns the first date after today, within a year, on which `route` runs. */
-export function findNextRouteServiceDate(
-  network: Network,
-  route: Route,
-  now: Date,
-): IsoDate | undefined {
-  return findNextServiceDate(network, getStartTimeIndex(route), now);
+/** Returns a string that identifies `departure` among all others. */
+export function getDepartureKey({ route, trip, stopIndex, serviceDate }: Departure): string {
+  return `${route.id}/${trip.id}/${stopIndex}/${serviceDate}`;
 }

@@ -1,11 +1,15 @@
+import { buildNetwork, buildRoute, buildTrip, STOP_A, STOP_B, STOP_C } from '../../test/builders';
 import {
   formatCount,
+  formatDirection,
   formatDistance,
   formatDuration,
   formatNameList,
   formatServiceTime,
+  formatSpokenTime,
   getBadgeText,
   getCountdown,
+  joinDetails,
 } from './format';
 
 test.each([
@@ -71,4 +75,32 @@ test.each([
   [998, '1.0 km'],
 ])('formatDistance(%i) is %s', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-12T08:06', 'now, 08:06'],
+  ['2027-01-12T08:07', 'in 1 minute, 08:07'],
+  ['2027-01-12T09:06', 'at 09:06'],
+  ['2027-01-13T07:12', 'tomorrow at 07:12'],
+])('formatSpokenTime reads %s as "%s"', (time, expected) => {
+  const now = new Date('2027-01-12T08:06');
+
+  expect(formatSpokenTime(new Date(time).getTime(), now, true)).toBe(expected);
+});
+
+describe('formatDirection', () => {
+  const route = buildRoute({ stops: [STOP_A, STOP_B, STOP_C] });
+  const { stops } = buildNetwork({ routes: [route] });
+
+  test('keeps a label as typed', () => {
+    expect(formatDirection(stops, { ...route, direction: 'Clockwise' })).toBe('Clockwise');
+  });
+
+  test('names the last stop that the trip serves when there is no label', () => {
+    expect(formatDirection(stops, route, buildTrip('07:00 07:10 -'))).toBe('to B');
+  });
+});
+
+test('joinDetails keeps a number after a right-to-left name in its own part', () => {
+  expect(joinDetails('to محطة', undefined, '4.2 km')).toBe('to محطة\u200e · 4.2 km');
 });

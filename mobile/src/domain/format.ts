@@ -2,9 +2,14 @@ import { format } from 'date-fns/format';
 import { countDaysBetween, toIsoDate, toLocalDate } from './dates';
 import { floorToMinute, MILLISECONDS_PER_MINUTE } from './departures';
 import { MINUTES_PER_DAY } from './limits';
-import type { Coordinate, DayType, IsoDate } from './model';
+import type { Coordinate, DayType, IsoDate, Route, Trip } from './model';
+import { getStopName, type Network } from './network';
+import { findLastStopIndex } from './trips';
 
 const COUNTDOWN_LIMIT_MINUTES = 60;
+/** The Hebrew and Arabic blocks, and those between them. */
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 export const DAY_TYPE_LABELS: Record<DayType, string> = {
   weekday: 'Weekday',
@@ -66,6 +71,35 @@ export function getCountdown(departsAt: number, now: Date, use24h: boolean): Cou
     clockTime: formatClockTime(departsAt, use24h),
     dayLabel: date === toIsoDate(now) ? undefined : formatRelativeDate(date, now),
   };
+}
+
+/** For screen readers: "now, 08:06", "in 6 minutes, 08:12" or "tomorrow at 07:12". */
+export function formatSpokenTime(departsAt: number, now: Date, use24h: boolean): string {
+  const countdown = getCountdown(departsAt, now, use24h);
+  const clockTime = formatClockTime(departsAt, use24h);
+  switch (countdown.kind) {
+    case 'now':
+      return `now, ${clockTime}`;
+    case 'minutes':
+      return `in ${formatCount(countdown.minuteCount, 'minute')}, ${clockTime}`;
+    case 'clock':
+      return countdown.dayLabel ? `${countdown.dayLabel} at ${clockTime}` : `at ${clockTime}`;
+  }
+}
+
+/** Returns the route's direction label as typed, or else "to" the last stop of `trip` or `route`. */
+export function formatDirection(stops: Network['stops'], route: Route, trip?: Trip): string {
+  const lastStopIndex = trip ? findLastStopIndex(trip) : route.stopIds.length - 1;
+  return route.direction || `to ${getStopName(stops, route.stopIds[lastStopIndex])}`;
+}
+
+/** Joins the parts that are set: "6 stops · next 08:09". */
+export function joinDetails(...parts: (string | false | undefined)[]): string {
+  // Without the mark, a right-to-left name would pull the number after it to its own left side.
+  const separator = parts.some(part => part && RIGHT_TO_LEFT_LETTER.test(part))
+    ? `${LEFT_TO_RIGHT_MARK} · `
+    : ' · ';
+  return parts.filter(Boolean).join(separator);
 }
 
 /** "50,000" */

@@ -1,5 +1,5 @@
 import { buildNetwork, buildRoute, STOP_A, STOP_B } from '../../test/builders';
-import { buildHomeSummary } from './home';
+import { buildHomeSummary, getGreeting } from './home';
 
 const NOW = new Date('2027-01-12T08:06');
 const route = buildRoute({
@@ -30,4 +30,13 @@ test('without favourite stops, favourite routes come first and the rest by time'
   const names = buildHomeSummary(network, NOW).routes.map(item => item.route.name);
 
   expect(names).toEqual(['Late', 'North Campus', 'Noon', 'Idle']);
+});
+
+test.each([
+  ['03:59', 'Good evening'],
+  ['04:00', 'Good morning'],
+  ['12:00', 'Good afternoon'],
+  ['18:00', 'Good evening'],
+])('the greeting at %s is "%s"', (time, expected) => {
+  expect(getGreeting(new Date(`2027-01-12T${time}`))).toBe(expected);
 });

@@ -1,7 +1,9 @@
 import { findBoardingDepartures, findNextRouteDeparture, type Departure } from './departures';
 import type { Route, Stop } from './model';
 import type { Network } from './network';
+import { describeNoService, type NoServiceText } from './serviceStatus';
 import { compareByName } from './text';
+import { getStartTimeIndex, getStopTimeIndex } from './timeIndex';
 
 const DEPARTURES_PER_FAVORITE_STOP = 3;
 
@@ -20,6 +22,14 @@ export interface HomeSummary {
   nextDeparture: Departure | undefined;
   favoriteStops: StopDepartures[];
   routes: RouteDeparture[];
+}
+
+export function getGreeting(now: Date): string {
+  const hour = now.getHours();
+  if (hour < 4 || hour >= 18) {
+    return 'Good evening';
+  }
+  return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
 
 export function listFavoriteStops(network: Network): Stop[] {
@@ -65,4 +75,17 @@ export function buildHomeSummary(network: Network, now: Date): HomeSummary {
   }
   const routes = listRouteDepartures(network, now);
   return { nextDeparture: routes.find(item => item.departure)?.departure, favoriteStops, routes };
+}
+
+/** Describes a `summary` that has no `nextDeparture`. */
+export function describeHomeNoService(
+  network: Network,
+  { favoriteStops, routes }: HomeSummary,
+  now: Date,
+): NoServiceText {
+  const indexes = [
+    ...favoriteStops.map(({ stop }) => getStopTimeIndex(network, stop.id)),
+    ...routes.map(({ route }) => getStartTimeIndex(route)),
+  ];
+  return describeNoService(network, indexes, now);
 }
