@@ -17,6 +17,10 @@ type AccessibilityProps = Pick<
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
+  /** `cardTitle` is for the row that heads a group. */
+  titleVariant?: 'rowTitle' | 'cardTitle';
+  /** A line of plain text between the title and the subtitle. */
+  description?: string;
   /** Monospaced metadata under the title. */
   subtitle?: string;
   /** From `getRowPosition`. Adjacent rows then look like one card, with dividers. */
@@ -34,7 +38,7 @@ export interface ListRowProps extends AccessibilityProps {
   onPress?(): void;
   onLongPress?(): void;
   isDisabled?: boolean;
-  /** Defaults to the title and the subtitle. */
+  /** Defaults to the row's texts. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,6 +46,8 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   titleColor,
+  titleVariant = 'rowTitle',
+  description,
   subtitle,
   position = 'only',
   leading,
@@ -53,7 +59,7 @@ export function ListRow({
   onPress,
   onLongPress,
   isDisabled,
-  'aria-label': ariaLabel = subtitle ? `${title}, ${subtitle}` : title,
+  'aria-label': ariaLabel = [title, description, subtitle].filter(Boolean).join(', '),
   style,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
@@ -67,9 +73,14 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={lineCount}>
+        <Text variant={titleVariant} color={titleColor} numberOfLines={lineCount}>
           {title}
         </Text>
+        {description ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
+            {description}
+          </Text>
+        ) : null}
         {subtitle ? (
           <Text variant="meta" color="textMuted" numberOfLines={lineCount}>
             {subtitle}

@@ -1,7 +1,54 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner/Banner';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { formatCount, formatDate, joinDetails } from '../../domain/format';
+import { getGreeting } from '../../domain/home';
+import { resolveToday } from '../../domain/serviceDays';
+import { useAppStores } from '../../hooks/useAppStores';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useNow } from '../../hooks/useNow';
+import { HomeList } from './HomeList';
+import { Welcome } from './Welcome';
+
+/** Returns the warning about unreadable records, until the user dismisses it. */
+function useQuarantineBanner(): ReactElement | null {
+  const { quarantinedCount } = useAppStores();
+  const [isDismissed, setIsDismissed] = useState(false);
+  return useMemo(
+    () =>
+      quarantinedCount > 0 && !isDismissed ? (
+        <Banner
+          variant="warning"
+          title={`${formatCount(quarantinedCount, 'saved item')} couldn’t be read`}
+          message="Everything else is intact. If a route or a stop is missing, import its file again."
+          action={{ label: 'Dismiss', onPress: () => setIsDismissed(true) }}
+        />
+      ) : null,
+    [quarantinedCount, isDismissed],
+  );
+}
 
 export function HomeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Timepoint" />} />;
+  const network = useFocusedValue(useNetwork());
+  const now = useFocusedValue(useNow());
+  const banner = useQuarantineBanner();
+
+  if (network.routes.size === 0) {
+    return (
+      <Screen header={<ScreenHeader title="Timepoint" subtitle="your routes, your timetable" />}>
+        {banner}
+        <Welcome />
+      </Screen>
+    );
+  }
+
+  const { date, dayType } = resolveToday(now, network.holidays);
+  const subtitle = joinDetails(formatDate(date), `${dayType} service`);
+  return (
+    <Screen layout="fixed" header={<ScreenHeader title={getGreeting(now)} subtitle={subtitle} />}>
+      <HomeList network={network} now={now} banner={banner} />
+    </Screen>
+  );
 }

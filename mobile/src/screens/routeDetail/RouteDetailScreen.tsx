@@ -1,7 +1,97 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CollapsibleText } from '../../components/CollapsibleText/CollapsibleText';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
+import { MapDrawer } from '../../components/MapDrawer/MapDrawer';
+import { MapDrawerList } from '../../components/MapDrawer/MapDrawerList';
+import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
+import { MIN_SCHEDULED_STOP_COUNT } from '../../domain/limits';
+import type { Route } from '../../domain/model';
+import type { Network } from '../../domain/network';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useNow } from '../../hooks/useNow';
+import type { StackScreenProps } from '../../navigation/types';
+import { sizes, spacing } from '../../theme/tokens';
+import { LineStopRow } from './LineStopRow';
+import { RouteActions } from './RouteActions';
+import { RouteControls } from './RouteControls';
+import { RouteDetailMap } from './RouteDetailMap';
+import { RouteHeading } from './RouteHeading';
+import { TripPicker } from './TripPicker';
+import { useTripSelection } from './useTripSelection';
 
-export function RouteDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Route" leading="back" />} />;
+/** The collapsed drawer fits the header and the first stops; the map takes the rest. */
+const HEADER_HEIGHT = 232;
+const MAX_PEEK_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 16;
+
+export function RouteDetailScreen({
+  route: { params },
+}: StackScreenProps<'RouteDetail'>): ReactElement {
+  const network = useFocusedValue(useNetwork());
+  const now = useFocusedValue(useNow());
+  const route = network.routes.get(params.routeId);
+  return route ? (
+    <RouteDetail key={route.id} network={network} route={route} now={now} />
+  ) : (
+    <DeletedRecordScreen kind="route" />
+  );
 }
+
+interface RouteDetailProps {
+  network: Network;
+  route: Route;
+  now: Date;
+}
+
+const RouteDetail = memo(function RouteDetailView({
+  network,
+  route,
+  now,
+}: RouteDetailProps): ReactElement {
+  const selection = useTripSelection(network, route, now);
+  const { option } = selection;
+  const peekRowCount = Math.min(route.stopIds.length, MAX_PEEK_ROW_COUNT);
+
+  const header = (
+    <View style={styles.header}>
+      <RouteHeading route={route} stops={network.stops} trip={option?.trip} />
+      {route.description ? <CollapsibleText text={route.description} /> : null}
+      {route.stopIds.length < MIN_SCHEDULED_STOP_COUNT ? (
+        <NoServiceNotice
+          variant="inset"
+          title="Not enough stops yet"
+          message={`A route needs at least ${MIN_SCHEDULED_STOP_COUNT} stops before it can have a schedule.`}
+        />
+      ) : (
+        <TripPicker network={network} route={route} now={now} selection={selection} />
+      )}
+    </View>
+  );
+
+  return (
+    <MapDrawer
+      renderMap={padding => (
+        <RouteDetailMap route={route} stops={network.stops} padding={padding} />
+      )}
+      topControls={<RouteControls route={route} isFavorite={network.favorites.has(route.id)} />}
+      peekHeight={HEADER_HEIGHT + peekRowCount * sizes.touchTarget}
+      footer={<RouteActions route={route} selection={selection} />}
+    >
+      <MapDrawerList
+        data={route.stopIds}
+        keyExtractor={(_, stopIndex) => String(stopIndex)}
+        renderItem={({ index }) => (
+          <LineStopRow network={network} route={route} stopIndex={index} option={option} />
+        )}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        ListHeaderComponent={header}
+      />
+    </MapDrawer>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

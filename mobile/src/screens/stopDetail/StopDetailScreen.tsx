@@ -1,7 +1,50 @@
 import type { ReactElement } from 'react';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
+import { FavoriteButton } from '../../components/FavoriteButton/FavoriteButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { formatCount, joinDetails } from '../../domain/format';
+import { getRoutesAtStop } from '../../domain/network';
+import { resolveToday } from '../../domain/serviceDays';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useNow } from '../../hooks/useNow';
+import { useSetFavorite } from '../../hooks/useSetFavorite';
+import type { StackScreenProps } from '../../navigation/types';
+import { DepartureBoard } from './DepartureBoard';
 
-export function StopDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Stop" leading="back" />} />;
+export function StopDetailScreen({
+  route: { params },
+}: StackScreenProps<'StopDetail'>): ReactElement {
+  const network = useFocusedValue(useNetwork());
+  const now = useFocusedValue(useNow());
+  const setFavorite = useSetFavorite();
+  const stop = network.stops.get(params.stopId);
+  if (!stop) {
+    return <DeletedRecordScreen kind="stop" />;
+  }
+
+  const header = (
+    <ScreenHeader
+      title={stop.name}
+      subtitle={joinDetails(
+        formatCount(getRoutesAtStop(network, stop.id).length, 'route'),
+        `${resolveToday(now, network.holidays).dayType} service`,
+      )}
+      leading="back"
+      actions={
+        <FavoriteButton
+          name={stop.name}
+          variant="surface"
+          isFavorite={network.favorites.has(stop.id)}
+          onChange={isFavorite => setFavorite(stop.id, isFavorite)}
+        />
+      }
+    />
+  );
+  return (
+    <Screen layout="fixed" header={header}>
+      <DepartureBoard key={stop.id} network={network} stop={stop} now={now} />
+    </Screen>
+  );
 }

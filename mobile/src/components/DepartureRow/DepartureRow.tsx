@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Departure } from '../../domain/departures';
+import {
+  formatClockTime,
+  formatDirection,
+  formatSpokenTime,
+  getCountdown,
+  joinDetails,
+} from '../../domain/format';
+import { getStopName, type Network } from '../../domain/network';
+import { findFirstStopIndex } from '../../domain/trips';
+import { useSettings } from '../../hooks/useSettings';
+import { useTheme } from '../../theme/useTheme';
+import { Countdown } from '../Countdown/Countdown';
+import { ListRow, type ListRowProps } from '../ListRow/ListRow';
+import { RouteBadge } from '../RouteBadge/RouteBadge';
+import { Text } from '../Text/Text';
+
+export interface DepartureRowProps extends Pick<ListRowProps, 'position' | 'action' | 'onPress'> {
+  departure: Departure;
+  stops: Network['stops'];
+  now: Date;
+  /** Replaces the direction. */
+  title?: string;
+  /** Follows the clock time, such as "last bus today". */
+  detail?: string;
+  /** False under a heading that names the day. */
+  showsDay?: boolean;
+}
+
+export function DepartureRow({
+  departure,
+  stops,
+  now,
+  title,
+  detail,
+  showsDay = true,
+  ...rowProps
+}: DepartureRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { use24h } = useSettings();
+  const { route, trip, departsAt, isArrival } = departure;
+  const countdown = getCountdown(departsAt, now, use24h);
+  const isClock = countdown.kind === 'clock';
+  const direction = isArrival
+    ? `from ${getStopName(stops, route.stopIds[findFirstStopIndex(trip)])}`
+    : formatDirection(stops, route, trip);
+  const subtitle = joinDetails(
+    isArrival && 'Arrives',
+    !isClock && formatClockTime(departsAt, use24h),
+    detail,
+  );
+  const spokenTime = `${isArrival ? 'arrives ' : ''}${formatSpokenTime(departsAt, now, use24h)}`;
+
+  return (
+    <ListRow
+      {...rowProps}
+      aria-label={[`${route.name} ${direction}`, spokenTime, detail].filter(Boolean).join(', ')}
+      title={title ?? direction}
+      titleColor={isArrival ? 'textSecondary' : 'text'}
+      subtitle={subtitle || route.name}
+      leading={<RouteBadge route={route} />}
+      trailing={
+        <View style={styles.time}>
+          <Countdown value={countdown} color={isArrival ? colors.textSecondary : colors.text} />
+          {showsDay && isClock && countdown.dayLabel !== undefined && (
+            <Text variant="meta" color="textMuted">
+              {countdown.dayLabel}
+            </Text>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,80 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Star from 'lucide-react-native/icons/star';
+import { memo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner/Banner';
+import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
+import { buildHomeSummary, describeHomeNoService, type HomeSummary } from '../../domain/home';
+import type { Network } from '../../domain/network';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { spacing } from '../../theme/tokens';
+import { listHomeItems, type HomeItem } from './homeItems';
+import { HomeRow } from './HomeRow';
+import { NextDepartureCard } from './NextDepartureCard';
+
+export interface HomeListProps {
+  network: Network;
+  now: Date;
+  banner: ReactNode;
+}
+
+/** Home's content once there are routes. It recomputes only when a prop changes. */
+export const HomeList = memo(function HomeListView({
+  network,
+  now,
+  banner,
+}: HomeListProps): ReactElement {
+  const listRef = useRef<FlashListRef<HomeItem>>(null);
+  useScrollToTop(listRef);
+  const contentStyle = useListContentStyle();
+  const summary = buildHomeSummary(network, now);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={listHomeItems(summary)}
+      keyExtractor={item => item.key}
+      getItemType={item => item.kind}
+      renderItem={({ item }) => <HomeRow item={item} network={network} now={now} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {banner}
+          <Headline summary={summary} network={network} now={now} />
+          {summary.favoriteStops.length === 0 && summary.nextDeparture && (
+            <Banner
+              icon={Star}
+              title="Add a favourite stop"
+              message="Open a route, tap your stop, then tap its star. Its next buses will show here."
+            />
+          )}
+        </View>
+      }
+    />
+  );
+});
+
+interface HeadlineProps {
+  summary: HomeSummary;
+  network: Network;
+  now: Date;
+}
+
+function Headline({ summary, network, now }: HeadlineProps): ReactElement {
+  if (summary.nextDeparture) {
+    return <NextDepartureCard departure={summary.nextDeparture} stops={network.stops} now={now} />;
+  }
+  const { title, nextService } = describeHomeNoService(network, summary, now);
+  return (
+    <NoServiceNotice
+      title={title}
+      message={nextService ?? 'Open a route and add a schedule to see its next bus here.'}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

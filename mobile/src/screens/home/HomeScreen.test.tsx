@@ -1,0 +1,72 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildNetwork, buildRoute, STOP_A } from '../../../test/builders';
+import { TEST_NOW } from '../../../test/createTestServices';
+import { createFakeClock, createMemoryStorage } from '../../../test/fakes';
+import { pressButton, renderScreen } from '../../../test/renderApp';
+import { seedNetwork } from '../../../test/seedNetwork';
+import { RECORD_KEY_PREFIX } from '../../store/records';
+
+const route = buildRoute({ weekday: ['08:12 08:30'] });
+
+function renderHome(networkOptions, services = {}) {
+  const options = { ...seedNetwork(buildNetwork(networkOptions)), services };
+  return renderScreen('Tabs', undefined, options);
+}
+
+test('the card reads aloud as stop, route, countdown and time', async () => {
+  await renderHome({ routes: [route], favoriteIds: [STOP_A.id] });
+
+  const name = 'Next departure: A, North Campus to B, in 6 minutes, 08:12';
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('without favourite stops, Home says how to add one', async () => {
+  await renderHome({ routes: [route] });
+
+  expect(screen.getByText('Add a favourite stop')).toBeOnTheScreen();
+});
+
+test('a favourite stop out of term shows the next service date', async () => {
+  const serviceRanges = [{ startDate: '2027-09-06', endDate: '2027-12-17' }];
+  await renderHome({ routes: [{ ...route, serviceRanges }], favoriteIds: [STOP_A.id] });
+
+  expect(screen.getByLabelText('No service today, Next service Mon 6 Sep')).toBeOnTheScreen();
+});
+
+test('a route without a timetable says so', async () => {
+  await renderHome({ routes: [buildRoute()] });
+
+  expect(screen.getByRole('button', { name: 'North Campus, No timetable yet' })).toBeOnTheScreen();
+});
+
+test('Undo restores a stop that was unstarred on Home', async () => {
+  await renderHome({ routes: [route], favoriteIds: [STOP_A.id] });
+  await pressButton('Remove A from favourites');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: 'Remove A from favourites' })).toBeOnTheScreen();
+});
+
+test('the banner about unreadable records can be dismissed', async () => {
+  const entries = new Map([[`${RECORD_KEY_PREFIX}route/broken`, '{']]);
+  await renderHome({}, { recordStorage: createMemoryStorage(entries) });
+  expect(screen.getByText('1 saved item couldn’t be read')).toBeOnTheScreen();
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('1 saved item couldn’t be read')).toBeNull();
+});
+
+test('a hidden Home ignores the clock until it is shown again', async () => {
+  const clock = createFakeClock(TEST_NOW);
+  await renderHome({ routes: [route] }, { clock });
+  const getCard = () => screen.getByLabelText(/^Next departure/, { includeHiddenElements: true });
+  await pressButton('Routes');
+
+  await act(async () => clock.setNow(new Date(2027, 0, 12, 8, 10)));
+  expect(getCard().props.accessibilityLabel).toContain('in 6 minutes');
+
+  await pressButton('Home');
+  expect(getCard().props.accessibilityLabel).toContain('in 2 minutes');
+});

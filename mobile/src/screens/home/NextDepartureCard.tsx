@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card/Card';
+import { Countdown } from '../../components/Countdown/Countdown';
+import { Pressable } from '../../components/Pressable/Pressable';
+import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
+import { Text } from '../../components/Text/Text';
+import { getDepartureStopId, type Departure } from '../../domain/departures';
+import {
+  formatClockTime,
+  formatDirection,
+  formatSpokenTime,
+  getCountdown,
+  joinDetails,
+} from '../../domain/format';
+import { getStopName, type Network } from '../../domain/network';
+import { useSettings } from '../../hooks/useSettings';
+import { getTextColorOn } from '../../theme/contrast';
+import { radii, spacing } from '../../theme/tokens';
+
+export interface NextDepartureCardProps {
+  departure: Departure;
+  stops: Network['stops'];
+  now: Date;
+}
+
+export function NextDepartureCard({ departure, stops, now }: NextDepartureCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { use24h } = useSettings();
+  const { route, trip, departsAt, isArrival } = departure;
+  const stopId = getDepartureStopId(departure);
+  const stopName = getStopName(stops, stopId);
+  const label = isArrival ? 'Next arrival' : 'Next departure';
+  const direction = formatDirection(stops, route, trip);
+  const spokenTime = formatSpokenTime(departsAt, now, use24h);
+  const countdown = getCountdown(departsAt, now, use24h);
+  const textStyle = { color: getTextColorOn(route.color) };
+
+  return (
+    <Card style={[styles.card, { backgroundColor: route.color }]}>
+      <Pressable
+        aria-label={`${label}: ${stopName}, ${route.name} ${direction}, ${spokenTime}`}
+        onPress={() => navigation.navigate('StopDetail', { stopId })}
+      >
+        <View style={styles.heading}>
+          <Text variant="meta" style={[styles.label, textStyle]}>
+            {joinDetails(label, countdown.kind === 'clock' && countdown.dayLabel)}
+          </Text>
+          <RouteBadge route={route} variant="inverted" />
+        </View>
+        <View style={styles.times}>
+          <Countdown value={countdown} size="hero" color={textStyle.color} />
+          {countdown.kind !== 'clock' && (
+            <Text variant="timeLarge" style={[styles.clockTime, textStyle]}>
+              {formatClockTime(departsAt, use24h)}
+            </Text>
+          )}
+        </View>
+        <Text variant="cardTitle" numberOfLines={2} style={textStyle}>
+          {stopName}
+        </Text>
+        <Text numberOfLines={3} style={textStyle}>
+          {joinDetails(route.name, direction)}
+        </Text>
+      </Pressable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg + spacing.xs, borderRadius: radii.sheet },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  times: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
+  clockTime: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import { DAY_TYPE_LABELS } from '../../domain/format';
+import { DAY_TYPES, type Route } from '../../domain/model';
+import type { Network } from '../../domain/network';
+import { describeNoService, NO_SERVICE_LABELS } from '../../domain/serviceStatus';
+import { getStartTimeIndex } from '../../domain/timeIndex';
+import { TripChips } from './TripChips';
+import type { TripSelection } from './useTripSelection';
+
+const DAY_TYPE_SEGMENTS = DAY_TYPES.map(value => ({ value, label: DAY_TYPE_LABELS[value] }));
+
+export interface TripPickerProps {
+  network: Network;
+  route: Route;
+  now: Date;
+  selection: TripSelection;
+}
+
+/** The day type control, with that day type's trips or the reason that there are none. */
+export function TripPicker(props: TripPickerProps): ReactElement {
+  const { dayType, day, option, selectDayType, selectTrip } = props.selection;
+  return (
+    <>
+      <SegmentedControl
+        aria-label="Day type"
+        segments={DAY_TYPE_SEGMENTS}
+        value={dayType}
+        onChange={selectDayType}
+      />
+      <DayNotice {...props} />
+      {option && (
+        <TripChips
+          key={dayType}
+          dayType={dayType}
+          day={day}
+          selectedKey={option.key}
+          onSelect={selectTrip}
+        />
+      )}
+    </>
+  );
+}
+
+function DayNotice({ network, route, now, selection }: TripPickerProps): ReactElement | null {
+  const { dayType, day } = selection;
+  const addScheduleHint = `Add a ${dayType} schedule to see times here.`;
+  if (day.isOutOfService) {
+    const { title, nextService } = describeNoService(network, [getStartTimeIndex(route)], now);
+    return (
+      <NoServiceNotice
+        variant="inset"
+        title={nextService ? title : NO_SERVICE_LABELS.noServiceToday}
+        message={nextService ?? addScheduleHint}
+      />
+    );
+  }
+  return day.options.length === 0 ? (
+    <NoServiceNotice variant="inset" title={`No ${dayType} service`} message={addScheduleHint} />
+  ) : null;
+}

@@ -1,0 +1,93 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button/Button';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { SearchField } from '../../components/SearchField/SearchField';
+import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import type { Network } from '../../domain/network';
+import { compareByName, filterByName } from '../../domain/text';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { spacing } from '../../theme/tokens';
+import { listRouteItems, type RouteListItem } from './routeItems';
+import { RouteRow } from './RouteRow';
+
+export interface RouteListProps {
+  network: Network;
+  now: Date;
+}
+
+/** The search field and the routes that match it. */
+export const RouteList = memo(function RouteListView({
+  network,
+  now,
+}: RouteListProps): ReactElement {
+  const listRef = useRef<FlashListRef<RouteListItem>>(null);
+  useScrollToTop(listRef);
+  const contentStyle = useListContentStyle();
+  const [query, setQuery] = useState('');
+  const [swipedRouteId, setSwipedRouteId] = useState<string | null>(null);
+
+  const { routes, favorites } = network;
+  const sortedRoutes = useMemo(() => [...routes.values()].sort(compareByName), [routes]);
+  const items = useMemo(
+    () => listRouteItems(filterByName(sortedRoutes, query), favorites),
+    [sortedRoutes, query, favorites],
+  );
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    setSwipedRouteId(null);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder="Search routes"
+        value={query}
+        onChangeText={changeQuery}
+        style={styles.search}
+      />
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.kind}
+        renderItem={({ item }) =>
+          item.kind === 'label' ? (
+            <SectionLabel placement="list">{item.key}</SectionLabel>
+          ) : (
+            <RouteRow
+              item={item}
+              network={network}
+              now={now}
+              isSwiped={item.route.id === swipedRouteId}
+              setSwipedRouteId={setSwipedRouteId}
+            />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => setSwipedRouteId(null)}
+        contentContainerStyle={contentStyle}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No routes found"
+            message="No route has that name. Check the spelling, or try fewer words."
+          >
+            <Button label="Show all routes" variant="outline" onPress={() => changeQuery('')} />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  search: { zIndex: 1, marginTop: spacing.xs, marginHorizontal: spacing.lg },
+});

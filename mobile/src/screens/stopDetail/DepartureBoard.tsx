@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip/Chip';
+import { ChipRow } from '../../components/ChipRow/ChipRow';
+import { DepartureRow } from '../../components/DepartureRow/DepartureRow';
+import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
+import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { formatRelativeDate } from '../../domain/format';
+import type { Stop } from '../../domain/model';
+import { getRoutesAtStop, type Network } from '../../domain/network';
+import { buildStopBoard, getDepartureHint } from '../../domain/stopBoard';
+import { compareByName } from '../../domain/text';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { spacing } from '../../theme/tokens';
+import { listBoardItems, type BoardItem } from './boardItems';
+import { StopCard } from './StopCard';
+
+/** A busy stop has thousands of departures a week, so the list grows as it scrolls. */
+const PAGE_SIZE = 60;
+
+export interface DepartureBoardProps {
+  network: Network;
+  stop: Stop;
+  now: Date;
+}
+
+/** The stop's card, the route filter and the upcoming departures, as one list. */
+export const DepartureBoard = memo(function DepartureBoardView({
+  network,
+  stop,
+  now,
+}: DepartureBoardProps): ReactElement {
+  const navigation = useNavigation();
+  const contentStyle = useListContentStyle();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [chosenRouteName, setChosenRouteName] = useState<string>();
+
+  const routes = useMemo(
+    () => getRoutesAtStop(network, stop.id).sort(compareByName),
+    [network, stop.id],
+  );
+  const routeNames = [...new Set(routes.map(route => route.name))];
+  // The chosen route may have been renamed or deleted since.
+  const routeName = routeNames.find(name => name === chosenRouteName);
+  const board = buildStopBoard(network, stop.id, { now, limit, routeName });
+
+  function renderItem({ item }: { item: BoardItem }): ReactElement {
+    if (item.kind === 'day') {
+      return <SectionLabel placement="list">{formatRelativeDate(item.date, now)}</SectionLabel>;
+    }
+    const { departure, position } = item;
+    return (
+      <DepartureRow
+        departure={departure}
+        stops={network.stops}
+        now={now}
+        detail={getDepartureHint(network, departure, now)}
+        showsDay={false}
+        position={position}
+        onPress={() => navigation.navigate('RouteDetail', { routeId: departure.route.id })}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <StopCard stop={stop} routes={routes} stops={network.stops} />
+      {routeNames.length > 1 && (
+        <ChipRow>
+          {[undefined, ...routeNames].map(name => (
+            <Chip
+              key={name ?? ''}
+              label={name ?? 'All'}
+              aria-label={name === undefined ? 'Show all routes' : `Show only ${name}`}
+              isSelected={name === routeName}
+              onPress={() => setChosenRouteName(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {board.noService && (
+        <NoServiceNotice
+          title={board.noService.title}
+          message={board.noService.nextService ?? 'Open the route to add times for this stop.'}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={listBoardItems(board)}
+      keyExtractor={item => item.key}
+      getItemType={item => item.kind}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={board.hasMore ? () => setLimit(limit + PAGE_SIZE) : undefined}
+      onEndReachedThreshold={2}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={header}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});
