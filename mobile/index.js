@@ -2,8 +2,10 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativeServices } from './src/native/createNativeServices';
+import { registerNotificationEvents } from './src/native/notifications/events';
 
 const services = createNativeServices();
+registerNotificationEvents(() => Promise.resolve());
 
 function ReleaseApp() {
   return <App services={services} />;

@@ -4,10 +4,12 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/native/createNativeServices';
+import { registerNotificationEvents } from '../src/native/notifications/events';
 import { createPhoneBilling } from './createPhoneBilling';
 
 const nativeServices = createNativeServices();
 const services = { ...nativeServices, billing: createPhoneBilling(nativeServices) };
+registerNotificationEvents(() => Promise.resolve());
 
 function DebugApp(): ReactElement {
   return <App services={services} />;

@@ -1,0 +1,14 @@
+import notifee, { AndroidImportance, AndroidVisibility } from '@notifee/react-native';
+
+export const CHANNEL_ID = 'reminders';
+
+/** Idempotent, and without effect on iOS. Android keeps the first sound and importance for good. */
+export async function createReminderChannel(): Promise<void> {
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: 'Departure reminders',
+    importance: AndroidImportance.HIGH,
+    visibility: AndroidVisibility.PUBLIC,
+    sound: 'default',
+  });
+}
