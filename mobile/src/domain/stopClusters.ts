@@ -6,12 +6,15 @@ import type { Coordinate, Stop } from './model';
 /** The map mounts at most 150 markers. Two are for the selected stop and the user's position. */
 export const MAX_STOP_MARKER_COUNT = 148;
 
-const CLUSTER_RADIUS_POINTS = 32;
-/** Changes level before each whole zoom, which keeps the radius on screen within 27–54 points. */
+/** In points. Most markers of a large network are clusters, which are wider than pins. */
+const SMALL_NETWORK_RADIUS = 32;
+const LARGE_NETWORK_RADIUS = 52;
+const MAX_SMALL_NETWORK_STOP_COUNT = 100;
+/** Changes level before each whole zoom, so the radius on screen is 0.8–1.7 times the above. */
 const LEVEL_OFFSET = 0.25;
 /** The mean area per marker, in square points, below which markers hide the lines. */
 const MIN_AREA_PER_MARKER = 80 * 80;
-/** Stops that are still clustered at this level are under 20 m apart, and stay clustered. */
+/** Stops that are still clustered at this level are at most about 30 m apart, and stay clustered. */
 const MAX_CLUSTER_ZOOM = 18;
 const STREET_ZOOM = 15;
 
@@ -34,7 +37,8 @@ export type ClusterAction = { kind: 'zoom'; region: Region } | { kind: 'list'; s
 
 export function buildClusterIndex(stops: readonly Stop[]): ClusterIndex {
   const index: ClusterIndex = new Supercluster({
-    radius: CLUSTER_RADIUS_POINTS,
+    radius:
+      stops.length > MAX_SMALL_NETWORK_STOP_COUNT ? LARGE_NETWORK_RADIUS : SMALL_NETWORK_RADIUS,
     extent: WORLD_WIDTH_POINTS,
     maxZoom: MAX_CLUSTER_ZOOM,
     // Smaller leaves than the default of 64 make the build faster without a JIT.
@@ -54,7 +58,10 @@ export function createClusterIndexCache(): (stops: readonly Stop[]) => ClusterIn
   let indexedStops: readonly Stop[] = [];
   let clusterIndex = buildClusterIndex(indexedStops);
   return stops => {
-    if (stops.length !== indexedStops.length || stops.some((stop, i) => stop !== indexedStops[i])) {
+    if (
+      stops.length !== indexedStops.length ||
+      stops.some((stop, index) => stop !== indexedStops[index])
+    ) {
       indexedStops = stops;
       clusterIndex = buildClusterIndex(stops);
     }
@@ -64,7 +71,7 @@ export function createClusterIndexCache(): (stops: readonly Stop[]) => ClusterIn
 
 /**
  * Returns the markers in `viewport`. While there are too many, it uses the next lower level, which
- * doubles the radius. Level 0 has under 100 markers for the whole world.
+ * doubles the radius. Level 0 has room for fewer markers than the maximum.
  */
 export function findStopMarkers(index: ClusterIndex, viewport: MapViewport): StopMarkers {
   const { west, south, east, north } = viewport.bounds;

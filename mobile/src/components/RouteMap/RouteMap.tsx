@@ -14,6 +14,8 @@ import { toMapLines } from './mapLines';
 const NO_PATHS: readonly RoutePath[] = [];
 const NO_PINS: readonly MapPin[] = [];
 const NO_MARKERS: readonly MapMarker[] = [];
+/** Keeps the drawing's pins clear of the notice. */
+const NOTICE_HEIGHT = 32;
 
 export interface RouteMapProps extends Pick<
   MapViewProps,
@@ -64,6 +66,11 @@ export function RouteMap({
     [region, paths, pins],
   );
 
+  const drawingPadding = useMemo(
+    () => ({ ...padding, top: padding.top + NOTICE_HEIGHT }),
+    [padding],
+  );
+
   // Compared by value, so that an equal region does not undo the user's panning.
   const cameraKey = JSON.stringify([targetRegion, padding]);
   const shownCameraKey = useRef(cameraKey);
@@ -89,7 +96,12 @@ export function RouteMap({
         />
       ) : (
         <>
-          <NetworkDrawing paths={paths} pins={pins} region={targetRegion} padding={padding} />
+          <NetworkDrawing
+            paths={paths}
+            pins={pins}
+            region={targetRegion}
+            padding={drawingPadding}
+          />
           <MapHint
             label="Street map unavailable"
             style={[

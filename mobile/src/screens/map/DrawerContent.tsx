@@ -116,5 +116,12 @@ export function DrawerContent({
       </MessageDrawer>
     );
   }
-  return <RoutesDrawer shapes={shapes} stopCount={markers.stopCount} actions={actions} />;
+  return (
+    <RoutesDrawer
+      network={network}
+      shapes={shapes}
+      stopCount={markers.stopCount}
+      actions={actions}
+    />
+  );
 }

@@ -5,13 +5,14 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { ListRow, type ListRowProps } from '../../components/ListRow/ListRow';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
-import { formatCount, formatNameList } from '../../domain/format';
+import { formatCount, formatDirection, formatNameList, joinDetails } from '../../domain/format';
 import type { Route, Stop } from '../../domain/model';
 import { getRoutesAtStop, type Network } from '../../domain/network';
 
 const MAX_ROUTE_NAME_COUNT = 1;
 
 interface MapRowProps extends Pick<ListRowProps, 'position'> {
+  network: Network;
   /** Shows the record on the map. */
   onSelect(): void;
   /** Opens the record's own screen. */
@@ -19,8 +20,12 @@ interface MapRowProps extends Pick<ListRowProps, 'position'> {
 }
 
 /** "to Science Park · 6 stops" */
-export function describeRoute(route: Route): string {
-  return [route.direction, formatCount(route.stopIds.length, 'stop')].filter(Boolean).join(' · ');
+export function describeRoute(network: Network, route: Route): string {
+  const stopCount = route.stopIds.length;
+  return joinDetails(
+    stopCount > 1 && formatDirection(network.stops, route),
+    formatCount(stopCount, 'stop'),
+  );
 }
 
 /** "North Campus and 3 more" */
@@ -29,12 +34,16 @@ export function describeStop(network: Network, stop: Stop): string {
   return formatNameList(routeNames, MAX_ROUTE_NAME_COUNT);
 }
 
-export function RouteRow({ route, ...rowProps }: MapRowProps & { route: Route }): ReactElement {
+export function RouteRow({
+  network,
+  route,
+  ...rowProps
+}: MapRowProps & { route: Route }): ReactElement {
   return (
     <MapRow
       {...rowProps}
       title={route.name}
-      subtitle={describeRoute(route)}
+      subtitle={describeRoute(network, route)}
       leading={<RouteBadge route={route} />}
     />
   );
@@ -44,7 +53,7 @@ export function StopRow({
   network,
   stop,
   ...rowProps
-}: MapRowProps & { network: Network; stop: Stop }): ReactElement {
+}: MapRowProps & { stop: Stop }): ReactElement {
   return (
     <MapRow
       {...rowProps}
@@ -55,7 +64,11 @@ export function StopRow({
   );
 }
 
-function MapRow({ onSelect, onOpen, ...rowProps }: MapRowProps & ListRowProps): ReactElement {
+function MapRow({
+  onSelect,
+  onOpen,
+  ...rowProps
+}: Omit<MapRowProps, 'network'> & ListRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

@@ -142,17 +142,19 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
           )
         }
       >
-        <DrawerContent
-          network={network}
-          content={content}
-          features={features}
-          isFavoritesOnly={isFavoritesOnly}
-          highlightedRoute={highlightedRoute}
-          selectedStop={selectedStop}
-          actions={actions}
-          onClearFilter={toggleFavorites}
-          onFitContent={() => camera.showPoints(content.stops)}
-        />
+        {!isSearching && (
+          <DrawerContent
+            network={network}
+            content={content}
+            features={features}
+            isFavoritesOnly={isFavoritesOnly}
+            highlightedRoute={highlightedRoute}
+            selectedStop={selectedStop}
+            actions={actions}
+            onClearFilter={toggleFavorites}
+            onFitContent={() => camera.showPoints(content.stops)}
+          />
+        )}
         <DrawerBehavior selectedId={selection?.id} />
       </MapDrawer>
       {isSearching && <SearchResults network={network} query={query} actions={actions} />}

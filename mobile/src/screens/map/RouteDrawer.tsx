@@ -22,7 +22,7 @@ export function RouteDrawer({ network, route, actions }: RouteDrawerProps): Reac
   const header = (
     <DrawerHeader
       title={route.name}
-      subtitle={describeRoute(route)}
+      subtitle={describeRoute(network, route)}
       leading={<RouteBadge route={route} size="large" />}
       onClose={actions.clearSelection}
     >

@@ -3,6 +3,7 @@ import { Chip } from '../../components/Chip/Chip';
 import { MapDrawerList } from '../../components/MapDrawer/MapDrawerList';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { formatCount } from '../../domain/format';
+import type { Network } from '../../domain/network';
 import type { RouteShape } from '../../domain/routeShapes';
 import { DrawerChips } from './DrawerChips';
 import { DrawerHeader } from './DrawerHeader';
@@ -10,12 +11,18 @@ import type { MapActions } from './mapActions';
 import { RouteRow } from './MapRows';
 
 export interface RoutesDrawerProps {
+  network: Network;
   shapes: readonly RouteShape[];
   stopCount: number;
   actions: MapActions;
 }
 
-export function RoutesDrawer({ shapes, stopCount, actions }: RoutesDrawerProps): ReactElement {
+export function RoutesDrawer({
+  network,
+  shapes,
+  stopCount,
+  actions,
+}: RoutesDrawerProps): ReactElement {
   const header = (
     <DrawerHeader
       title="Routes in view"
@@ -42,6 +49,7 @@ export function RoutesDrawer({ shapes, stopCount, actions }: RoutesDrawerProps):
       ListHeaderComponent={header}
       renderItem={({ item: { route } }) => (
         <RouteRow
+          network={network}
           route={route}
           position="middle"
           onSelect={() => actions.selectRoute(route)}

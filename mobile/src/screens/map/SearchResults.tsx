@@ -69,6 +69,7 @@ export function SearchResults({ network, query, actions }: SearchResultsProps): 
               {routes.map(route => (
                 <RouteRow
                   key={route.id}
+                  network={network}
                   route={route}
                   onSelect={() => actions.selectRoute(route)}
                   onOpen={() => actions.openRoute(route.id)}
