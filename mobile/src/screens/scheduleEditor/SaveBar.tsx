@@ -4,23 +4,30 @@ import { Button } from '../../components/Button/Button';
 import { FieldError } from '../../components/FieldError/FieldError';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { Text } from '../../components/Text/Text';
-import { DAY_TYPE_LABELS, formatCount, formatNameList } from '../../domain/format';
+import { formatCount, formatNameList } from '../../domain/format';
 import type { GeneratorForm } from '../../domain/generatorForm';
+import type { DayType } from '../../domain/model';
 import type { SavePlan } from '../../domain/scheduleDraft';
 import { getTrips } from '../../domain/trips';
 import { spacing } from '../../theme/tokens';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { EditorProps } from './useScheduleEditor';
 
-/** "9 weekday trips and no weekend trips" */
-export function describeSavePlan({ route, dayTypes }: SavePlan): string {
-  return formatNameList(
-    dayTypes.map(dayType => {
-      const tripCount = getTrips(route, dayType).length;
-      const noun = `${DAY_TYPE_LABELS[dayType].toLowerCase()} trip`;
-      return tripCount === 0 ? `no ${noun}s` : formatCount(tripCount, noun);
-    }),
-  );
+/** "Saves 9 weekday trips. Deletes the weekend schedule." */
+function describeSavePlan({ route, dayTypes }: SavePlan): string {
+  const countTrips = (dayType: DayType): number => getTrips(route, dayType).length;
+  const savedItems = dayTypes
+    .filter(dayType => countTrips(dayType) > 0)
+    .map(dayType => formatCount(countTrips(dayType), `${dayType} trip`));
+  const deletedItems = dayTypes
+    .filter(dayType => countTrips(dayType) === 0)
+    .map(dayType => `the ${dayType} schedule`);
+  return [
+    savedItems.length > 0 && `Saves ${formatNameList(savedItems)}.`,
+    deletedItems.length > 0 && `Deletes ${formatNameList(deletedItems)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 interface SaveBarProps extends EditorProps {
@@ -59,7 +66,7 @@ export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
           maxFontSizeMultiplier={1.4}
           style={styles.summary}
         >
-          {`Saves ${describeSavePlan(savePlan)}.${duplicateText}`}
+          {describeSavePlan(savePlan) + duplicateText}
         </Text>
       )}
       <Button

@@ -19,7 +19,7 @@ import { spacing } from '../../theme/tokens';
 import { OffsetList } from './OffsetList';
 import { RepeatFields } from './RepeatFields';
 import { RepeatPreview } from './RepeatPreview';
-import { describeSavePlan, SaveBar } from './SaveBar';
+import { SaveBar } from './SaveBar';
 import { TripList } from './TripList';
 import { useScheduleEditor, type EditorProps } from './useScheduleEditor';
 
@@ -71,7 +71,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
     void runSaveAction(
       () => actions.saveRoute(editor.savePlan.route),
       () => {
-        toast.show({ message: `Saved with ${describeSavePlan(editor.savePlan)}` });
+        toast.show({ message: 'Schedule changes saved' });
         leaveWithoutPrompt();
       },
     );

@@ -180,6 +180,7 @@ describe('List times', () => {
     await pressButton('Schedule actions');
     await pressButton('Delete schedule');
     await pressButton('Delete schedule');
+    expect(screen.getByText('Deletes the weekday schedule.')).toBeTruthy();
     expect(getSavedTrips()).toHaveLength(2);
     await pressButton('Save');
 
