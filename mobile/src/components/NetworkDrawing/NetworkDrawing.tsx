@@ -1,4 +1,4 @@
-import { Fragment, memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fitRegion, type Region } from '../../domain/geometry';
@@ -13,11 +13,12 @@ import { StreetBackdrop } from './StreetBackdrop';
 
 /** Above this count, pins would hide the lines, so only selected pins are drawn. */
 const MAX_PIN_COUNT = 40;
+const MAX_DEFAULT_PIN_COUNT = 12;
 const CASING_WIDTH = 2.5;
 
 export interface NetworkDrawingProps {
   paths: readonly RoutePath[];
-  /** Defaults to a ring at each point of each path. */
+  /** Defaults to a ring at each point of each path or, if those are many, at its two ends. */
   pins?: readonly MapPin[];
   /** The area to show. Defaults to one that fits the paths and the pins. */
   region?: Region;
@@ -55,6 +56,10 @@ function NetworkLayer({
 }: Omit<NetworkDrawingProps, 'style'> & { size: Size }): ReactElement {
   const theme = useTheme();
   const project = createProjection(region, size, padding);
+  const lines = toMapLines(paths, theme).map(line => ({
+    ...line,
+    pathData: toPathData(line.coordinates.map(project)),
+  }));
   const visiblePins =
     pins.length > MAX_PIN_COUNT ? pins.filter(pin => pin.variant === 'selected') : pins;
   return (
@@ -66,19 +71,13 @@ function NetworkLayer({
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        {toMapLines(paths, theme).map(line => {
-          const pathData = toPathData(line.coordinates.map(project));
-          return (
-            <Fragment key={line.id}>
-              <Path
-                d={pathData}
-                stroke={line.casingColor}
-                strokeWidth={line.width + CASING_WIDTH}
-              />
-              <Path d={pathData} stroke={line.color} strokeWidth={line.width} />
-            </Fragment>
-          );
-        })}
+        {/* All casings go first: otherwise they cut the lines that share a street into dashes. */}
+        {lines.map(({ id, pathData, casingColor, width }) => (
+          <Path key={id} d={pathData} stroke={casingColor} strokeWidth={width + CASING_WIDTH} />
+        ))}
+        {lines.map(({ id, pathData, color, width }) => (
+          <Path key={id} d={pathData} stroke={color} strokeWidth={width} />
+        ))}
       </Svg>
       {visiblePins.map(({ id, coordinate, variant, color, number }) => {
         const { x, y } = project(coordinate);
@@ -93,7 +92,7 @@ function NetworkLayer({
 }
 
 function createPathPins(paths: readonly RoutePath[]): MapPin[] {
-  return paths.flatMap(({ id, color, coordinates }) =>
+  const pinsByPath = paths.map(({ id, color, coordinates }) =>
     coordinates.map((coordinate, index) => ({
       id: `${id}:${index}`,
       coordinate,
@@ -101,6 +100,14 @@ function createPathPins(paths: readonly RoutePath[]): MapPin[] {
       label: '',
     })),
   );
+  const allPins = pinsByPath.flat();
+  if (allPins.length <= MAX_DEFAULT_PIN_COUNT) {
+    return allPins;
+  }
+  const endPins = pinsByPath.flatMap(pins =>
+    pins.filter((_, index) => index === 0 || index === pins.length - 1),
+  );
+  return endPins.length <= MAX_DEFAULT_PIN_COUNT ? endPins : [];
 }
 
 function toPathData(points: readonly Point[]): string {

@@ -5,7 +5,6 @@ import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { ListRow } from '../../components/ListRow/ListRow';
 import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
-import { Tag } from '../../components/Tag/Tag';
 import { toIsoDate } from '../../domain/dates';
 import { formatClockTime, formatCount, formatRelativeDate } from '../../domain/format';
 import { useSettings } from '../../hooks/useSettings';
@@ -14,8 +13,6 @@ import {
   type DeletedRoute,
   type DeletionReason,
 } from '../../store/deletedRoutesStore';
-
-const WARNING_DAY_COUNT = 3;
 
 const REASON_LABELS: Record<DeletionReason, string> = {
   deleted: 'deleted',
@@ -42,24 +39,18 @@ export function DeletedRouteRow({
   const deletedAt = new Date(entry.deletedAt);
   const date = formatRelativeDate(toIsoDate(deletedAt), now);
   const time = formatClockTime(deletedAt.getTime(), use24h);
-  const subtitle = `${REASON_LABELS[entry.reason]} ${date}, ${time}`;
-  const dayCount = countDaysLeft(entry, now);
-  const daysLeft = `${formatCount(dayCount, 'day')} left`;
+  const daysLeft = formatCount(countDaysLeft(entry, now), 'day');
   return (
     <ListRow
       title={entry.name}
-      subtitle={subtitle}
-      aria-label={`${entry.name}, ${subtitle}, ${daysLeft}`}
+      subtitle={`${daysLeft} left · ${REASON_LABELS[entry.reason]} ${date}, ${time}`}
       position={position}
       leading={<RouteBadge route={entry} />}
-      trailing={
-        <Tag label={daysLeft} tone={dayCount <= WARNING_DAY_COUNT ? 'warning' : 'neutral'} />
-      }
     >
       <ButtonRow>
         <Button
-          label="Delete for good"
-          aria-label={`Delete for good: ${entry.name}`}
+          label="Delete"
+          aria-label={`Delete ${entry.name} for good`}
           variant="outline"
           size="medium"
           onPress={onDelete}

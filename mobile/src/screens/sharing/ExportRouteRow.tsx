@@ -8,7 +8,7 @@ import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import type { Route } from '../../domain/model';
 import { radii, sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { formatRouteSize } from './routeText';
+import { formatRouteSummary } from './routeText';
 
 export interface ExportRouteRowProps {
   route: Route;
@@ -32,7 +32,7 @@ export function ExportRouteRow({
       role="checkbox"
       aria-checked={isSelected}
       title={route.name}
-      subtitle={[route.direction, formatRouteSize(route)].filter(Boolean).join(' · ')}
+      subtitle={formatRouteSummary(route)}
       position={position}
       leading={<RouteBadge route={route} />}
       trailing={

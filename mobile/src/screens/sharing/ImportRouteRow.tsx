@@ -1,7 +1,7 @@
 import Equal from 'lucide-react-native/icons/equal';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { Icon } from '../../components/Icon/Icon';
 import { ListRow } from '../../components/ListRow/ListRow';
@@ -13,7 +13,10 @@ import type { RoutePreview } from '../../domain/exportFile/importPreview';
 import type { Network } from '../../domain/network';
 import { sizes, spacing } from '../../theme/tokens';
 import { describeChange, type ChangeLine } from './changeLines';
-import { formatRouteSize } from './routeText';
+import { formatRouteSummary } from './routeText';
+
+/** Below this window width, "You have this" would leave the name too little room. */
+const MIN_INLINE_TAG_WIDTH = 360;
 
 export interface ImportRouteRowProps {
   preview: RoutePreview;
@@ -23,8 +26,10 @@ export interface ImportRouteRowProps {
 
 export function ImportRouteRow({ preview, stops, position }: ImportRouteRowProps): ReactElement {
   const { route, isNew, changes, isOlder } = preview;
-  const subtitle = formatRouteSize(route);
+  const subtitle = formatRouteSummary(route);
   const status = isNew ? 'New' : 'You have this';
+  const tag = <Tag label={status} tone={isNew ? 'accent' : 'warning'} />;
+  const isTagInline = useWindowDimensions().width >= MIN_INLINE_TAG_WIDTH || isNew;
   return (
     <ListRow
       title={route.name}
@@ -32,10 +37,15 @@ export function ImportRouteRow({ preview, stops, position }: ImportRouteRowProps
       aria-label={`${route.name}, ${subtitle}, ${status}`}
       position={position}
       leading={<RouteBadge route={route} />}
-      trailing={<Tag label={status} tone={isNew ? 'accent' : 'warning'} />}
+      trailing={isTagInline && tag}
     >
       {(!isNew || changes.length > 0) && (
         <Card variant="inset">
+          {!isTagInline && (
+            <View aria-hidden style={styles.tag}>
+              {tag}
+            </View>
+          )}
           {isOlder && <ChangeRow icon={History} text="Older than your version" color="warning" />}
           {changes.length === 0 && (
             <ChangeRow icon={Equal} text="Same as yours" color="textSecondary" />
@@ -67,6 +77,7 @@ function ChangeRow({ icon, text, color = 'text' }: ChangeRowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  tag: { alignSelf: 'flex-start' },
   change: { flexDirection: 'row', gap: spacing.sm },
   icon: { paddingTop: 2.5 },
   text: { flex: 1 },

@@ -26,7 +26,7 @@ export function ImportWarnings({ preview, isRestore }: ImportWarningsProps): Rea
         <Banner
           variant="warning"
           icon={History}
-          title="This file is older than what you have"
+          title="This file is older than your version"
           message={`Replacing undoes later changes to ${formatNames(olderRoutes)}.`}
         />
       )}

@@ -18,9 +18,7 @@ test('an entry shows its reason and the days left', async () => {
 
   act(() => services.clock.setNow(new Date(2027, 1, 10, 9)));
 
-  expect(
-    screen.getByLabelText('North Campus, deleted Tue 12 Jan, 08:06, 1 day left'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('1 day left · deleted Tue 12 Jan, 08:06')).toBeOnTheScreen();
 });
 
 test('Restore brings the route back and removes the entry', async () => {
@@ -38,7 +36,7 @@ test.each([
 ])('answering the confirmation with %s leaves %i entries', async (answer, expectedCount) => {
   const { stores } = await openWithDeletedRoute();
 
-  await pressButton('Delete for good: North Campus');
+  await pressButton('Delete North Campus for good');
   await pressButton(new RegExp(`^${answer}$`));
 
   expect(stores.deletedRoutesStore.getState().deletedRoutes).toHaveLength(expectedCount);
