@@ -1,0 +1,21 @@
+// Writes docs/export-file.schema.json from the zod schema that Import uses.
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { format, resolveConfig } from 'prettier';
+import { z } from 'zod';
+import { exportFileSchema } from '../src/domain/exportFile/schema';
+
+const OUTPUT_PATH = path.resolve(__dirname, '../../docs/export-file.schema.json');
+
+async function writeSchema(): Promise<void> {
+  const schema = exportFileSchema.meta({
+    title: 'Timepoint export file',
+    description: 'Import also checks references and the order of times: see export-format.md.',
+  });
+  // The input side allows unknown fields, as Import does.
+  const jsonSchema = z.toJSONSchema(schema, { io: 'input', target: 'draft-7' });
+  const options = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
+  await writeFile(OUTPUT_PATH, await format(JSON.stringify(jsonSchema), options));
+}
+
+void writeSchema();
