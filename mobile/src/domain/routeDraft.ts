@@ -140,13 +140,10 @@ export function listUnsavedStops(network: Network, draft: RouteDraft): Stop[] {
   );
 }
 
-/** Returns the stops that can be added again: the route's own in order, then the rest by name. */
+/** Returns all stops by name, except that the route's first stop, which closes a loop, leads. */
 export function listReusableStops(network: Network, { route, stops }: RouteDraft): Stop[] {
-  const ownStopIds = new Set(route.stopIds);
-  const otherStops = [...new Map([...network.stops, ...stops]).values()].filter(
-    stop => !ownStopIds.has(stop.id),
-  );
-  return [...new Set(getRouteStops(stops, route)), ...otherStops.sort(compareByName)];
+  const sortedStops = [...new Map([...network.stops, ...stops]).values()].sort(compareByName);
+  return [...new Set([...getRouteStops(stops, route).slice(0, 1), ...sortedStops])];
 }
 
 export function listOtherRouteNames(network: Network, draft: RouteDraft, stopId: string): string[] {

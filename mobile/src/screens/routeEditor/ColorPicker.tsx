@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
 import { Pressable } from '../../components/Pressable/Pressable';
 import { FREE_ROUTE_COLORS, type RouteColor } from '../../domain/routeColors';
@@ -28,7 +28,16 @@ export function ColorPicker({ color, onChange }: ColorPickerProps): ReactElement
   const theme = useTheme();
   const [options] = useState(() => listColors(color));
   return (
-    <View role="radiogroup" aria-label="Colour" style={styles.options}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Colour"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.options}
+    >
       {options.map(({ name, hex }) => {
         const isSelected = isSameColor(hex, color);
         return (
@@ -48,17 +57,14 @@ export function ColorPicker({ color, onChange }: ColorPickerProps): ReactElement
           </Pressable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  options: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginLeft: -spacing.xs,
-    marginRight: -spacing.md,
-  },
+  // Extends to the edges of the card, so that a cropped swatch shows that the strip scrolls.
+  strip: { marginHorizontal: -spacing.lg },
+  options: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.md },
   option: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

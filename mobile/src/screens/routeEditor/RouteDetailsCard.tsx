@@ -9,6 +9,9 @@ import { findDetailErrors, type RouteDetails } from '../../domain/routeDraft';
 import { spacing } from '../../theme/tokens';
 import { ColorPicker } from './ColorPicker';
 
+/** Stacks the two fields on a narrow phone, where each would show only part of a name. */
+const MIN_FIELD_WIDTH = 140;
+
 export interface RouteDetailsCardProps {
   details: RouteDetails;
   /** False while nothing was edited, so that a new route does not open with an error. */
@@ -26,7 +29,7 @@ export function RouteDetailsCard({
   const errors = showsErrors ? findDetailErrors(details) : undefined;
   return (
     <Card>
-      <FieldRow>
+      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
         <TextField
           label="Name"
           aria-label="Route name"

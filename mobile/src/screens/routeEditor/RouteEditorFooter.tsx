@@ -1,5 +1,4 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner/Banner';
@@ -21,18 +20,13 @@ export function RouteEditorFooter({ editor, onAddStop }: RouteEditorFooterProps)
           variant="warning"
           icon={ArrowUpDown}
           title="Times follow the new order"
-          message="The first stop takes each trip’s first time, and so on."
+          message="Each trip keeps its times, earliest first."
         />
       )}
       <ButtonRow>
         <Button label="Add stop" icon={Plus} variant="tonal" onPress={onAddStop} />
         {editor.estimableIndexes.length > 0 && (
-          <Button
-            label="Estimate times"
-            icon={Clock}
-            variant="outline"
-            onPress={editor.estimateTimes}
-          />
+          <Button label="Estimate times" variant="outline" onPress={editor.estimateTimes} />
         )}
       </ButtonRow>
     </>

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { DraftVisit, RouteDraft } from '../../domain/routeDraft';
@@ -41,6 +41,9 @@ export function VisitList({
   onRemove,
 }: VisitListProps): ReactElement {
   const contentStyle = useListContentStyle({ hasFooter: true });
+  const [isRowHeld, setIsRowHeld] = useState(false);
+  // For gesture-handler's FlatList. Once active, its scroll gesture would cancel the library's pan.
+  const scrollGestureProps = { enabled: !isRowHeld };
   const renderVisit = useCallback(
     ({ item, drag, isActive }: RenderItemParams<DraftVisit>) => {
       const stopIndex = visits.indexOf(item);
@@ -64,9 +67,12 @@ export function VisitList({
 
   return (
     <DraggableFlatList
+      {...scrollGestureProps}
       data={visits as DraftVisit[]}
       keyExtractor={getVisitKey}
       renderItem={renderVisit}
+      onDragBegin={() => setIsRowHeld(true)}
+      onRelease={() => setIsRowHeld(false)}
       onDragEnd={({ from, to }) => from !== to && onMove(from, to)}
       dragHitSlop={DRAG_HIT_SLOP}
       activationDistance={DRAG_ACTIVATION_DISTANCE}

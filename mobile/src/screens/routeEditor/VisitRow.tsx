@@ -11,7 +11,7 @@ import { StopPin } from '../../components/StopPin/StopPin';
 import { formatCoordinate } from '../../domain/format';
 import type { Stop } from '../../domain/model';
 import { UNKNOWN_STOP_NAME } from '../../domain/network';
-import { sizes } from '../../theme/tokens';
+import { radii, sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 /** Long enough for a scroll that starts on the handle to remain a scroll. */
@@ -68,7 +68,7 @@ export function VisitRow({
       accessibilityHint="Edits the stop"
       accessibilityActions={moveActions.map(action => ({ name: action.name, label: action.label }))}
       onAccessibilityAction={runMoveAction}
-      position={isDragging ? 'only' : getRowPosition(stopIndex, stopCount)}
+      position={getRowPosition(stopIndex, stopCount)}
       leading={<StopPin variant="numbered" color={color} number={stopIndex + 1} />}
       onPress={() => onEdit(stopIndex)}
       action={
@@ -105,5 +105,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  dragging: { transform: [{ scale: 1.03 }] },
+  // The divider keeps its width: a change in height would shift the rows under the drag.
+  dragging: { borderRadius: radii.card, borderColor: 'transparent', transform: [{ scale: 1.03 }] },
 });
