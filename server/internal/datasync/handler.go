@@ -73,7 +73,7 @@ func (h handler) readBody(c *fiber.Ctx) error {
 }
 
 func (h handler) pull(c *fiber.Ctx) error {
-	response, err := h.service.Pull(c.UserContext(), auth.GetSession(c).AccountID, c.Query("since"))
+	response, err := h.service.pull(c.UserContext(), auth.GetSession(c).AccountID, c.Query("since"))
 	if err != nil {
 		return err
 	}
@@ -85,7 +85,7 @@ func (h handler) push(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	response, err := h.service.Push(c.UserContext(), auth.GetSession(c).AccountID, request)
+	response, err := h.service.push(c.UserContext(), auth.GetSession(c).AccountID, request)
 	if err != nil {
 		return err
 	}

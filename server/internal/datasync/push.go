@@ -10,10 +10,16 @@ import (
 	"timepoint/server/api"
 )
 
-// Push merges request's records in one transaction, and returns the other changes after its cursor.
-func (s *Service) Push(ctx context.Context, accountID string, request api.PushRequest) (api.PushResponse, error) {
+// pushResponse shadows the generated Records, as pullResponse does.
+type pushResponse struct {
+	api.PushResponse
+	Records []record `json:"records"`
+}
+
+// push merges request's records in one transaction, and returns the other changes after its cursor.
+func (s *Service) push(ctx context.Context, accountID string, request api.PushRequest) (pushResponse, error) {
 	pushed, invalid := parseRecords(request.Records)
-	var response api.PushResponse
+	var response pushResponse
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		response, err = s.applyPush(repository{db: tx, accountID: accountID}, request.Since, pushed)
 		return err
@@ -22,20 +28,20 @@ func (s *Service) Push(ctx context.Context, accountID string, request api.PushRe
 	return response, err
 }
 
-func (s *Service) applyPush(repo repository, since string, pushed []pushedRecord) (api.PushResponse, error) {
+func (s *Service) applyPush(repo repository, since string, pushed []pushedRecord) (pushResponse, error) {
 	// The lock makes versions commit in order. With a sequence, a pull could skip a slower push.
 	account, err := repo.lockAccount()
 	if err != nil {
-		return api.PushResponse{}, err
+		return pushResponse{}, err
 	}
 	start, err := resolveCursor(since, account)
 	if err != nil {
-		return api.PushResponse{}, err
+		return pushResponse{}, err
 	}
 	now := s.now()
 	edits, deferred, err := prepareEdits(repo, pushed, now)
 	if err != nil {
-		return api.PushResponse{}, err
+		return pushResponse{}, err
 	}
 	result := mergeEdits(edits, account.StoredBytes, s.quotaBytes)
 
@@ -43,19 +49,16 @@ func (s *Service) applyPush(repo repository, since string, pushed []pushedRecord
 	lastUnseenVersion := account.LastVersion + int64(len(result.conflicts))
 	account, err = repo.saveRecords(account, slices.Concat(result.conflicts, result.winners), result.storedBytes, now)
 	if err != nil {
-		return api.PushResponse{}, err
+		return pushResponse{}, err
 	}
 	changes, err := repo.readPage(start.Version, lastUnseenVersion)
 	if err != nil {
-		return api.PushResponse{}, err
+		return pushResponse{}, err
 	}
-	records, err := encodeRecords(joinRecords(changes.records, result.returned))
-	return api.PushResponse{
-		Records:  records,
-		Rejected: append(deferred, result.rejected...),
-		Cursor:   getCursorAfter(changes, start, account).encode(),
-		HasMore:  changes.hasMore,
-	}, err
+	response := pushResponse{Records: joinRecords(changes.records, result.returned)}
+	response.Rejected = append(deferred, result.rejected...)
+	response.Cursor, response.HasMore = getCursorAfter(changes, start, account).encode(), changes.hasMore
+	return response, nil
 }
 
 // prepareEdits loads all that mergeEdits needs, with a fixed number of statements.

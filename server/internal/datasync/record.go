@@ -87,14 +87,3 @@ func getSizeBytes(data []byte) int64 {
 func newRejection(r record, code api.RejectionCode) api.Rejection {
 	return api.Rejection{Kind: r.Kind, ID: r.ID, Code: code}
 }
-
-func encodeRecords(records []record) ([]api.SyncRecord, error) {
-	encoded := make([]api.SyncRecord, len(records))
-	for index, r := range records {
-		var err error
-		if encoded[index], err = json.Marshal(r); err != nil {
-			return nil, err
-		}
-	}
-	return encoded, nil
-}

@@ -58,10 +58,10 @@ func (r repository) lockAccount() (accountState, error) {
 
 // readPage returns the first page of versions in (afterVersion, lastVersion].
 func (r repository) readPage(afterVersion, lastVersion int64) (page, error) {
+	records := []record{}
 	if afterVersion >= lastVersion {
-		return page{}, nil
+		return page{records: records}, nil
 	}
-	var records []record
 	err := r.db.Raw(`
 		SELECT `+allColumns+` FROM (
 			SELECT *, sum(size_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) - size_bytes AS preceding_bytes

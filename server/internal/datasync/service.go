@@ -34,10 +34,15 @@ func NewService(db *gorm.DB, quotaBytes int64, now func() time.Time) *Service {
 	return &Service{db: db, quotaBytes: quotaBytes, now: now}
 }
 
-// Pull returns one page of the changes after since, from one snapshot.
-func (s *Service) Pull(ctx context.Context, accountID, since string) (api.PullResponse, error) {
-	var changes page
-	var next cursor
+// pullResponse shadows the generated Records, whose raw JSON would be encoded twice.
+type pullResponse struct {
+	api.PullResponse
+	Records []record `json:"records"`
+}
+
+// pull returns one page of the changes after since, from one snapshot.
+func (s *Service) pull(ctx context.Context, accountID, since string) (pullResponse, error) {
+	var response pullResponse
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		repo := repository{db: tx, accountID: accountID}
 		account, err := repo.getAccount()
@@ -48,15 +53,12 @@ func (s *Service) Pull(ctx context.Context, accountID, since string) (api.PullRe
 		if err != nil {
 			return err
 		}
-		changes, err = repo.readPage(start.Version, account.LastVersion)
-		next = getCursorAfter(changes, start, account)
+		changes, err := repo.readPage(start.Version, account.LastVersion)
+		response.Records, response.HasMore = changes.records, changes.hasMore
+		response.Cursor = getCursorAfter(changes, start, account).encode()
 		return err
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	if err != nil {
-		return api.PullResponse{}, err
-	}
-	records, err := encodeRecords(changes.records)
-	return api.PullResponse{Records: records, Cursor: next.encode(), HasMore: changes.hasMore}, err
+	return response, err
 }
 
 // PurgeExpired deletes the tombstones and conflict records that were stored over retentionTime ago.

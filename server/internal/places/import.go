@@ -50,21 +50,26 @@ func NewSource(entries ...Entry) Source {
 
 const createStagingTable = `
 	CREATE TEMPORARY TABLE staged_places (LIKE places) ON COMMIT DROP;
-	ALTER TABLE staged_places DROP COLUMN lexemes, ADD COLUMN lexemes text[]`
+	ALTER TABLE staged_places ALTER COLUMN lexemes TYPE text`
 
 // The lock serialises imports and allows searches.
 const replaceStagedPlaces = `
-	SET LOCAL gin_pending_list_limit = '64MB';
+	SET LOCAL gin_pending_list_limit = '32MB';
 	SET LOCAL work_mem = '64MB';
 	ANALYZE staged_places (source_id);
 	LOCK TABLE places IN SHARE ROW EXCLUSIVE MODE;
 	DELETE FROM places WHERE source_id IN (SELECT source_id FROM staged_places);
 	INSERT INTO places (` + candidateColumns + `, lexemes)
-		SELECT ` + candidateColumns + `, array_to_tsvector(lexemes) FROM staged_places ORDER BY rank DESC;
+		SELECT ` + candidateColumns + `, array_to_tsvector(string_to_array(lexemes, ' ')) FROM staged_places
+		ORDER BY search_name`
+
+const addStagedWords = `
 	INSERT INTO place_words
-		SELECT DISTINCT substr(lexeme, 2) FROM staged_places, unnest(lexemes) AS lexeme
-		WHERE starts_with(lexeme, '` + wholeWordMark + `')
-		ON CONFLICT DO NOTHING`
+	SELECT DISTINCT word COLLATE "C"
+	FROM (SELECT name_words FROM staged_places UNION SELECT locality_words FROM staged_places) AS texts (words),
+		unnest(string_to_array(words, ' ')) AS word
+	ORDER BY 1
+	ON CONFLICT DO NOTHING`
 
 // Import stores the entries of source in one transaction, replacing earlier ones with the same SourceID.
 // It returns the number of places stored.
@@ -85,7 +90,7 @@ func Import(ctx context.Context, db *database.Database, source Source) (placeCou
 		if placeCount == 0 {
 			return errors.New("the source holds no named places")
 		}
-		_, err := tx.Exec(ctx, replaceStagedPlaces)
+		_, err := tx.Exec(ctx, replaceStagedPlaces+";"+addStagedWords)
 		return err
 	})
 	if err != nil {
@@ -128,10 +133,11 @@ func stageEntries(ctx context.Context, tx pgx.Tx, source Source) (placeCount int
 // buildRows returns one row for each distinct name of entry, or none if the entry is unusable.
 func buildRows(entry Entry) [][]any {
 	hasCoordinates := math.Abs(entry.Lat) <= 90 && math.Abs(entry.Lng) <= 180
-	if !hasCoordinates || entry.Name == "" || !isStorable(entry.Name) || !isStorable(entry.Locality) {
+	localityWords := listSearchableWords(entry.Locality + " " + entry.LocalityAlias)
+	localityText := strings.Join(localityWords, " ")
+	if !hasCoordinates || entry.Name == "" || !isStorable(entry.Name) || !isStorable(entry.Locality) || len(localityText) > maxNameBytes {
 		return nil
 	}
-	localityWords := listSearchableWords(entry.Locality + " " + entry.LocalityAlias)
 	var rows [][]any
 	isAdded := map[string]bool{}
 	for index, name := range append([]string{entry.Name}, entry.AlternateNames...) {
@@ -147,7 +153,7 @@ func buildRows(entry Entry) [][]any {
 		nameWords := listSearchableWords(name)
 		rows = append(rows, []any{
 			entry.SourceID, entry.Name, entry.Locality, entry.Lat, entry.Lng, rank, searchName,
-			strings.Join(nameWords, " "), strings.Join(localityWords, " "), buildLexemes(nameWords, localityWords),
+			strings.Join(nameWords, " "), localityText, strings.Join(buildLexemes(nameWords, localityWords), " "),
 		})
 	}
 	return rows

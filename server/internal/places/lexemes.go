@@ -1,79 +1,81 @@
 package places
 
 import (
-	"slices"
 	"strings"
+	"unicode/utf8"
 )
 
-// The index holds every prefix of every word as its own lexeme, since PostgreSQL's prefix queries (:*) are
-// slow for short prefixes. Marks cannot collide with words, which hold no punctuation.
+// PostgreSQL's prefix queries (:*) are slow for short prefixes, so the index holds those as lexemes of their
+// own. The marks cannot collide with words, which hold no punctuation.
 const (
-	localityPrefixMark = "@"
-	wholeWordMark      = "="
-	// maxPrefixLength is in runes. A longer query word is looked up by this prefix, then checked when scoring.
-	maxPrefixLength = 12
+	wholeWordMark = "="
+	localityMark  = "@"
+	// maxNamePrefixLength is in runes. Longer prefixes are rare enough for :*, and would double the import time.
+	maxNamePrefixLength = 6
 )
 
+// buildLexemes indexes the name "central" as c, ce, … centra and =central, and the locality "oslo" as @o … @oslo.
 func buildLexemes(nameWords, localityWords []string) []string {
 	var lexemes []string
 	for _, word := range nameWords {
-		lexemes = appendPrefixes(lexemes, "", word)
+		prefixes := listPrefixes(word)
+		lexemes = append(lexemes, prefixes[:min(len(prefixes), maxNamePrefixLength)]...)
+		lexemes = append(lexemes, wholeWordMark+word)
 	}
 	for _, word := range localityWords {
-		lexemes = appendPrefixes(lexemes, localityPrefixMark, word)
-	}
-	for _, word := range slices.Concat(nameWords, localityWords) {
-		if isCorrectable(word) {
-			lexemes = append(lexemes, wholeWordMark+word)
-		}
+		lexemes = append(lexemes, listPrefixes(localityMark + word)[1:]...)
 	}
 	return lexemes
 }
 
-func appendPrefixes(lexemes []string, mark, word string) []string {
-	word = truncatePrefix(word)
-	for offset := range word {
-		if offset > 0 {
-			lexemes = append(lexemes, mark+word[:offset])
-		}
+// listPrefixes returns the non-empty prefixes of word, shortest first.
+func listPrefixes(word string) []string {
+	var prefixes []string
+	for offset, r := range word {
+		prefixes = append(prefixes, word[:offset+utf8.RuneLen(r)])
 	}
-	return append(lexemes, mark+word)
-}
-
-func truncatePrefix(word string) string {
-	runes := []rune(word)
-	return string(runes[:min(len(runes), maxPrefixLength)])
+	return prefixes
 }
 
 // buildNameQuery returns a tsquery in which each word starts a word of the name or locality, and at least one
 // starts a word of the name.
 func buildNameQuery(words []string) string {
-	prefixes := make([]string, len(words))
+	terms := make([]string, len(words))
 	for index, word := range words {
-		prefixes[index] = truncatePrefix(word)
+		terms[index] = buildNamePrefixTerm(word)
 	}
 	if len(words) == 1 {
-		return joinAlternatives(prefixes)
+		return terms[0]
 	}
-	return buildRelaxedQuery(words, nil) + " & " + joinAlternatives(prefixes)
+	return buildRelaxedQuery(words, nil) + " & " + joinAlternatives(terms)
 }
 
 // buildRelaxedQuery returns a tsquery in which each word starts a word of the name or locality, or has one of
 // its corrections there.
 func buildRelaxedQuery(words []string, corrections map[string][]string) string {
-	terms := make([]string, len(words))
+	groups := make([]string, len(words))
 	for index, word := range words {
-		prefix := truncatePrefix(word)
-		lexemes := []string{prefix, localityPrefixMark + prefix}
+		terms := []string{buildNamePrefixTerm(word), quoteLexeme(localityMark + word)}
 		for _, correction := range corrections[word] {
-			lexemes = append(lexemes, wholeWordMark+correction)
+			terms = append(terms, quoteLexeme(wholeWordMark+correction), quoteLexeme(localityMark+correction))
 		}
-		terms[index] = joinAlternatives(lexemes)
+		groups[index] = joinAlternatives(terms)
 	}
-	return strings.Join(terms, " & ")
+	return strings.Join(groups, " & ")
 }
 
-// joinAlternatives needs no escaping: splitWords removes quotes and backslashes.
-func joinAlternatives(lexemes []string) string {
-	return "('" + strings.Join(lexemes, "' | '") + "')"
+func buildNamePrefixTerm(word string) string {
+	if utf8.RuneCountInString(word) <= maxNamePrefixLength {
+		return quoteLexeme(word)
+	}
+	return quoteLexeme(wholeWordMark+word) + ":*"
+}
+
+// quoteLexeme needs no escaping: splitWords removes quotes and backslashes.
+func quoteLexeme(lexeme string) string {
+	return "'" + lexeme + "'"
+}
+
+func joinAlternatives(terms []string) string {
+	return "(" + strings.Join(terms, " | ") + ")"
 }

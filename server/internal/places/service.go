@@ -37,7 +37,7 @@ func NewService(db *gorm.DB) *Service {
 // Search returns the best matches of text first. It widens the search in steps, and stops at a full result.
 func (s *Service) Search(ctx context.Context, text string) ([]api.Place, error) {
 	length := utf8.RuneCountInString(text)
-	if length < minQueryLength || length > maxQueryLength || !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+	if length < minQueryLength || length > maxQueryLength || !isStorable(text) {
 		return nil, errInvalidQuery
 	}
 	words := splitWords(text)
