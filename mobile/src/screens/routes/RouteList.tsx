@@ -72,7 +72,7 @@ export const RouteList = memo(function RouteListView({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onScrollBeginDrag={() => setSwipedRouteId(null)}
+        onScroll={() => setSwipedRouteId(null)}
         contentContainerStyle={contentStyle}
         ListEmptyComponent={
           <EmptyState

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
@@ -14,6 +14,7 @@ import { buildStopBoard, getDepartureHint } from '../../domain/stopBoard';
 import { compareByName } from '../../domain/text';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { listBoardItems, type BoardItem } from './boardItems';
 import { StopCard } from './StopCard';
 
@@ -33,6 +34,7 @@ export const DepartureBoard = memo(function DepartureBoardView({
   now,
 }: DepartureBoardProps): ReactElement {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [chosenRouteName, setChosenRouteName] = useState<string>();
@@ -45,10 +47,16 @@ export const DepartureBoard = memo(function DepartureBoardView({
   // The chosen route may have been renamed or deleted since.
   const routeName = routeNames.find(name => name === chosenRouteName);
   const board = buildStopBoard(network, stop.id, { now, limit, routeName });
+  const items = listBoardItems(board);
 
-  function renderItem({ item }: { item: BoardItem }): ReactElement {
+  function renderItem({ item, target }: ListRenderItemInfo<BoardItem>): ReactElement {
     if (item.kind === 'day') {
-      return <SectionLabel placement="list">{formatRelativeDate(item.date, now)}</SectionLabel>;
+      const stickyStyle = [styles.stickyLabel, { backgroundColor: colors.background }];
+      return (
+        <View style={target === 'StickyHeader' && stickyStyle}>
+          <SectionLabel placement="list">{formatRelativeDate(item.date, now)}</SectionLabel>
+        </View>
+      );
     }
     const { departure, position } = item;
     return (
@@ -91,7 +99,8 @@ export const DepartureBoard = memo(function DepartureBoardView({
 
   return (
     <FlashList
-      data={listBoardItems(board)}
+      data={items}
+      stickyHeaderIndices={items.flatMap((item, index) => (item.kind === 'day' ? index : []))}
       keyExtractor={item => item.key}
       getItemType={item => item.kind}
       renderItem={renderItem}
@@ -106,4 +115,5 @@ export const DepartureBoard = memo(function DepartureBoardView({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
+  stickyLabel: { paddingHorizontal: spacing.lg },
 });
