@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary/ErrorBoundary';
+import { AppTasksProvider } from './hooks/useAppTasks';
 import { useLaunch } from './hooks/useLaunch';
 import { useSettings } from './hooks/useSettings';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -48,7 +49,9 @@ function LaunchGate(): ReactElement {
     case 'ready':
       return (
         <AppStoresContext value={state.stores}>
-          <ThemedNavigation />
+          <AppTasksProvider>
+            <ThemedNavigation />
+          </AppTasksProvider>
         </AppStoresContext>
       );
   }

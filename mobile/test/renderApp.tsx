@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { App } from '../src/App';
 import { OverlayProvider } from '../src/components/Overlay/OverlayProvider';
+import { AppTasksProvider } from '../src/hooks/useAppTasks';
 import { StackNavigator } from '../src/navigation/StackNavigator';
 import type { StackParamList } from '../src/navigation/types';
 import { ServicesContext } from '../src/services/ServicesContext';
@@ -79,9 +80,11 @@ async function renderNavigator(
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <AppStoresContext value={stores}>
-          <NavigationContainer ref={navigation} initialState={{ routes }}>
-            <OverlayProvider>{navigator}</OverlayProvider>
-          </NavigationContainer>
+          <AppTasksProvider>
+            <NavigationContainer ref={navigation} initialState={{ routes }}>
+              <OverlayProvider>{navigator}</OverlayProvider>
+            </NavigationContainer>
+          </AppTasksProvider>
         </AppStoresContext>
       </ServicesContext>
     </GestureHandlerRootView>,

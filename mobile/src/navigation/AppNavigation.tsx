@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { OverlayProvider } from '../components/Overlay/OverlayProvider';
+import { SyncNotices } from '../screens/sync/SyncNotices';
 import type { Theme } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';
@@ -44,6 +45,7 @@ export function AppNavigation(): ReactElement {
     >
       <OverlayProvider>
         <StackNavigator />
+        <SyncNotices />
       </OverlayProvider>
     </NavigationContainer>
   );

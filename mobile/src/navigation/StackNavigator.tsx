@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { HolidaysScreen } from '../screens/holidays/HolidaysScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { RouteDetailScreen } from '../screens/routeDetail/RouteDetailScreen';
 import { RouteEditorScreen } from '../screens/routeEditor/RouteEditorScreen';
 import { ScheduleEditorScreen } from '../screens/scheduleEditor/ScheduleEditorScreen';
@@ -14,6 +15,8 @@ import { ImportScreen } from '../screens/sharing/ImportScreen';
 import { RecentlyDeletedScreen } from '../screens/sharing/RecentlyDeletedScreen';
 import { StopDetailScreen } from '../screens/stopDetail/StopDetailScreen';
 import { StopEditorScreen } from '../screens/stopEditor/StopEditorScreen';
+import { SignInScreen } from '../screens/sync/SignInScreen';
+import { TimetableImportScreen } from '../screens/timetableImport/TimetableImportScreen';
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
 
@@ -32,6 +35,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Holidays" component={HolidaysScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
@@ -42,6 +46,8 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="TimetableImport" component={TimetableImportScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

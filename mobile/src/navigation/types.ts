@@ -24,7 +24,11 @@ export type StackParamList = {
   Import: { openedFileId?: string; deletedRouteId?: string } | undefined;
   /** `routeIds` are the routes that start selected. */
   Export: { routeIds?: readonly string[] } | undefined;
+  /** Creates a route from a CSV or TSV timetable. */
+  TimetableImport: undefined;
   RecentlyDeleted: undefined;
+  Reminders: undefined;
+  SignIn: undefined;
   Privacy: undefined;
   Licences: undefined;
 };

@@ -3,8 +3,10 @@ import type { Services } from '../services/types';
 import { createActions, type Actions } from './actions';
 import { openDeletedRoutesStore, type DeletedRoutesStore } from './deletedRoutesStore';
 import { recoverJournal } from './journal';
+import { openLiveSessionStore, type LiveSessionStore } from './liveSessionStore';
 import { openNetworkStore, type NetworkStore } from './networkStore';
 import { countQuarantinedValues } from './quarantine';
+import { openReminderStore, type ReminderStore } from './reminderStore';
 import { openSettingsStore, type SettingsStore } from './settingsStore';
 import { migrateStorage, readStorageVersion } from './storageVersion';
 
@@ -16,6 +18,8 @@ export type StoreServices = Pick<
 export interface DataStores {
   networkStore: NetworkStore;
   deletedRoutesStore: DeletedRoutesStore;
+  liveSessionStore: LiveSessionStore;
+  reminderStore: ReminderStore;
   actions: Actions;
   /** How many stored values this launch found unreadable and set aside. */
   quarantinedCount: number;
@@ -42,6 +46,8 @@ export function openDataStores({
   return {
     networkStore,
     deletedRoutesStore,
+    liveSessionStore: openLiveSessionStore(recordStorage, clock),
+    reminderStore: openReminderStore(recordStorage, clock),
     actions: createActions(networkStore, deletedRoutesStore, clock),
     quarantinedCount: countQuarantinedValues(recordStorage) - previousQuarantinedCount,
   };
