@@ -8,7 +8,7 @@ import { fitRegion } from '../../domain/geometry';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { MapPadding } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
-import { MapControls } from '../stopEditor/MapControls';
+import { EditorMapControls } from '../stopEditor/EditorMapControls';
 import { DraftMap, type DraftMapProps } from './DraftMap';
 import type { DraftCamera } from './useDraftCamera';
 
@@ -43,14 +43,14 @@ export function EmbeddedMap({
         style={isTablet ? styles.tabletMap : styles.map}
       />
       {MapView && (
-        <MapControls
+        <EditorMapControls
           hint="Tap the map to add a stop"
           locateLabel="Centre on me"
           onLocate={position => camera.mapRef.current?.showRegion(fitRegion([position]))}
         >
           <IconButton icon={Search} aria-label="Find a place on the map" onPress={onSearch} />
           <IconButton icon={Maximize2} aria-label="Expand map" onPress={onExpand} />
-        </MapControls>
+        </EditorMapControls>
       )}
     </Card>
   );

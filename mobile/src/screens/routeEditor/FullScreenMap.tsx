@@ -9,7 +9,7 @@ import type { Coordinate } from '../../domain/model';
 import type { MapHandle } from '../../services/mapView';
 import { sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { MapControls } from '../stopEditor/MapControls';
+import { EditorMapControls } from '../stopEditor/EditorMapControls';
 import { PlaceSearchPanel } from '../stopEditor/PlaceSearchPanel';
 import { DraftMap, type DraftMapProps } from './DraftMap';
 import { EditorLayer } from './EditorLayer';
@@ -76,7 +76,7 @@ export function FullScreenMap({
               />
             </ScrollView>
             <View style={styles.controls}>
-              <MapControls
+              <EditorMapControls
                 hint="Tap the map to add a stop"
                 locateLabel="Centre on me"
                 onLocate={showCoordinate}

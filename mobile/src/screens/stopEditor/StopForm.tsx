@@ -15,7 +15,7 @@ import type { Coordinate, Place } from '../../domain/model';
 import type { MapHandle } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
 import { CoordinateFields } from './CoordinateFields';
-import { MapControls } from './MapControls';
+import { EditorMapControls } from './EditorMapControls';
 import { PlaceSearchPanel } from './PlaceSearchPanel';
 import { toCoordinateTexts, type StopFields, type StopFormState } from './useStopForm';
 
@@ -109,7 +109,7 @@ export function StopForm({
           style={styles.map}
         />
         {MapView && (
-          <MapControls
+          <EditorMapControls
             hint={`Tap the map to ${coordinate ? 'move' : 'place'} the stop`}
             locateLabel="Use my location"
             onLocate={position => updateAndShowCoordinate(toCoordinateTexts(position))}

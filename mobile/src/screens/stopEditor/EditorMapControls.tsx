@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { MapHint } from '../../components/MapHint/MapHint';
 import type { Coordinate } from '../../domain/model';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocateUser } from '../../hooks/useLocateUser';
 import { spacing } from '../../theme/tokens';
 
-export interface MapControlsProps {
+export interface EditorMapControlsProps {
   hint: string;
   locateLabel: string;
   onLocate(coordinate: Coordinate): void;
@@ -16,13 +17,14 @@ export interface MapControlsProps {
 }
 
 /** The hint and the buttons over an editor's map. The map's logo keeps the bottom left corner. */
-export function MapControls({
+export function EditorMapControls({
   hint,
   locateLabel,
   onLocate,
   children,
-}: MapControlsProps): ReactElement {
+}: EditorMapControlsProps): ReactElement {
   const { isLocating, locateUser } = useLocateUser();
+  const isOnline = useIsOnline();
 
   async function reportPosition(): Promise<void> {
     const coordinate = await locateUser();
@@ -33,7 +35,11 @@ export function MapControls({
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.controls]}>
-      <MapHint label={isLocating ? 'Finding your location…' : hint} style={styles.hint} />
+      <MapHint
+        label={isLocating ? 'Finding your location…' : hint}
+        detail={isOnline ? undefined : 'Offline, so streets may be missing'}
+        style={styles.hint}
+      />
       <View style={styles.buttons}>
         <IconButton
           icon={LocateFixed}
