@@ -67,6 +67,12 @@ test.each(['pending', 'cancelled'] as const)('a %s purchase grants nothing', asy
   expect(await billing.purchase('monthly')).toEqual({ outcome, entitlement: 'free' });
 });
 
+test('an owned product without an active subscription is pending', async () => {
+  store.purchase.mockResolvedValue('purchased');
+
+  expect(await billing.purchase('monthly')).toEqual({ outcome: 'pending', entitlement: 'free' });
+});
+
 test('a subscription without an expiry is trusted for a week', async () => {
   store.getActiveSubscriptions.mockResolvedValue([{ productId: MONTHLY_ID }]);
 

@@ -42,7 +42,10 @@ export function createBilling(): Billing {
     products: getProducts,
     async purchase(planId) {
       const outcome = await NativeBilling.purchase(PRODUCT_IDS[planId]);
-      return { outcome, ...(await getEntitlement()) };
+      const status = await getEntitlement();
+      // Google Play also reports a product whose payment is pending as already owned.
+      const isAwaitingPayment = outcome === 'purchased' && status.entitlement === 'free';
+      return { outcome: isAwaitingPayment ? 'pending' : outcome, ...status };
     },
     async restore() {
       await NativeBilling.syncPurchases();
