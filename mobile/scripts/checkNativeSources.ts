@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MOBILE_DIRECTORY } from './metroBundle';
 import { checkAndroidResources } from './nativeChecks/androidResources';
+import { checkAppExtensions } from './nativeChecks/appExtensions';
 import { checkDuplicatePackages } from './nativeChecks/duplicatePackages';
+import { checkSharedKeys } from './nativeChecks/sharedKeys';
 import { checkSourceSyntax, checkXmlSyntax } from './nativeChecks/syntax';
 import { checkTurboModules, runCodegen } from './nativeChecks/turboModules';
 import { checkXcodeTargets } from './nativeChecks/xcodeTargets';
@@ -17,6 +19,8 @@ try {
     ...checkSourceSyntax(MOBILE_DIRECTORY),
     ...checkXmlSyntax(MOBILE_DIRECTORY),
     ...checkXcodeTargets(MOBILE_DIRECTORY),
+    ...checkAppExtensions(MOBILE_DIRECTORY),
+    ...checkSharedKeys(MOBILE_DIRECTORY),
     ...checkAndroidResources(MOBILE_DIRECTORY),
     ...checkDuplicatePackages(path.dirname(MOBILE_DIRECTORY)),
   ];

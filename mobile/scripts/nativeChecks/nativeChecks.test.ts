@@ -3,13 +3,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MOBILE_DIRECTORY } from '../metroBundle';
 import { checkAndroidResources } from './androidResources';
+import { checkAppExtensions } from './appExtensions';
 import { checkDuplicatePackages } from './duplicatePackages';
+import { checkSharedKeys } from './sharedKeys';
 import { listFilePaths } from './sourceFiles';
 import { checkSourceSyntax, checkXmlSyntax } from './syntax';
 import { checkTurboModules, runCodegen } from './turboModules';
 import { checkXcodeTargets } from './xcodeTargets';
 
-const KOTLIN_MODULES = 'android/app/src/main/java/app/timepoint/modules';
+const KOTLIN_SOURCES = 'android/app/src/main/java/app/timepoint';
+const KOTLIN_MODULES = `${KOTLIN_SOURCES}/modules`;
+const XCODE_PROJECT = 'ios/Timepoint.xcodeproj/project.pbxproj';
+const TYPESCRIPT_MODELS = ['src/domain/widgetSnapshot.ts', 'src/services/liveActivities.ts'];
 
 /** A copy of the native sources, in which each test introduces one defect. */
 let copyDirectory: string;
@@ -19,7 +24,7 @@ function writeFile(filePath: string, text: string): void {
   writeFileSync(path.join(copyDirectory, filePath), text);
 }
 
-function replaceInFile(filePath: string, oldText: string, newText: string): void {
+function replaceInFile(filePath: string, oldText: string | RegExp, newText: string): void {
   const text = readFileSync(path.join(copyDirectory, filePath), 'utf8');
   writeFile(filePath, text.replace(oldText, newText));
 }
@@ -29,7 +34,7 @@ beforeEach(() => {
   const filePaths = ['android', 'ios', 'src/native', 'assets'].flatMap(subdirectory =>
     listFilePaths(MOBILE_DIRECTORY, subdirectory),
   );
-  for (const filePath of [...filePaths, 'package.json']) {
+  for (const filePath of [...filePaths, ...TYPESCRIPT_MODELS, 'package.json']) {
     cpSync(path.join(MOBILE_DIRECTORY, filePath), path.join(copyDirectory, filePath));
   }
 });
@@ -86,11 +91,22 @@ test.each([
   expect(checkXmlSyntax(copyDirectory)).toEqual([expect.stringContaining('ios/Broken.plist')]);
 });
 
-test('checkXcodeTargets reports a source file outside its target', () => {
-  writeFile('ios/Timepoint/Extra.swift', 'import UIKit');
+test.each(['ios/Timepoint/Extra.swift', 'ios/TimepointWidgets/Extra.swift'])(
+  'checkXcodeTargets reports %s, which is outside its target',
+  filePath => {
+    writeFile(filePath, 'import UIKit');
+
+    expect(checkXcodeTargets(copyDirectory)).toEqual([
+      `${filePath}: not a member of its Xcode target`,
+    ]);
+  },
+);
+
+test('checkXcodeTargets reports a shared file that only one target compiles', () => {
+  replaceInFile(XCODE_PROJECT, /\w+ \/\* WidgetFiles.swift in Sources \*\/,/, '');
 
   expect(checkXcodeTargets(copyDirectory)).toEqual([
-    'ios/Timepoint/Extra.swift: not a member of its Xcode target',
+    'ios/Shared/WidgetFiles.swift: not a member of its Xcode target',
   ]);
 });
 
@@ -99,6 +115,58 @@ test('checkXcodeTargets reports a deleted member', () => {
 
   expect(checkXcodeTargets(copyDirectory)).toEqual([
     'ios/Timepoint/SceneDelegate.swift: in an Xcode target, but does not exist',
+  ]);
+});
+
+test.each([
+  ['not embedded in the app', /\w+ \/\* Embed Foundation Extensions \*\/,/],
+  ['not a dependency of the app', /\w+ \/\* PBXTargetDependency \*\/,/],
+])('checkAppExtensions reports an extension that is %s', (defect, removedText) => {
+  replaceInFile(XCODE_PROJECT, removedText, '');
+
+  expect(checkAppExtensions(copyDirectory)).toEqual([`TimepointWidgets: ${defect}`]);
+});
+
+test.each(['Timepoint', 'TimepointWidgets'])(
+  'checkAppExtensions reports another App Group in %s',
+  targetName => {
+    replaceInFile(`ios/${targetName}/${targetName}.entitlements`, 'group.app', 'group.other');
+
+    expect(checkAppExtensions(copyDirectory)).toEqual([
+      `${targetName} (Debug): not entitled to group.app.timepoint`,
+      `${targetName} (Release): not entitled to group.app.timepoint`,
+    ]);
+  },
+);
+
+test('checkAppExtensions reports a configuration without entitlements', () => {
+  replaceInFile(XCODE_PROJECT, /CODE_SIGN_ENTITLEMENTS = [^;]+;/, '');
+
+  expect(checkAppExtensions(copyDirectory)).toEqual([
+    'Timepoint (Debug): not entitled to group.app.timepoint',
+  ]);
+});
+
+test.each([
+  ['ios/Shared/WidgetSnapshot.swift', 'WidgetRow', 'isArrival', 'Swift'],
+  ['ios/Shared/DepartureAttributes.swift', 'LiveActivityContent', 'endsAt', 'Swift'],
+  [`${KOTLIN_SOURCES}/widget/WidgetSnapshot.kt`, 'WidgetRow', 'isArrival', 'Kotlin'],
+  [`${KOTLIN_SOURCES}/countdown/LiveActivityContent.kt`, 'LiveActivityContent', 'endsAt', 'Kotlin'],
+])('checkSharedKeys reports a renamed key in %s', (filePath, typeName, key, language) => {
+  replaceInFile(filePath, new RegExp(key, 'g'), 'renamed');
+
+  expect(checkSharedKeys(copyDirectory)).toEqual([
+    `${typeName}: key ${key} is missing in ${language}`,
+    `${typeName}: key renamed of ${language} is not in TypeScript`,
+  ]);
+});
+
+test('checkSharedKeys reports a snapshot version that only TypeScript has', () => {
+  replaceInFile('src/domain/widgetSnapshot.ts', /VERSION = \d+/, 'VERSION = 99');
+
+  expect(checkSharedKeys(copyDirectory)).toEqual([
+    'WIDGET_SNAPSHOT_VERSION differs in Swift',
+    'WIDGET_SNAPSHOT_VERSION differs in Kotlin',
   ]);
 });
 

@@ -6,14 +6,17 @@ import { listFilePaths } from './sourceFiles';
 const SOURCE_PATTERN = /\.(swift|m|mm|cpp)$/;
 const RESOURCE_PATTERN = /\.(storyboard|xcprivacy)$/;
 
-/** Returns the sources and resources of each target, as paths relative to `mobileDirectory`. */
-function readTargetFiles(mobileDirectory: string): Map<string, string[]> {
+export function readTargets(mobileDirectory: string): PBXNativeTarget[] {
   const project = XcodeProject.open(
     path.join(mobileDirectory, 'ios/Timepoint.xcodeproj/project.pbxproj'),
   );
-  const targets = project.rootObject.props.targets.filter(PBXNativeTarget.is);
+  return project.rootObject.props.targets.filter(PBXNativeTarget.is);
+}
+
+/** Returns the sources and resources of each target, as paths relative to `mobileDirectory`. */
+function readTargetFiles(mobileDirectory: string): Map<string, string[]> {
   return new Map(
-    targets.map(target => {
+    readTargets(mobileDirectory).map(target => {
       const filePaths = [target.getSourcesBuildPhase(), target.getResourcesBuildPhase()]
         .flatMap(phase => phase.props.files.map(buildFile => buildFile.props.fileRef))
         .filter(PBXFileReference.is)
@@ -24,8 +27,8 @@ function readTargetFiles(mobileDirectory: string): Map<string, string[]> {
 }
 
 /**
- * Checks that a file in `ios/<target name>/` belongs to that target, that any other source file
- * belongs to at least one target, and that every file of a target exists.
+ * Checks that a file in `ios/<target name>/` belongs to that target, one in `ios/Shared/` to every
+ * target, and any other source file to at least one; and that every file of a target exists.
  */
 export function checkXcodeTargets(mobileDirectory: string): string[] {
   const targetFiles = readTargetFiles(mobileDirectory);
@@ -37,7 +40,10 @@ export function checkXcodeTargets(mobileDirectory: string): string[] {
 
   const membershipErrors = filePaths.flatMap(filePath => {
     const [, directoryName = ''] = filePath.split('/');
-    const isMember = (targetFiles.get(directoryName) ?? memberPaths).includes(filePath);
+    const isMember =
+      directoryName === 'Shared'
+        ? [...targetFiles.values()].every(paths => paths.includes(filePath))
+        : (targetFiles.get(directoryName) ?? memberPaths).includes(filePath);
     return isMember ? [] : [`${filePath}: not a member of its Xcode target`];
   });
   const missingFileErrors = memberPaths
