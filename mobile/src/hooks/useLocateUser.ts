@@ -30,8 +30,7 @@ export function useLocateUser(): UserLocator {
     }
     const shouldOpenSettings = await dialog.confirm({
       title: 'Location access is off',
-      message:
-        'Allow it in Settings to centre the map on you. Your location never leaves this device.',
+      message: 'Allow it in Settings to see where you are on the map.',
       confirmLabel: 'Open Settings',
       cancelLabel: 'Not now',
     });

@@ -1,6 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
+import { getStopName } from '../../domain/network';
 import { listOtherRouteNames, suggestStopName } from '../../domain/routeDraft';
 import { useDialog } from '../../hooks/useDialog';
 import { useNetwork } from '../../hooks/useNetwork';
@@ -9,6 +10,7 @@ import { StopForm, type StopFormProps } from '../stopEditor/StopForm';
 import { useStopForm, type StopFields } from '../stopEditor/useStopForm';
 import { toDraftPath } from './DraftMap';
 import { EditorLayer } from './EditorLayer';
+import { StopOrderRow } from './StopOrderRow';
 import type { DraftCamera } from './useDraftCamera';
 import type { RouteDraftEditor } from './useRouteDraft';
 
@@ -39,6 +41,12 @@ export function DraftStopEditor({
   const stopId = stopIndex === undefined ? undefined : draft.route.stopIds[stopIndex];
   const stop = stopId === undefined ? undefined : draft.stops.get(stopId);
   const form = useStopForm(stop ?? { name: suggestStopName(draft) });
+  const initialIndex = stopIndex ?? draft.visits.length;
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  const isMoved = selectedIndex !== initialIndex;
+  const otherStopNames = draft.route.stopIds
+    .filter((_, index) => index !== stopIndex)
+    .map(id => getStopName(draft.stops, id));
   const paths = useMemo(() => [{ ...toDraftPath(draft, color), isDimmed: true }], [draft, color]);
 
   function saveStop(fields: StopFields): void {
@@ -47,6 +55,9 @@ export function DraftStopEditor({
     } else if (form.hasChanges) {
       editor.updateStop(stopId, fields);
     }
+    if (isMoved) {
+      editor.moveStop(initialIndex, selectedIndex);
+    }
     if (fields.lat !== stop?.lat || fields.lng !== stop.lng) {
       camera.requestFit();
     }
@@ -54,7 +65,8 @@ export function DraftStopEditor({
   }
 
   async function requestClose(): Promise<void> {
-    if (!form.hasChanges || (await dialog.confirm(DISCARD_CHANGES_PROMPT))) {
+    const hasChanges = form.hasChanges || isMoved;
+    if (!hasChanges || (await dialog.confirm(DISCARD_CHANGES_PROMPT))) {
       onClose();
     }
   }
@@ -72,6 +84,13 @@ export function DraftStopEditor({
         onSave={saveStop}
         onClose={requestClose}
       >
+        {otherStopNames.length > 0 && (
+          <StopOrderRow
+            otherStopNames={otherStopNames}
+            stopIndex={selectedIndex}
+            onChange={setSelectedIndex}
+          />
+        )}
         {stopIndex !== undefined && (
           <Button
             label="Remove from route"

@@ -107,6 +107,23 @@ test('an existing stop closes a loop, and its time can be estimated', async () =
   expect(route.schedules[0].trips[0].stopMinutes).toEqual([420, 430, 440, 460]);
 });
 
+test('a new stop is inserted at its stop number, without times', async () => {
+  const editor = await renderEditor();
+
+  await pressButton('Add stop');
+  await pressButton('Enter coordinates');
+  changeField('Latitude', '52.005, 0.1');
+  changeField('stop number', '2');
+  await pressButton('Save');
+
+  expect((await saveRoute(editor)).schedules[0].trips[0].stopMinutes).toEqual([
+    420,
+    null,
+    430,
+    440,
+  ]);
+});
+
 test('an edited stop is stored only when the route is saved', async () => {
   const editor = await renderEditor();
 

@@ -67,7 +67,7 @@ export function useRouteDraft(route: Route): RouteDraftEditor {
 
     function appendStop(stop: Stop): void {
       setDraft(appendVisit(draft, stop));
-      toast.show({ message: `Added ${stop.name} as stop ${draft.visits.length + 1}` });
+      toast.show({ message: `Added ${stop.name}` });
     }
 
     return {
@@ -88,7 +88,7 @@ export function useRouteDraft(route: Route): RouteDraftEditor {
       },
 
       moveStop(fromIndex, toIndex) {
-        setDraft(moveVisit(draft, fromIndex, toIndex));
+        setDraft(current => moveVisit(current, fromIndex, toIndex));
         AccessibilityInfo.announceForAccessibility(`Moved to stop ${toIndex + 1}`);
       },
 
