@@ -8,6 +8,7 @@ z.config({ jitless: true });
 function createTextSchema(label: string, maxLength: number): z.ZodString {
   return z
     .string()
+    .normalize()
     .trim()
     .max(maxLength, `${label} can have up to ${formatInteger(maxLength)} characters.`);
 }
