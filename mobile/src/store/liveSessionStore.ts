@@ -1,7 +1,45 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isLiveSession, type LiveSession } from '../domain/liveSession';
 import type { Clock, RecordStorage } from '../services/types';
+import { commitWrites } from './journal';
+import { loadValues } from './quarantine';
 
-export type LiveSessionStore = object;
+const KEY_PREFIX = 'liveSession/';
 
-export function openLiveSessionStore(_storage: RecordStorage, _clock: Clock): LiveSessionStore {
-  return {};
+export interface LiveSessionState {
+  sessions: readonly LiveSession[];
+}
+
+/** This device's sessions, which are neither synced nor exported. A failed write throws. */
+export interface LiveSessionStore extends Pick<
+  StoreApi<LiveSessionState>,
+  'getState' | 'getInitialState' | 'subscribe'
+> {
+  /** Adds `session`, or replaces the one with its `activityId`. */
+  saveSession(session: LiveSession): void;
+  removeSession(activityId: string): void;
+}
+
+function isStoredSession(value: unknown, key: string): value is LiveSession {
+  return isLiveSession(value) && key === KEY_PREFIX + value.activityId;
+}
+
+export function openLiveSessionStore(storage: RecordStorage, clock: Clock): LiveSessionStore {
+  const { getState, getInitialState, setState, subscribe } = createStore<LiveSessionState>(() => ({
+    sessions: [...loadValues(storage, KEY_PREFIX, isStoredSession, clock.getNow()).values()],
+  }));
+
+  function writeSession(activityId: string, session: LiveSession | null): void {
+    commitWrites(storage, new Map([[KEY_PREFIX + activityId, session && JSON.stringify(session)]]));
+    const otherSessions = getState().sessions.filter(other => other.activityId !== activityId);
+    setState({ sessions: session ? [...otherSessions, session] : otherSessions });
+  }
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    saveSession: session => writeSession(session.activityId, session),
+    removeSession: activityId => writeSession(activityId, null),
+  };
 }
