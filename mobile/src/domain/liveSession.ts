@@ -24,7 +24,9 @@ export interface LiveSession extends LiveTarget {
   state: 'active' | 'ended';
 }
 
-export type TimeRefusal = 'departed' | 'tooEarly';
+type TimeRefusal = 'departed' | 'tooEarly';
+
+export type LiveStartResult = 'started' | TimeRefusal | 'notRunning' | 'disabled' | 'failed';
 
 export function isLiveSession(value: unknown): value is LiveSession {
   if (!isVisitReference(value)) {

@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { getDepartureStopId, type Departure } from '../../domain/departures';
 import { formatClockTime } from '../../domain/format';
-import { findActiveSession, MAX_LIVE_HOURS } from '../../domain/liveSession';
+import { findActiveSession, MAX_LIVE_HOURS, type LiveStartResult } from '../../domain/liveSession';
 import { getStopName } from '../../domain/network';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useAppTasks } from '../../hooks/useAppTasks';
 import { useDialog } from '../../hooks/useDialog';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/ServicesContext';
-import type { StartResult } from '../../tasks/liveActivity/liveActivityTask';
 import type { DialogText } from '../Dialog/DialogContext';
 
-const REFUSAL_TEXTS: Record<Exclude<StartResult, 'started'>, DialogText> = {
+const REFUSAL_TEXTS: Record<Exclude<LiveStartResult, 'started'>, DialogText> = {
   disabled: {
     title: 'Live countdowns are turned off',
     message: 'Allow Live Activities or notifications for Timepoint, then try again.',

@@ -8,7 +8,7 @@ import {
   isSessionOfTrip,
   resolveLiveTarget,
   type LiveSession,
-  type TimeRefusal,
+  type LiveStartResult,
 } from '../../domain/liveSession';
 import { getStopName, type Network } from '../../domain/network';
 import type { LiveActivityContent } from '../../services/liveActivities';
@@ -16,15 +16,13 @@ import type { Services } from '../../services/types';
 import type { AppStores } from '../../store/appStores';
 import { buildWidgetRoute } from '../widgets/buildWidgetRoute';
 
-export type StartRefusal = TimeRefusal | 'notRunning' | 'disabled';
-
 /**
  * Keeps the system's activities and the stored sessions in step. A method rejects when the system
  * or the storage fails. Calls must not overlap.
  */
 export interface LiveActivityController {
   /** Replaces the trip's activity of another service date. */
-  startSession(departure: Departure): Promise<'started' | StartRefusal>;
+  startSession(departure: Departure): Promise<LiveStartResult>;
   endSession(session: LiveSession): Promise<void>;
   /** Updates the activity if its content has changed, or ends it. */
   refreshSession(session: LiveSession): Promise<void>;

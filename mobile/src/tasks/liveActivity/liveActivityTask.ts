@@ -1,21 +1,24 @@
 import type { Departure } from '../../domain/departures';
-import { findActiveSession, findNextEndInstant, type LiveSession } from '../../domain/liveSession';
+import {
+  findActiveSession,
+  findNextEndInstant,
+  type LiveSession,
+  type LiveStartResult,
+} from '../../domain/liveSession';
 import type { Services } from '../../services/types';
 import type { AppStores } from '../../store/appStores';
 import { createCoalescedRunner } from '../createCoalescedRunner';
 import { subscribeToDepartureInputs } from '../subscribeToDepartureInputs';
 import type { Task } from '../Task';
 import { createFailureStore, runAllSteps, type RetryableTask } from '../taskFailures';
-import { createLiveActivityController, type StartRefusal } from './liveActivityController';
+import { createLiveActivityController } from './liveActivityController';
 
 /** The delay before another attempt to remove a session that is past its end. */
 const END_RETRY_MILLISECONDS = 30_000;
 
-export type StartResult = 'started' | StartRefusal | 'failed';
-
 export interface LiveActivityTask extends Task, RetryableTask {
   /** Never rejects. */
-  startActivity(departure: Departure): Promise<StartResult>;
+  startActivity(departure: Departure): Promise<LiveStartResult>;
   /** Ends the activity of `departure`'s trip and service date. Each later run retries a failure. */
   stopActivity(departure: Departure): Promise<'stopped' | 'failed'>;
 }
