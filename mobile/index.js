@@ -3,9 +3,10 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativeServices } from './src/native/createNativeServices';
 import { registerNotificationEvents } from './src/native/notifications/events';
+import { topUpReminders } from './src/tasks/reminders/reminderTask';
 
 const services = createNativeServices();
-registerNotificationEvents(() => Promise.resolve());
+registerNotificationEvents(() => topUpReminders(services));
 
 function ReleaseApp() {
   return <App services={services} />;

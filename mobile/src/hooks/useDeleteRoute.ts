@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import type { Route } from '../domain/model';
+import { addReminderLoss } from '../domain/reminders/reminderText';
 import { describeRouteDeletion } from '../domain/routeSummary';
 import { useAppStores } from './useAppStores';
 import { useDialog } from './useDialog';
@@ -8,16 +9,20 @@ import { useToast } from './useToast';
 
 /** Returns the function that confirms, deletes `route`, calls `onDeleted` and offers Undo. */
 export function useDeleteRoute(): (route: Route, onDeleted?: () => void) => Promise<void> {
-  const { actions, networkStore } = useAppStores();
+  const { actions, networkStore, reminderStore } = useAppStores();
   const dialog = useDialog();
   const toast = useToast();
   const runSaveAction = useSaveAction();
 
   return useCallback(
     async (route, onDeleted) => {
+      const { reminders } = reminderStore.getState();
       const isConfirmed = await dialog.confirm({
         title: `Delete ${route.name}?`,
-        message: describeRouteDeletion(networkStore.getState().network, route),
+        message: addReminderLoss(
+          describeRouteDeletion(networkStore.getState().network, route),
+          reminders.filter(({ routeId }) => routeId === route.id).length,
+        ),
         confirmLabel: 'Delete route',
         isDestructive: true,
       });
@@ -35,6 +40,6 @@ export function useDeleteRoute(): (route: Route, onDeleted?: () => void) => Prom
         },
       );
     },
-    [actions, networkStore, dialog, toast, runSaveAction],
+    [actions, networkStore, reminderStore, dialog, toast, runSaveAction],
   );
 }

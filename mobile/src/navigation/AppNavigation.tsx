@@ -13,6 +13,7 @@ import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
 import type { StackParamList } from './types';
+import { useNotificationPresses } from './useNotificationPresses';
 import { useOpenedFiles } from './useOpenedFiles';
 
 function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -35,6 +36,7 @@ export function AppNavigation(): ReactElement {
   const navigation = useNavigationContainerRef<StackParamList>();
   const [isReady, setIsReady] = useState(false);
   useOpenedFiles(navigation, isReady);
+  useNotificationPresses(navigation, isReady);
   return (
     <NavigationContainer
       ref={navigation}

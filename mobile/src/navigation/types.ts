@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DayType } from '../domain/model';
+import type { DayType, IsoDate } from '../domain/model';
 
 export type TabParamList = {
   Home: undefined;
@@ -13,7 +13,8 @@ export type TabParamList = {
 /** Parameters hold ids, never records. The record may be deleted while its screen is open. */
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  RouteDetail: { routeId: string };
+  /** `tripId` is the trip to select, as it runs on `serviceDate`. */
+  RouteDetail: { routeId: string; tripId?: string; serviceDate?: IsoDate };
   /** Without `routeId`, the editor creates a route. */
   RouteEditor: { routeId?: string } | undefined;
   StopDetail: { stopId: string };

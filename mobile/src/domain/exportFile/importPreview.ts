@@ -1,11 +1,13 @@
 import type { Holiday, Route, Stop } from '../model';
 import { getRoutesAtStop, type Network } from '../network';
 import { findOrphanedStops } from '../networkEdits';
+import type { Reminder } from '../reminders/reminder';
 import type { Steps } from '../steps';
 import { compareByName } from '../text';
 import { listAllTrips } from '../trips';
 import { findClashingStops, findNewHolidays, hasClash, isSameStop } from './importPlan';
 import type { ImportContent } from './read';
+import { compareReminders } from './reminderChanges';
 import { compareRoutes, compareStops, type RouteChange, type Versions } from './routeChanges';
 
 export interface RoutePreview {
@@ -51,16 +53,23 @@ function findChangedStops(
 }
 
 /** Every line of the preview's "what would change" list starts here, as a `RouteChange`. */
-function previewRoute(network: Network, content: ImportContent, incoming: Route): RoutePreview {
+function previewRoute(
+  network: Network,
+  content: ImportContent,
+  incoming: Route,
+  reminders: readonly Reminder[],
+): RoutePreview {
   const local = network.routes.get(incoming.id);
   const routeChanges = local ? compareRoutes({ local, incoming }) : [];
   const changedStops = findChangedStops(network, content, incoming);
+  const reminderChanges =
+    routeChanges.length > 0 ? compareReminders(network, incoming, reminders) : [];
   const changedRecords =
     local && routeChanges.length > 0 ? [{ local, incoming }, ...changedStops] : changedStops;
   return {
     route: incoming,
     isNew: !local,
-    changes: [...routeChanges, ...compareStops(changedStops)],
+    changes: [...routeChanges, ...compareStops(changedStops), ...reminderChanges],
     isOlder: changedRecords.some(isIncomingOlder),
   };
 }
@@ -72,15 +81,16 @@ function getSortRank({ changes, isNew }: RoutePreview): number {
   return isNew ? 1 : 2;
 }
 
-/** Works out what importing `content` would do to `network`, one route per step. */
+/** Works out what importing `content` would do to `network` and `reminders`, one route per step. */
 export function* buildImportPreview(
   network: Network,
   content: ImportContent,
+  reminders: readonly Reminder[] = [],
 ): Steps<ImportPreview> {
   const routes: RoutePreview[] = [];
   for (const route of content.routes) {
     yield routes.length / content.routes.length;
-    routes.push(previewRoute(network, content, route));
+    routes.push(previewRoute(network, content, route, reminders));
   }
   yield 1;
   routes.sort((a, b) => getSortRank(a) - getSortRank(b) || compareByName(a.route, b.route));

@@ -11,7 +11,9 @@ export type RouteChange =
   | { kind: 'stopsRenamed'; renames: { previousName: string; name: string }[] }
   | { kind: 'stopsMoved'; moves: { name: string; meters: number }[] }
   | { kind: 'tripsChanged' | 'tripsAdded' | 'tripsRemoved'; dayType: DayType; tripCount: number }
-  | { kind: 'serviceRanges'; serviceRanges?: readonly DateRange[] };
+  | { kind: 'serviceRanges'; serviceRanges?: readonly DateRange[] }
+  | { kind: 'reminderMoved'; previousMinutes: number; minutes: number }
+  | { kind: 'reminderRemoved' | 'reminderUnmatched'; minutes: number };
 
 /** The device's version of a record, and the file's. */
 export interface Versions<Value> {

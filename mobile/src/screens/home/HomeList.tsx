@@ -4,11 +4,15 @@ import Star from 'lucide-react-native/icons/star';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
+import { DeviceProblemBanner } from '../../components/DeviceProblemBanner/DeviceProblemBanner';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
+import type { Departure } from '../../domain/departures';
 import { buildHomeSummary, describeHomeNoService, type HomeSummary } from '../../domain/home';
 import type { Network } from '../../domain/network';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { spacing } from '../../theme/tokens';
+import { AttentionBanner, MovedRemindersBanner } from '../reminders/ReminderNotices';
+import { ReminderProblemBanner } from '../reminders/ReminderProblemBanner';
 import { listHomeItems, type HomeItem } from './homeItems';
 import { HomeRow } from './HomeRow';
 import { NextDepartureCard } from './NextDepartureCard';
@@ -17,6 +21,7 @@ export interface HomeListProps {
   network: Network;
   now: Date;
   banner: ReactNode;
+  onRemind(departure: Departure): void;
 }
 
 /** Home's content once there are routes. It recomputes only when a prop changes. */
@@ -24,6 +29,7 @@ export const HomeList = memo(function HomeListView({
   network,
   now,
   banner,
+  onRemind,
 }: HomeListProps): ReactElement {
   const listRef = useRef<FlashListRef<HomeItem>>(null);
   useScrollToTop(listRef);
@@ -42,7 +48,11 @@ export const HomeList = memo(function HomeListView({
       ListHeaderComponent={
         <View style={styles.header}>
           {banner}
-          <Headline summary={summary} network={network} now={now} />
+          <Headline summary={summary} network={network} now={now} onRemind={onRemind} />
+          <DeviceProblemBanner />
+          <ReminderProblemBanner />
+          <AttentionBanner network={network} now={now} />
+          <MovedRemindersBanner network={network} />
           {summary.favoriteStops.length === 0 && summary.nextDeparture && (
             <Banner
               icon={Star}
@@ -56,15 +66,20 @@ export const HomeList = memo(function HomeListView({
   );
 });
 
-interface HeadlineProps {
+interface HeadlineProps extends Omit<HomeListProps, 'banner'> {
   summary: HomeSummary;
-  network: Network;
-  now: Date;
 }
 
-function Headline({ summary, network, now }: HeadlineProps): ReactElement {
+function Headline({ summary, network, now, onRemind }: HeadlineProps): ReactElement {
   if (summary.nextDeparture) {
-    return <NextDepartureCard departure={summary.nextDeparture} stops={network.stops} now={now} />;
+    return (
+      <NextDepartureCard
+        departure={summary.nextDeparture}
+        stops={network.stops}
+        now={now}
+        onRemind={onRemind}
+      />
+    );
   }
   const { title, nextService } = describeHomeNoService(network, summary, now);
   return (

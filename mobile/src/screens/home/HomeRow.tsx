@@ -13,6 +13,7 @@ import { describeNoService } from '../../domain/serviceStatus';
 import { getStartTimeIndex, getStopTimeIndex } from '../../domain/timeIndex';
 import { useSetFavorite } from '../../hooks/useSetFavorite';
 import { useToast } from '../../hooks/useToast';
+import { getTripParams } from '../../navigation/tripParams';
 import { spacing } from '../../theme/tokens';
 import type { HomeItem } from './homeItems';
 
@@ -69,7 +70,7 @@ export function HomeRow({ item, network, now }: HomeRowProps): ReactElement {
           title={item.departure.route.name}
           detail={`from ${getStopName(stops, getDepartureStopId(item.departure))}`}
           position={item.position}
-          onPress={() => openRoute(item.departure.route.id)}
+          onPress={() => navigation.navigate('RouteDetail', getTripParams(item.departure))}
         />
       );
     case 'routeWithoutDeparture': {

@@ -6,7 +6,7 @@ import { Countdown } from '../../components/Countdown/Countdown';
 import { Pressable } from '../../components/Pressable/Pressable';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { Text } from '../../components/Text/Text';
-import { getDepartureStopId, type Departure } from '../../domain/departures';
+import { getDepartureStopId } from '../../domain/departures';
 import {
   formatClockTime,
   formatDirection,
@@ -18,14 +18,19 @@ import { getStopName, type Network } from '../../domain/network';
 import { useSettings } from '../../hooks/useSettings';
 import { getTextColorOn } from '../../theme/contrast';
 import { radii, spacing } from '../../theme/tokens';
+import { CardActions, type CardActionsProps } from './CardActions';
 
-export interface NextDepartureCardProps {
-  departure: Departure;
+export interface NextDepartureCardProps extends CardActionsProps {
   stops: Network['stops'];
   now: Date;
 }
 
-export function NextDepartureCard({ departure, stops, now }: NextDepartureCardProps): ReactElement {
+export function NextDepartureCard({
+  departure,
+  stops,
+  now,
+  onRemind,
+}: NextDepartureCardProps): ReactElement {
   const navigation = useNavigation();
   const { use24h } = useSettings();
   const { route, trip, departsAt, isArrival } = departure;
@@ -64,6 +69,7 @@ export function NextDepartureCard({ departure, stops, now }: NextDepartureCardPr
           {joinDetails(route.name, direction)}
         </Text>
       </Pressable>
+      <CardActions departure={departure} onRemind={onRemind} />
     </Card>
   );
 }

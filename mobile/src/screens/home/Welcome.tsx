@@ -41,7 +41,7 @@ export function Welcome(): ReactElement {
       <View style={styles.texts}>
         <Title>Your bus isn’t on any map. Put it on one</Title>
         <Text color="textSecondary">
-          Add your stops and times once. See when the next bus leaves, even offline.
+          Add your stops and times once. Get countdowns and reminders, even offline.
         </Text>
       </View>
       <FirstRouteButtons />

@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
-import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { Text } from '../../components/Text/Text';
 import { MIN_SCHEDULED_STOP_COUNT } from '../../domain/limits';
 import type { Route } from '../../domain/model';
-import { getTrips } from '../../domain/trips';
+import type { Network } from '../../domain/network';
+import { listRemainingDepartures } from '../../domain/tripRuns';
+import { TripActions } from './TripActions';
 import type { TripSelection } from './useTripSelection';
 
 export interface RouteActionsProps {
+  network: Network;
   route: Route;
+  now: Date;
   selection: TripSelection;
 }
 
 /** The buttons of the bottom bar. They act on the selected day type and trip. */
-export function RouteActions({ route, selection: { dayType } }: RouteActionsProps): ReactElement {
+export function RouteActions({ network, route, now, selection }: RouteActionsProps): ReactElement {
   const navigation = useNavigation();
+  const { dayType, option, serviceDate } = selection;
   const routeId = route.id;
 
   if (route.stopIds.length < MIN_SCHEDULED_STOP_COUNT) {
@@ -30,15 +34,30 @@ export function RouteActions({ route, selection: { dayType } }: RouteActionsProp
     );
   }
 
-  const hasTrips = getTrips(route, dayType).length > 0;
-  return (
-    <ButtonRow>
+  if (!option) {
+    return (
       <Button
-        label={`${hasTrips ? 'Edit' : 'Add'} ${dayType} schedule`}
-        icon={hasTrips ? CalendarClock : CalendarPlus}
-        variant={hasTrips ? 'tonal' : 'primary'}
+        label={`Add ${dayType} schedule`}
+        icon={CalendarPlus}
         onPress={() => navigation.navigate('ScheduleEditor', { routeId, dayType })}
       />
-    </ButtonRow>
+    );
+  }
+
+  const fromDate = serviceDate ?? option.serviceDay?.date;
+  const departures = listRemainingDepartures(
+    network.holidays,
+    { route, trip: option.trip },
+    now,
+    fromDate,
+  );
+  return departures.length > 0 ? (
+    <TripActions network={network} departures={departures} />
+  ) : (
+    <Text variant="caption" color="textSecondary" align="center">
+      {dayType === 'holiday'
+        ? 'No holiday is coming up for this trip. Add dates in Settings.'
+        : 'This trip has no dates coming up.'}
+    </Text>
   );
 }

@@ -19,7 +19,7 @@ import { RouteControls } from './RouteControls';
 import { RouteDetailMap } from './RouteDetailMap';
 import { RouteHeading } from './RouteHeading';
 import { TripPicker } from './TripPicker';
-import { useTripSelection } from './useTripSelection';
+import { useTripSelection, type InitialTrip } from './useTripSelection';
 
 /** The collapsed drawer fits the header and the first stops; the map takes the rest. */
 const HEADER_HEIGHT = 232;
@@ -31,9 +31,16 @@ export function RouteDetailScreen({
 }: StackScreenProps<'RouteDetail'>): ReactElement {
   const network = useFocusedValue(useNetwork());
   const now = useFocusedValue(useNow());
-  const route = network.routes.get(params.routeId);
+  const { routeId, tripId, serviceDate } = params;
+  const route = network.routes.get(routeId);
   return route ? (
-    <RouteDetail key={route.id} network={network} route={route} now={now} />
+    <RouteDetail
+      key={[routeId, tripId, serviceDate].join()}
+      network={network}
+      route={route}
+      now={now}
+      initialTrip={params}
+    />
   ) : (
     <DeletedRecordScreen kind="route" />
   );
@@ -43,14 +50,16 @@ interface RouteDetailProps {
   network: Network;
   route: Route;
   now: Date;
+  initialTrip: InitialTrip;
 }
 
 const RouteDetail = memo(function RouteDetailView({
   network,
   route,
   now,
+  initialTrip,
 }: RouteDetailProps): ReactElement {
-  const selection = useTripSelection(network, route, now);
+  const selection = useTripSelection(network, route, now, initialTrip);
   const { option } = selection;
   const peekRowCount = Math.min(route.stopIds.length, MAX_PEEK_ROW_COUNT);
 
@@ -77,7 +86,7 @@ const RouteDetail = memo(function RouteDetailView({
       )}
       topControls={<RouteControls route={route} isFavorite={network.favorites.has(route.id)} />}
       peekHeight={HEADER_HEIGHT + peekRowCount * sizes.touchTarget}
-      footer={<RouteActions route={route} selection={selection} />}
+      footer={<RouteActions network={network} route={route} now={now} selection={selection} />}
     >
       <MapDrawerList
         data={route.stopIds}

@@ -40,7 +40,7 @@ export function TripChips({ dayType, day, selectedKey, onSelect }: TripChipsProp
   const { use24h } = useSettings();
   const listRef = useRef<FlashListRef<TripOption>>(null);
   const { options, defaultIndex } = day;
-  const [initialIndex] = useState(defaultIndex);
+  const [initialIndex] = useState(() => options.findIndex(({ key }) => key === selectedKey));
   const scrolledIndex = useRef(initialIndex);
   const isDefaultSelected = options[defaultIndex]?.key === selectedKey;
 

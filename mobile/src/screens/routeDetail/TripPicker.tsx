@@ -1,4 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton/IconButton';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { DAY_TYPE_LABELS } from '../../domain/format';
@@ -6,6 +10,7 @@ import { DAY_TYPES, type Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
 import { describeNoService, NO_SERVICE_LABELS } from '../../domain/serviceStatus';
 import { getStartTimeIndex } from '../../domain/timeIndex';
+import { spacing } from '../../theme/tokens';
 import { TripChips } from './TripChips';
 import type { TripSelection } from './useTripSelection';
 
@@ -20,15 +25,29 @@ export interface TripPickerProps {
 
 /** The day type control, with that day type's trips or the reason that there are none. */
 export function TripPicker(props: TripPickerProps): ReactElement {
-  const { dayType, day, option, selectDayType, selectTrip } = props.selection;
+  const navigation = useNavigation();
+  const { route, selection } = props;
+  const { dayType, day, option, selectDayType, selectTrip } = selection;
   return (
     <>
-      <SegmentedControl
-        aria-label="Day type"
-        segments={DAY_TYPE_SEGMENTS}
-        value={dayType}
-        onChange={selectDayType}
-      />
+      <View style={styles.dayTypeRow}>
+        <View style={styles.dayTypes}>
+          <SegmentedControl
+            aria-label="Day type"
+            segments={DAY_TYPE_SEGMENTS}
+            value={dayType}
+            onChange={selectDayType}
+          />
+        </View>
+        {option && (
+          <IconButton
+            icon={CalendarCog}
+            variant="tonal"
+            aria-label={`Edit ${dayType} schedule`}
+            onPress={() => navigation.navigate('ScheduleEditor', { routeId: route.id, dayType })}
+          />
+        )}
+      </View>
       <DayNotice {...props} />
       {option && (
         <TripChips
@@ -60,3 +79,8 @@ function DayNotice({ network, route, now, selection }: TripPickerProps): ReactEl
     <NoServiceNotice variant="inset" title={`No ${dayType} service`} message={addScheduleHint} />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  dayTypeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  dayTypes: { flex: 1 },
+});

@@ -5,6 +5,8 @@ import { createId } from '../../domain/ids';
 import { MAX_STOPS_PER_ROUTE } from '../../domain/limits';
 import type { Coordinate, Route, Stop } from '../../domain/model';
 import { getStopName } from '../../domain/network';
+import { countRemindersLostByRemoval } from '../../domain/reminders/followTrips';
+import { addReminderLoss } from '../../domain/reminders/reminderText';
 import {
   appendVisit,
   createRouteDraft,
@@ -20,6 +22,7 @@ import {
 import { findRouteLimitError, STOP_LIMIT_MESSAGE } from '../../domain/routeLimits';
 import { useDialog } from '../../hooks/useDialog';
 import { useNetwork } from '../../hooks/useNetwork';
+import { useReminders } from '../../hooks/useReminders';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/ServicesContext';
 import type { StopFields } from '../stopEditor/useStopForm';
@@ -44,6 +47,7 @@ export interface RouteDraftEditor {
 /** Holds the draft of `route`. The result is memoised, so typing does not render the stops. */
 export function useRouteDraft(route: Route): RouteDraftEditor {
   const network = useNetwork();
+  const reminders = useReminders();
   const { clock } = useServices();
   const dialog = useDialog();
   const toast = useToast();
@@ -95,7 +99,10 @@ export function useRouteDraft(route: Route): RouteDraftEditor {
       async requestRemoval(stopIndex, onRemoved) {
         const isConfirmed = await dialog.confirm({
           title: `Remove ${getStopName(draft.stops, draft.route.stopIds[stopIndex])}?`,
-          message: describeVisitRemoval(network, draft, stopIndex),
+          message: addReminderLoss(
+            describeVisitRemoval(network, draft, stopIndex),
+            countRemindersLostByRemoval(reminders, draft.route, stopIndex),
+          ),
           confirmLabel: 'Remove stop',
           isDestructive: true,
         });
@@ -116,5 +123,5 @@ export function useRouteDraft(route: Route): RouteDraftEditor {
         toast.show({ message: 'Times estimated from the distances between stops' });
       },
     };
-  }, [draft, initialDraft, network, clock, dialog, toast]);
+  }, [draft, initialDraft, network, reminders, clock, dialog, toast]);
 }

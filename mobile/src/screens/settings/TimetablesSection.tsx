@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
@@ -8,8 +9,10 @@ import { toIsoDate } from '../../domain/dates';
 import { formatRelativeDate } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import { findNextHolidayDate } from '../../domain/nextHoliday';
+import { listReminderEntries } from '../../domain/reminders/reminderList';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
+import { useReminders } from '../../hooks/useReminders';
 import { useSettings } from '../../hooks/useSettings';
 import { LeadTimeSheet } from './LeadTimeSheet';
 import { SettingsRow } from './SettingsRow';
@@ -23,8 +26,9 @@ const TIME_FORMATS = [
 
 export function TimetablesSection(): ReactElement {
   const navigation = useNavigation();
-  const { holidays } = useNetwork();
+  const network = useNetwork();
   const now = useNow();
+  const reminderCount = listReminderEntries(network, useReminders(), now).length;
   const { defaultLeadMin, use24h } = useSettings();
   const updateSettings = useUpdateSettings();
   const [isEditingLeadTime, setIsEditingLeadTime] = useState(false);
@@ -35,8 +39,14 @@ export function TimetablesSection(): ReactElement {
         <SettingsRow
           icon={CalendarDays}
           title="Holidays"
-          subtitle={describeHolidays(holidays, now)}
+          subtitle={describeHolidays(network.holidays, now)}
           onPress={() => navigation.navigate('Holidays')}
+        />
+        <SettingsRow
+          icon={BellRing}
+          title="Reminders"
+          subtitle={reminderCount === 0 ? 'none yet' : `${reminderCount} set`}
+          onPress={() => navigation.navigate('Reminders')}
         />
         <SettingsRow
           icon={Bell}

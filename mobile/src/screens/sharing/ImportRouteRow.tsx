@@ -11,6 +11,7 @@ import { Tag } from '../../components/Tag/Tag';
 import { Text } from '../../components/Text/Text';
 import type { RoutePreview } from '../../domain/exportFile/importPreview';
 import type { Network } from '../../domain/network';
+import { useSettings } from '../../hooks/useSettings';
 import { sizes, spacing } from '../../theme/tokens';
 import { describeChange, type ChangeLine } from './changeLines';
 import { formatRouteSummary } from './routeText';
@@ -25,6 +26,7 @@ export interface ImportRouteRowProps {
 }
 
 export function ImportRouteRow({ preview, stops, position }: ImportRouteRowProps): ReactElement {
+  const { use24h } = useSettings();
   const { route, isNew, changes, isOlder } = preview;
   const subtitle = formatRouteSummary(route);
   const status = isNew ? 'New' : 'You have this';
@@ -51,7 +53,7 @@ export function ImportRouteRow({ preview, stops, position }: ImportRouteRowProps
             <ChangeRow icon={Equal} text="Same as yours" color="textSecondary" />
           )}
           {changes.map((change, index) => (
-            <ChangeRow key={index} {...describeChange(change, stops)} />
+            <ChangeRow key={index} {...describeChange(change, stops, use24h)} />
           ))}
         </Card>
       )}

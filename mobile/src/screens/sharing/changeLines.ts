@@ -1,5 +1,7 @@
 import { format } from 'date-fns/format';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,7 +13,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { IconComponent } from '../../components/Icon/Icon';
 import { toLocalDate } from '../../domain/dates';
 import type { RouteChange } from '../../domain/exportFile/routeChanges';
-import { formatCount, formatDistance, formatNameList } from '../../domain/format';
+import { formatCount, formatDistance, formatMinutes, formatNameList } from '../../domain/format';
 import type { DateRange } from '../../domain/model';
 import { getStopName, type Network } from '../../domain/network';
 
@@ -37,7 +39,13 @@ function formatMove({ name, meters }: { name: string; meters: number }): string 
 }
 
 /** Puts `change` into the user's words. `stops` names the stops that it refers to. */
-export function describeChange(change: RouteChange, stops: Network['stops']): ChangeLine {
+export function describeChange(
+  change: RouteChange,
+  stops: Network['stops'],
+  use24h: boolean,
+): ChangeLine {
+  const nameReminder = (minutes: number): string =>
+    `Your ${formatMinutes(minutes, use24h)} reminder`;
   const names = 'stopIds' in change ? change.stopIds.map(id => getStopName(stops, id)) : [];
   switch (change.kind) {
     case 'name':
@@ -86,6 +94,15 @@ export function describeChange(change: RouteChange, stops: Network['stops']): Ch
           ? `Runs ${formatNameList(change.serviceRanges.map(formatRange), 2)}`
           : 'Runs all year',
       };
+    case 'reminderMoved':
+      return {
+        icon: Bell,
+        text: `${nameReminder(change.previousMinutes)} moves to ${formatMinutes(change.minutes, use24h)}`,
+      };
+    case 'reminderUnmatched':
+      return { icon: BellOff, text: `${nameReminder(change.minutes)} will need a new bus` };
+    case 'reminderRemoved':
+      return { icon: BellOff, text: `${nameReminder(change.minutes)} is deleted with its stop` };
     case 'generatorRule':
       return { icon: Repeat, text: 'The saved repeat settings change, but no times do' };
   }

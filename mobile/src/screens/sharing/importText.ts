@@ -34,11 +34,14 @@ export function describeRefusal(error: unknown): Refusal {
 
 /** The sentence above "Keep both" and "Replace". */
 export function describeClash({ routes, hasChanges, lostFavoriteStops }: ImportPreview): string {
-  if (lostFavoriteStops.length > 0) {
-    return 'Replacing keeps your other favourites.';
+  const losesReminder = routes.some(({ changes }) =>
+    changes.some(({ kind }) => kind === 'reminderRemoved'),
+  );
+  if (lostFavoriteStops.length > 0 || losesReminder) {
+    return 'Replacing keeps your other favourites and reminders.';
   }
   if (hasChanges) {
-    return 'Replacing keeps your favourites.';
+    return 'Replacing keeps your favourites and reminders.';
   }
   return routes.some(route => route.isNew)
     ? 'Replacing adds only the new routes.'

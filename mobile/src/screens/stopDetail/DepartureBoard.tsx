@@ -1,21 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
 import { ChipRow } from '../../components/ChipRow/ChipRow';
-import { DepartureRow } from '../../components/DepartureRow/DepartureRow';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import type { Departure } from '../../domain/departures';
 import { formatRelativeDate } from '../../domain/format';
 import type { Stop } from '../../domain/model';
 import { getRoutesAtStop, type Network } from '../../domain/network';
-import { buildStopBoard, getDepartureHint } from '../../domain/stopBoard';
+import { buildStopBoard } from '../../domain/stopBoard';
 import { compareByName } from '../../domain/text';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { listBoardItems, type BoardItem } from './boardItems';
+import { BoardRow } from './BoardRow';
 import { StopCard } from './StopCard';
 
 /** A busy stop has thousands of departures a week, so the list grows as it scrolls. */
@@ -25,6 +25,7 @@ export interface DepartureBoardProps {
   network: Network;
   stop: Stop;
   now: Date;
+  onRemind(departure: Departure): void;
 }
 
 /** The stop's card, the route filter and the upcoming departures, as one list. */
@@ -32,8 +33,8 @@ export const DepartureBoard = memo(function DepartureBoardView({
   network,
   stop,
   now,
+  onRemind,
 }: DepartureBoardProps): ReactElement {
-  const navigation = useNavigation();
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -60,14 +61,12 @@ export const DepartureBoard = memo(function DepartureBoardView({
     }
     const { departure, position } = item;
     return (
-      <DepartureRow
+      <BoardRow
+        network={network}
         departure={departure}
-        stops={network.stops}
         now={now}
-        detail={getDepartureHint(network, departure, now)}
-        showsDay={false}
         position={position}
-        onPress={() => navigation.navigate('RouteDetail', { routeId: departure.route.id })}
+        onPressBell={() => onRemind(departure)}
       />
     );
   }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
 import { FavoriteButton } from '../../components/FavoriteButton/FavoriteButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import type { Departure } from '../../domain/departures';
 import { formatCount, joinDetails } from '../../domain/format';
 import { getRoutesAtStop } from '../../domain/network';
 import { resolveToday } from '../../domain/serviceDays';
@@ -11,6 +12,7 @@ import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
 import { useSetFavorite } from '../../hooks/useSetFavorite';
 import type { StackScreenProps } from '../../navigation/types';
+import { ReminderSheet } from '../reminders/ReminderSheet';
 import { DepartureBoard } from './DepartureBoard';
 
 export function StopDetailScreen({
@@ -19,6 +21,7 @@ export function StopDetailScreen({
   const network = useFocusedValue(useNetwork());
   const now = useFocusedValue(useNow());
   const setFavorite = useSetFavorite();
+  const [reminderDeparture, setReminderDeparture] = useState<Departure>();
   const stop = network.stops.get(params.stopId);
   if (!stop) {
     return <DeletedRecordScreen kind="stop" />;
@@ -44,7 +47,19 @@ export function StopDetailScreen({
   );
   return (
     <Screen layout="fixed" header={header}>
-      <DepartureBoard key={stop.id} network={network} stop={stop} now={now} />
+      <DepartureBoard
+        key={stop.id}
+        network={network}
+        stop={stop}
+        now={now}
+        onRemind={setReminderDeparture}
+      />
+      {reminderDeparture && (
+        <ReminderSheet
+          departure={reminderDeparture}
+          onClose={() => setReminderDeparture(undefined)}
+        />
+      )}
     </Screen>
   );
 }

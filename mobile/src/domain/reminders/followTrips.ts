@@ -1,0 +1,107 @@
+import { ALLOWED_DAYS_OF_WEEK } from '../daysOfWeek';
+import type { Route } from '../model';
+import type { Network } from '../network';
+import { isTripRunning, resolveServiceDay } from '../serviceDays';
+import { findStopIndexes, getStopTimeIndex, type ScheduledTime } from '../timeIndex';
+import { createReminderTarget, isExpired, resolveReminderTime, type Reminder } from './reminder';
+
+export const MAX_MOVE_MINUTES = 15;
+
+/** Returns the times of the reminder's route at its stop that could replace it, nearest first. */
+export function listSimilarTimes(network: Network, reminder: Reminder): ScheduledTime[] {
+  const day = reminder.repeat
+    ? undefined
+    : resolveServiceDay(reminder.serviceDate, network.holidays);
+  const daysOfWeek = reminder.daysOfWeek ?? ALLOWED_DAYS_OF_WEEK[reminder.dayType];
+  const isRunning = ({ route, trip }: ScheduledTime): boolean =>
+    day
+      ? isTripRunning(route, trip, day)
+      : daysOfWeek.every(dayOfWeek => trip.daysOfWeek?.includes(dayOfWeek) ?? true);
+  return getStopTimeIndex(network, reminder.stopId)
+    [day?.dayType ?? reminder.dayType].filter(
+      time =>
+        time.route.id === reminder.routeId &&
+        time.isArrival === reminder.isArrival &&
+        isRunning(time),
+    )
+    .sort((a, b) => measureMove(reminder, a) - measureMove(reminder, b));
+}
+
+function measureMove(reminder: Reminder, time: ScheduledTime | undefined): number {
+  return time ? Math.abs(time.minutes - reminder.minutes) : Infinity;
+}
+
+/** Returns `undefined` when no time is within `MAX_MOVE_MINUTES`, or when two are equally near. */
+function findNearestTime(network: Network, reminder: Reminder): ScheduledTime | undefined {
+  const [nearest, secondNearest] = listSimilarTimes(network, reminder);
+  const distance = measureMove(reminder, nearest);
+  return distance <= MAX_MOVE_MINUTES && distance < measureMove(reminder, secondNearest)
+    ? nearest
+    : undefined;
+}
+
+function findCurrentTime(network: Network, reminder: Reminder): ScheduledTime | undefined {
+  const { movedFrom, tripId } = reminder;
+  const returnedTime =
+    movedFrom && movedFrom.tripId !== tripId
+      ? resolveReminderTime(network, reminder, movedFrom)
+      : undefined;
+  return (
+    returnedTime ?? resolveReminderTime(network, reminder) ?? findNearestTime(network, reminder)
+  );
+}
+
+/**
+ * Returns `reminder` as `network` requires: `undefined` when its route no longer has its stop, and
+ * the same object when nothing changes, or when no trip can take it ("Needs attention").
+ */
+export function followTrip(network: Network, reminder: Reminder): Reminder | undefined {
+  if (!network.routes.get(reminder.routeId)?.stopIds.includes(reminder.stopId)) {
+    return undefined;
+  }
+  const time = findCurrentTime(network, reminder);
+  if (!time) {
+    return reminder;
+  }
+  const { routeId, stopId, tripId, stopIndex, minutes } = reminder;
+  const origin = reminder.movedFrom ?? { routeId, stopId, tripId, stopIndex, minutes };
+  const target = createReminderTarget(time);
+  const isUnchanged =
+    target.tripId === tripId &&
+    target.stopIndex === stopIndex &&
+    target.minutes === minutes &&
+    target.dayType === reminder.dayType &&
+    target.isArrival === reminder.isArrival &&
+    target.daysOfWeek?.join() === reminder.daysOfWeek?.join();
+  return isUnchanged
+    ? reminder
+    : { ...reminder, ...target, movedFrom: origin.minutes === time.minutes ? undefined : origin };
+}
+
+/** Applies `followTrip` to each of `reminders`, and drops the one-offs whose bus has left. */
+export function followTrips(
+  network: Network,
+  reminders: readonly Reminder[],
+  now: Date,
+): Reminder[] {
+  return reminders
+    .flatMap(reminder => followTrip(network, reminder) ?? [])
+    .filter(reminder => !isExpired(network, reminder, now));
+}
+
+export function acknowledgeMove(reminder: Reminder): Reminder {
+  return reminder.movedFrom ? { ...reminder, movedFrom: undefined } : reminder;
+}
+
+/** Counts the reminders lost by removing the visit at `stopIndex`: none while the stop remains. */
+export function countRemindersLostByRemoval(
+  reminders: readonly Reminder[],
+  route: Route,
+  stopIndex: number,
+): number {
+  const stopId = route.stopIds[stopIndex] ?? '';
+  return findStopIndexes(route, stopId).length > 1
+    ? 0
+    : reminders.filter(reminder => reminder.routeId === route.id && reminder.stopId === stopId)
+        .length;
+}

@@ -1,0 +1,52 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { ListRow } from '../../components/ListRow/ListRow';
+import type { RowPosition } from '../../components/ListRow/rowPosition';
+import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
+import { formatDirection, formatMinutes, joinDetails } from '../../domain/format';
+import { getStopName, type Network } from '../../domain/network';
+import type { ReminderEntry } from '../../domain/reminders/reminderList';
+import { formatRepeatDays } from '../../domain/reminders/reminderText';
+import { useSettings } from '../../hooks/useSettings';
+
+export interface ReminderRowProps {
+  entry: ReminderEntry;
+  stops: Network['stops'];
+  position: RowPosition;
+  onPress(): void;
+  onDelete(): void;
+}
+
+export function ReminderRow({
+  entry,
+  stops,
+  onDelete,
+  ...rowProps
+}: ReminderRowProps): ReactElement {
+  const { use24h } = useSettings();
+  const { reminder, route, departure } = entry;
+  const clockTime = formatMinutes(reminder.minutes, use24h);
+  const stopName = getStopName(stops, reminder.stopId);
+  return (
+    <ListRow
+      {...rowProps}
+      title={joinDetails(clockTime, stopName)}
+      description={joinDetails(route.name, formatDirection(stops, route, departure?.trip))}
+      subtitle={joinDetails(
+        `${reminder.leadMin} min before`,
+        reminder.repeat ? formatRepeatDays(reminder.dayType, reminder.daysOfWeek) : 'once',
+      )}
+      leading={<RouteBadge route={route} />}
+      accessibilityHint={departure ? 'Edits the reminder' : 'Needs attention. Chooses another bus'}
+      action={
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          aria-label={`Delete the ${clockTime} reminder at ${stopName}`}
+          onPress={onDelete}
+        />
+      }
+    />
+  );
+}

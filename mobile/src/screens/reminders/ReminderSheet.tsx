@@ -1,0 +1,128 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner/Banner';
+import { Button } from '../../components/Button/Button';
+import { Sheet } from '../../components/Sheet/Sheet';
+import type { Departure } from '../../domain/departures';
+import { formatDirection, joinDetails } from '../../domain/format';
+import { proposeReminder, type ReminderOptions } from '../../domain/reminders/leadTime';
+import { findReminder, type Reminder } from '../../domain/reminders/reminder';
+import { useAppTasks } from '../../hooks/useAppTasks';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useNow } from '../../hooks/useNow';
+import { useReminders, useReminderStatus } from '../../hooks/useReminders';
+import { useSettings } from '../../hooks/useSettings';
+import { useServices } from '../../services/ServicesContext';
+import { ReminderFields } from './ReminderFields';
+import { useReminderActions } from './useReminderActions';
+
+export interface ReminderSheetProps {
+  departure: Departure;
+  /** The reminder to edit. Defaults to the one that `departure` has, if any. */
+  reminder?: Reminder;
+  /** Lets the user choose another stop of the trip. */
+  onChangeStop?(): void;
+  onClose(): void;
+}
+
+/** Sets, edits or removes the reminder for one departure. */
+export function ReminderSheet({ reminder, ...formProps }: ReminderSheetProps): ReactElement {
+  const { stops } = useNetwork();
+  const reminders = useReminders();
+  const { departure, onClose } = formProps;
+  const { route, trip } = departure;
+  // Fixed on opening, so that a save does not change the sheet while it slides away.
+  const [savedReminder] = useState(() => reminder ?? findReminder(reminders, departure));
+  return (
+    <Sheet
+      title={savedReminder ? 'Edit reminder' : 'Remind me'}
+      subtitle={joinDetails(route.name, formatDirection(stops, route, trip))}
+      onClose={onClose}
+    >
+      <ReminderForm {...formProps} reminder={savedReminder} />
+    </Sheet>
+  );
+}
+
+function ReminderForm({
+  departure,
+  reminder,
+  onChangeStop,
+  onClose,
+}: ReminderSheetProps): ReactElement {
+  const { clock } = useServices();
+  const { reminderTask } = useAppTasks();
+  const { holidays } = useNetwork();
+  const { defaultLeadMin } = useSettings();
+  const { permission } = useReminderStatus();
+  const { saveReminder, deleteReminder } = useReminderActions();
+  const now = useNow();
+  const [isSaving, setIsSaving] = useState(false);
+  const [options, setOptions] = useState<ReminderOptions>(
+    reminder ?? { leadMin: defaultLeadMin, repeat: false },
+  );
+  const proposal = proposeReminder(holidays, departure, options, now);
+
+  async function handleSave(): Promise<void> {
+    setIsSaving(true);
+    const isPermitted = await reminderTask.requestPermission();
+    // The lead time can pass while the system's permission prompt is open.
+    const currentProposal = proposeReminder(holidays, departure, options, clock.getNow());
+    if (
+      isPermitted &&
+      currentProposal &&
+      (await saveReminder(departure, currentProposal, reminder))
+    ) {
+      onClose();
+    } else {
+      setIsSaving(false);
+    }
+  }
+
+  async function handleRemove(removed: Reminder): Promise<void> {
+    if (await deleteReminder(removed)) {
+      onClose();
+    }
+  }
+
+  const isShortened = proposal !== undefined && proposal.leadMin < options.leadMin;
+  const saveLabel = reminder ? 'Save' : 'Set reminder';
+  return (
+    <>
+      <ReminderFields
+        departure={departure}
+        options={options}
+        proposal={proposal}
+        now={now}
+        showsOutcome={permission !== 'denied'}
+        onChange={setOptions}
+        onChangeStop={onChangeStop}
+      />
+      {permission === 'denied' ? (
+        <>
+          <Banner
+            variant="warning"
+            icon={BellOff}
+            title="Notifications are off"
+            message="Timepoint can’t save this reminder until you allow them."
+          />
+          <Button label="Enable in Settings" onPress={reminderTask.openPermissionSettings} />
+        </>
+      ) : (
+        <Button
+          label={isShortened ? `Remind me ${proposal.leadMin} min before` : saveLabel}
+          isDisabled={!proposal}
+          isLoading={isSaving}
+          onPress={handleSave}
+        />
+      )}
+      {reminder && (
+        <Button
+          label="Delete reminder"
+          variant="dangerTonal"
+          onPress={() => handleRemove(reminder)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactElement } from 'react';
+import { DepartureRow } from '../../components/DepartureRow/DepartureRow';
+import { IconButton } from '../../components/IconButton/IconButton';
+import type { RowPosition } from '../../components/ListRow/rowPosition';
+import type { Departure } from '../../domain/departures';
+import { formatClockTime } from '../../domain/format';
+import type { Network } from '../../domain/network';
+import { getFireInstant } from '../../domain/reminders/leadTime';
+import { findReminder } from '../../domain/reminders/reminder';
+import { getDepartureHint } from '../../domain/stopBoard';
+import { useReminders } from '../../hooks/useReminders';
+import { useSettings } from '../../hooks/useSettings';
+import { getTripParams } from '../../navigation/tripParams';
+
+export interface BoardRowProps {
+  network: Network;
+  departure: Departure;
+  now: Date;
+  position: RowPosition;
+  onPressBell(): void;
+}
+
+/** A departure that opens its trip, with the bell for its reminder. */
+export function BoardRow({ network, onPressBell, ...rowProps }: BoardRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { use24h } = useSettings();
+  const { departure, now } = rowProps;
+  const reminder = findReminder(useReminders(), departure);
+  const busName = `the ${formatClockTime(departure.departsAt, use24h)} ${departure.route.name}`;
+  return (
+    <DepartureRow
+      {...rowProps}
+      stops={network.stops}
+      detail={
+        reminder
+          ? `reminder ${formatClockTime(getFireInstant(departure, reminder.leadMin), use24h)}`
+          : getDepartureHint(network, departure, now)
+      }
+      showsDay={false}
+      action={
+        <IconButton
+          icon={reminder ? BellRing : Bell}
+          variant={reminder ? 'tonal' : 'plain'}
+          aria-label={`${reminder ? 'Edit' : 'Set'} reminder for ${busName}`}
+          onPress={onPressBell}
+        />
+      }
+      onPress={() => navigation.navigate('RouteDetail', getTripParams(departure))}
+    />
+  );
+}
