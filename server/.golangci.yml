@@ -14,6 +14,10 @@ linters:
   exclusions:
     presets:
       - std-error-handling
+    rules:
+      # Goroutines share the test client, and only a test's own goroutine may call require.
+      - path: internal/testkit/client\.go
+        text: require-error
 formatters:
   enable:
     - gofmt

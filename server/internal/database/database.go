@@ -33,8 +33,8 @@ type Database struct {
 	config *pgx.ConnConfig
 }
 
-// Open connects to databaseURL and checks that it answers.
-func Open(ctx context.Context, databaseURL string) (*Database, error) {
+// open connects to databaseURL and checks that it answers.
+func open(ctx context.Context, databaseURL string) (*Database, error) {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -42,7 +42,7 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = connectTimeout
 	}
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureSession))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -63,9 +63,15 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	return &Database{ORM: orm, pool: pool, config: config}, nil
 }
 
+// configureSession disables JIT compilation and parallel workers, whose start-up outlasts the pool's short queries.
+func configureSession(ctx context.Context, conn *pgx.Conn) error {
+	_, err := conn.Exec(ctx, "SET jit = off; SET max_parallel_workers_per_gather = 0")
+	return err
+}
+
 // OpenAndMigrate opens databaseURL and applies the pending migrations.
 func OpenAndMigrate(ctx context.Context, databaseURL string, log *slog.Logger) (*Database, error) {
-	db, err := Open(ctx, databaseURL)
+	db, err := open(ctx, databaseURL)
 	if err != nil {
 		return nil, err
 	}

@@ -5,7 +5,6 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/compress"
-	"golang.org/x/sync/semaphore"
 
 	"timepoint/server/api"
 	"timepoint/server/internal/apierror"
@@ -13,7 +12,7 @@ import (
 	"timepoint/server/internal/httpserver"
 )
 
-// These limits bound a replica's memory. Further requests wait in order, until their timeout.
+// These limits bound a replica's memory.
 const (
 	maxConcurrentSyncs = 8
 	bodyBudgetBytes    = 24 << 20
@@ -21,53 +20,40 @@ const (
 	unbudgetedBodyBytes = 64 << 10
 )
 
-var errOverloaded = apierror.NewUnavailable("the server is overloaded")
-
 type bodyKey struct{}
 
 type handler struct {
 	service    *Service
-	bodyBudget *semaphore.Weighted
-	syncSlots  *semaphore.Weighted
+	bodyBudget httpserver.Budget
 }
 
 // RegisterRoutes adds the pull and push routes.
 func RegisterRoutes(router fiber.Router, service *Service, requireSession fiber.Handler) {
-	h := handler{
-		service:    service,
-		bodyBudget: semaphore.NewWeighted(bodyBudgetBytes),
-		syncSlots:  semaphore.NewWeighted(maxConcurrentSyncs),
-	}
-	compressResponse := compress.New()
-	router.Get("/sync", requireSession, h.acquireSlot, compressResponse, h.pull)
+	h := handler{service: service, bodyBudget: httpserver.NewBudget(bodyBudgetBytes)}
+	limitSyncs, compressResponse := httpserver.LimitConcurrency(maxConcurrentSyncs), compress.New()
+	router.Get("/sync", requireSession, limitSyncs, compressResponse, h.pull)
 	// The timeout restarts after the upload, whose duration depends on the client's network.
-	router.Post("/sync", requireSession, h.readBody, httpserver.StartTimeout, h.acquireSlot, compressResponse, h.push)
+	router.Post("/sync", requireSession, h.reserveBody, readBody, httpserver.StartTimeout, limitSyncs, compressResponse, h.push)
 }
 
-func (h handler) acquireSlot(c *fiber.Ctx) error {
-	if h.syncSlots.Acquire(c.UserContext(), 1) != nil {
-		return errOverloaded
-	}
-	defer h.syncSlots.Release(1)
-	return c.Next()
-}
-
-func (h handler) readBody(c *fiber.Ctx) error {
+func (h handler) reserveBody(c *fiber.Ctx) error {
 	size, err := httpserver.GetBodySize(c, maxPushBytes)
 	if err != nil {
 		return err
 	}
-	if size > unbudgetedBodyBytes {
-		if h.bodyBudget.Acquire(c.UserContext(), int64(size)) != nil {
-			return errOverloaded
-		}
-		defer h.bodyBudget.Release(int64(size))
+	if size <= unbudgetedBodyBytes {
+		return c.Next()
 	}
+	return h.bodyBudget.Hold(c, int64(size), c.Next)
+}
+
+func readBody(c *fiber.Ctx) error {
 	body, err := httpserver.ReadBody(c, maxPushBytes)
 	if err != nil {
 		return err
 	}
 	c.Locals(bodyKey{}, body)
+	// The body must not outlive its reservation while a slow client reads the response.
 	defer c.Locals(bodyKey{}, nil)
 	return c.Next()
 }

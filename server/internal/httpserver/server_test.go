@@ -1,12 +1,14 @@
 package httpserver
 
 import (
+	"context"
 	"errors"
 	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"testing"
+	"time"
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/stretchr/testify/assert"
@@ -31,4 +33,21 @@ func TestUnexpectedFailureHidesItsCause(t *testing.T) {
 			assert.JSONEq(t, `{"code":"internal_error","message":"internal error"}`, string(body))
 		})
 	}
+}
+
+func TestRequestThatTimesOutWaitingForABudgetGetsA503(t *testing.T) {
+	app, budget := New(nil, slog.New(slog.DiscardHandler)), NewBudget(10)
+	app.Get("/", func(c *fiber.Ctx) error {
+		return budget.Hold(c, 6, func() error {
+			ctx, cancel := context.WithTimeout(c.UserContext(), time.Millisecond)
+			defer cancel()
+			c.SetUserContext(ctx)
+			return budget.Hold(c, 6, func() error { return c.SendStatus(http.StatusOK) })
+		})
+	})
+
+	response, err := app.Test(httptest.NewRequest(http.MethodGet, "/", nil), -1)
+
+	require.NoError(t, err)
+	assert.Equal(t, http.StatusServiceUnavailable, response.StatusCode)
 }

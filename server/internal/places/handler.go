@@ -10,6 +10,9 @@ import (
 	"timepoint/server/internal/httpserver"
 )
 
+// maxConcurrentSearches keeps searches, which need no sign-in, from taking every database connection.
+const maxConcurrentSearches = 6
+
 // RegisterRoutes adds the search route, allowing each client address searchesPerMinute on this replica.
 func RegisterRoutes(router fiber.Router, service *Service, searchesPerMinute int) {
 	limitSearches := limiter.New(limiter.Config{
@@ -21,7 +24,7 @@ func RegisterRoutes(router fiber.Router, service *Service, searchesPerMinute int
 			return apierror.NewRateLimited("searches from this IP address", 0)
 		},
 	})
-	router.Get("/places", limitSearches, func(c *fiber.Ctx) error {
+	router.Get("/places", limitSearches, httpserver.LimitConcurrency(maxConcurrentSearches), func(c *fiber.Ctx) error {
 		results, err := service.Search(c.UserContext(), c.Query("q"))
 		if err != nil {
 			return err

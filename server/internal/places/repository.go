@@ -60,10 +60,11 @@ func (r repository) findByName(text string) ([]candidate, error) {
 // findByLexemes returns the highest-ranked rows of tier that match tsquery.
 func (r repository) findByLexemes(tier rankTier, tsquery string) ([]candidate, error) {
 	var candidates []candidate
-	// MATERIALIZED hides the LIMIT from the planner, which would otherwise choose a table scan.
+	// MATERIALIZED hides the LIMIT from the planner, and the subquery hides tsquery. Given either, it expects
+	// frequent words to match early in a table scan, which takes seconds when they rarely occur together.
 	err := r.db.Raw(`
 		WITH matches AS MATERIALIZED (
-			SELECT `+candidateColumns+` FROM places WHERE `+tier.predicate+` AND lexemes @@ ?::tsquery
+			SELECT `+candidateColumns+` FROM places WHERE `+tier.predicate+` AND lexemes @@ (SELECT ?::tsquery)
 		)
 		SELECT * FROM (SELECT * FROM matches LIMIT ?) AS scanned ORDER BY rank DESC LIMIT ?`,
 		tsquery, tier.scanLimit, maxCandidates).Scan(&candidates).Error

@@ -20,6 +20,9 @@ const (
 	maxResults     = 20
 	// maxQueryWords bounds the statements of one search. Scoring still checks the further words.
 	maxQueryWords = 8
+	// minSpecificWords is the word count from which a match is unlikely to be a typo of something else.
+	// Corrections multiply with the words, so skipping them then avoids the slowest searches.
+	minSpecificWords = 3
 )
 
 var errInvalidQuery = apierror.New(http.StatusBadRequest, api.ErrorCodeInvalidQuery, "q must be %d to %d characters of UTF-8, without NUL", minQueryLength, maxQueryLength)
@@ -57,7 +60,8 @@ func (s *Service) Search(ctx context.Context, text string) ([]api.Place, error) 
 		return nil, err
 	}
 	candidates := slices.Concat(named, prefixed)
-	if results := rankCandidates(q, candidates); len(results) == maxResults {
+	results := rankCandidates(q, candidates)
+	if len(results) == maxResults || (len(results) > 0 && len(words) >= minSpecificWords) {
 		return results, nil
 	}
 
