@@ -34,7 +34,7 @@ export function selectWidgetContent(files: WidgetFiles, now: Date, stopId?: stri
   }
 
   const heading = { stopId: snapshot.stopId, title: snapshot.stopName };
-  if (now.getTime() > snapshot.validUntil) {
+  if (now.getTime() >= snapshot.validUntil) {
     const message = 'Open the app to update departures.';
     return { state: 'expired', ...heading, departures: [], message };
   }

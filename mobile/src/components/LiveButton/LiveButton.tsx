@@ -9,10 +9,7 @@ import { useLiveActivity } from './useLiveActivity';
 
 const CARD_SHADE_FRACTION = 0.2;
 
-const LABELS = {
-  onCard: { start: 'Follow live', stop: 'Stop live' },
-  bar: { start: 'Live', stop: 'Stop' },
-};
+const START_LABELS = { onCard: 'Follow live', bar: 'Live' };
 
 export interface LiveButtonProps {
   departure: Departure;
@@ -33,7 +30,7 @@ export function LiveButton({ departure, variant }: LiveButtonProps): ReactElemen
   const isOnCard = variant === 'onCard';
   return (
     <Button
-      label={LABELS[variant][isRunning ? 'stop' : 'start']}
+      label={isRunning ? 'Stop live' : START_LABELS[variant]}
       aria-label={isRunning ? 'Stop live countdown' : 'Follow live'}
       icon={isRunning ? TimerOff : Timer}
       variant={isRunning ? 'dangerTonal' : 'primary'}

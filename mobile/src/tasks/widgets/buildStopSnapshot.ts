@@ -19,7 +19,7 @@ import { buildWidgetRoute } from './buildWidgetRoute';
 
 /** How many whole days after today a snapshot covers. */
 const SNAPSHOT_DAY_COUNT = 8;
-export const MAX_SNAPSHOT_ROW_COUNT = 2000;
+const MAX_SNAPSHOT_ROW_COUNT = 2000;
 
 export interface SnapshotOptions {
   now: Date;
