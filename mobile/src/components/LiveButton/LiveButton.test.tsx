@@ -17,7 +17,7 @@ test('the button starts the activity, then stops it', async () => {
   const { liveActivities } = await renderButton();
 
   await pressButton('Follow live');
-  expect(await screen.findByText('The 08:12 at A is on your Lock Screen')).toBeOnTheScreen();
+  expect(await screen.findByText('On your Lock Screen: 08:12 at A')).toBeOnTheScreen();
   await pressButton('Stop live countdown');
 
   expect(liveActivities.activities.size).toBe(0);

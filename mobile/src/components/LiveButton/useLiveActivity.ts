@@ -67,7 +67,7 @@ export function useLiveActivity(departure: Departure): LiveActivityControl {
       const clockTime = formatClockTime(departure.departsAt, settingsStore.getState().use24h);
       const { stops } = networkStore.getState().network;
       const stopName = getStopName(stops, getDepartureStopId(departure));
-      toast.show({ message: `The ${clockTime} at ${stopName} is on your Lock Screen` });
+      toast.show({ message: `On your Lock Screen: ${clockTime} at ${stopName}` });
     } else if (result === 'disabled') {
       if (await dialog.confirm({ ...REFUSAL_TEXTS.disabled, confirmLabel: 'Enable in Settings' })) {
         await device.openSettings();
