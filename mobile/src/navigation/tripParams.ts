@@ -6,6 +6,7 @@ export function getTripParams({
   route,
   trip,
   serviceDate,
+  stopIndex,
 }: Departure): StackParamList['RouteDetail'] {
-  return { routeId: route.id, tripId: trip.id, serviceDate };
+  return { routeId: route.id, tripId: trip.id, serviceDate, stopIndex };
 }

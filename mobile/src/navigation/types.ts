@@ -13,8 +13,8 @@ export type TabParamList = {
 /** Parameters hold ids, never records. The record may be deleted while its screen is open. */
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** `tripId` is the trip to select, as it runs on `serviceDate`. */
-  RouteDetail: { routeId: string; tripId?: string; serviceDate?: IsoDate };
+  /** `tripId` is the trip to select, as it runs on `serviceDate`; `stopIndex` is the rider's stop. */
+  RouteDetail: { routeId: string; tripId?: string; serviceDate?: IsoDate; stopIndex?: number };
   /** Without `routeId`, the editor creates a route. */
   RouteEditor: { routeId?: string } | undefined;
   StopDetail: { stopId: string };

@@ -5,7 +5,7 @@ import { isTripRunning, resolveServiceDay } from '../serviceDays';
 import { findStopIndexes, getStopTimeIndex, type ScheduledTime } from '../timeIndex';
 import { createReminderTarget, isExpired, resolveReminderTime, type Reminder } from './reminder';
 
-export const MAX_MOVE_MINUTES = 15;
+const MAX_MOVE_MINUTES = 15;
 
 /** Returns the times of the reminder's route at its stop that could replace it, nearest first. */
 export function listSimilarTimes(network: Network, reminder: Reminder): ScheduledTime[] {

@@ -5,7 +5,7 @@ import { getFireInstant } from './leadTime';
 import { iterateReminderDepartures, type Reminder } from './reminder';
 import { describeNotification } from './reminderText';
 
-export const PLAN_DAY_COUNT = 14;
+const PLAN_DAY_COUNT = 14;
 
 const ID_PATTERN = /^reminder_([^_]+)_/;
 

@@ -61,15 +61,17 @@ export function describeMoves(
   reminders: readonly Reminder[],
   use24h: boolean,
 ): { title: string; message: string } | undefined {
-  const moves = reminders.flatMap(({ movedFrom, minutes, routeId, stopId }) =>
-    movedFrom
-      ? {
-          from: formatMinutes(movedFrom.minutes, use24h),
-          to: formatMinutes(minutes, use24h),
-          busName: `${routes.get(routeId)?.name ?? 'The bus'} at ${getStopName(stops, stopId)}`,
-        }
-      : [],
-  );
+  const moves = [...reminders]
+    .sort((a, b) => a.minutes - b.minutes)
+    .flatMap(({ movedFrom, minutes, routeId, stopId }) =>
+      movedFrom
+        ? {
+            from: formatMinutes(movedFrom.minutes, use24h),
+            to: formatMinutes(minutes, use24h),
+            busName: `${routes.get(routeId)?.name ?? 'The bus'} at ${getStopName(stops, stopId)}`,
+          }
+        : [],
+    );
   const [move] = moves;
   if (moves.length > 1) {
     return {

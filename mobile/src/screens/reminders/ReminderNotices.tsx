@@ -8,6 +8,7 @@ import { acknowledgeMove } from '../../domain/reminders/followTrips';
 import { listReminderEntries } from '../../domain/reminders/reminderList';
 import { describeMoves } from '../../domain/reminders/reminderText';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useReminders } from '../../hooks/useReminders';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useSettings } from '../../hooks/useSettings';
@@ -36,7 +37,9 @@ export function MovedRemindersBanner({
 /** Leads to the Reminders screen while a reminder has no bus. */
 export function AttentionBanner({ network, now }: NoticeProps): ReactElement | null {
   const navigation = useNavigation();
-  const reminderCount = listReminderEntries(network, useReminders(), now).filter(
+  // Home pauses `network` while it is hidden, and newer reminders would not match it.
+  const reminders = useFocusedValue(useReminders());
+  const reminderCount = listReminderEntries(network, reminders, now).filter(
     entry => !entry.departure,
   ).length;
   return reminderCount > 0 ? (

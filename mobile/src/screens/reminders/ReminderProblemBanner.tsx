@@ -19,7 +19,7 @@ export function ReminderProblemBanner(): ReactElement | null {
         variant="warning"
         icon={BellOff}
         title="Your reminders can’t arrive"
-        message="Notifications are off for Timepoint."
+        message="Timepoint needs permission to notify you on time."
         action={
           permission === 'denied'
             ? { label: 'Enable in Settings', onPress: reminderTask.openPermissionSettings }

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { ListRow } from '../../components/ListRow/ListRow';
 import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
-import { formatDirection, formatMinutes, joinDetails } from '../../domain/format';
+import { formatDate, formatDirection, formatMinutes, joinDetails } from '../../domain/format';
 import { getStopName, type Network } from '../../domain/network';
 import type { ReminderEntry } from '../../domain/reminders/reminderList';
 import { formatRepeatDays } from '../../domain/reminders/reminderText';
@@ -35,7 +35,9 @@ export function ReminderRow({
       description={joinDetails(route.name, formatDirection(stops, route, departure?.trip))}
       subtitle={joinDetails(
         `${reminder.leadMin} min before`,
-        reminder.repeat ? formatRepeatDays(reminder.dayType, reminder.daysOfWeek) : 'once',
+        reminder.repeat
+          ? formatRepeatDays(reminder.dayType, reminder.daysOfWeek)
+          : `once, ${formatDate(reminder.serviceDate)}`,
       )}
       leading={<RouteBadge route={route} />}
       accessibilityHint={departure ? 'Edits the reminder' : 'Needs attention. Chooses another bus'}

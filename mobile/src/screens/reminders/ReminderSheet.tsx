@@ -103,8 +103,8 @@ function ReminderForm({
           <Banner
             variant="warning"
             icon={BellOff}
-            title="Notifications are off"
-            message="Timepoint can’t save this reminder until you allow them."
+            title="Timepoint can’t notify you"
+            message="Give it permission first, then save this reminder."
           />
           <Button label="Enable in Settings" onPress={reminderTask.openPermissionSettings} />
         </>

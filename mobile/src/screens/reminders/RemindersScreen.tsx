@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Tag } from '../../components/Tag/Tag';
-import { formatCount } from '../../domain/format';
 import { listReminderEntries, type ReminderEntry } from '../../domain/reminders/reminderList';
 import { formatDayAndTime } from '../../domain/reminders/reminderText';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
@@ -78,7 +77,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
     }
   }
 
-  const subtitle = formatCount(entries.length, 'reminder');
+  const subtitle = `${entries.length} set on this device`;
   return (
     <Screen
       layout="fixed"

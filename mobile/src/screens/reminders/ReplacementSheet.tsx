@@ -32,7 +32,7 @@ export function ReplacementSheet({
   const options: SheetOption<() => void>[] = [
     ...listReplacements(network, reminder, now).map(departure => ({
       label: `Move to ${formatMinutes(departure.minutes, use24h)}`,
-      description: formatDayAndTime(departure.departsAt, now, use24h),
+      description: `next: ${formatDayAndTime(departure.departsAt, now, use24h)}`,
       icon: Bus,
       value: () => onSelect(departure),
     })),
@@ -41,7 +41,7 @@ export function ReplacementSheet({
   return (
     <OptionSheet
       title="Needs attention"
-      subtitle={`the ${formatMinutes(reminder.minutes, use24h)} at ${stopName} no longer runs`}
+      subtitle={`no ${formatMinutes(reminder.minutes, use24h)} bus at ${stopName}`}
       options={options}
       onSelect={runAction => runAction()}
       onClose={onClose}

@@ -16,10 +16,17 @@ export interface RouteActionsProps {
   route: Route;
   now: Date;
   selection: TripSelection;
+  initialStopIndex?: number;
 }
 
 /** The buttons of the bottom bar. They act on the selected day type and trip. */
-export function RouteActions({ network, route, now, selection }: RouteActionsProps): ReactElement {
+export function RouteActions({
+  network,
+  route,
+  now,
+  selection,
+  initialStopIndex,
+}: RouteActionsProps): ReactElement {
   const navigation = useNavigation();
   const { dayType, option, serviceDate } = selection;
   const routeId = route.id;
@@ -52,7 +59,7 @@ export function RouteActions({ network, route, now, selection }: RouteActionsPro
     fromDate,
   );
   return departures.length > 0 ? (
-    <TripActions network={network} departures={departures} />
+    <TripActions network={network} departures={departures} initialStopIndex={initialStopIndex} />
   ) : (
     <Text variant="caption" color="textSecondary" align="center">
       {dayType === 'holiday'

@@ -8,11 +8,11 @@ const route = buildRoute({
   weekday: ['07:54 08:00 08:12', '08:09 08:15 08:27', '23:50 - 24:10'],
 });
 
-async function renderRoute(shownRoute = route, stops = undefined) {
+async function renderRoute(shownRoute = route, stops = undefined, params = {}) {
   const network = buildNetwork({ routes: [shownRoute], stops });
   const result = await renderScreen(
     'RouteDetail',
-    { routeId: shownRoute.id },
+    { routeId: shownRoute.id, ...params },
     seedNetwork(network),
   );
   // The drawer mounts once the map area has a height.
@@ -80,4 +80,23 @@ test('a route that is deleted meanwhile says so', async () => {
   await act(async () => stores.actions.deleteRoute(route.id));
 
   expect(screen.getByRole('heading', { name: 'This route is no longer here' })).toBeOnTheScreen();
+});
+
+test('a departure opens its trip, and Remind applies to its stop and date', async () => {
+  const tripId = route.schedules[0].trips[0].id;
+  await renderRoute(route, undefined, { tripId, serviceDate: '2027-01-14', stopIndex: 1 });
+
+  await pressButton('Remind');
+
+  expect(screen.getByRole('button', { name: 'B, leaves Thu 14 Jan at 08:00' })).toBeOnTheScreen();
+});
+
+test('the reminder sheet can change to another stop of the trip', async () => {
+  await renderRoute();
+  await pressButton('Remind');
+
+  await pressButton('A, leaves today at 08:09');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'C' })));
+
+  expect(screen.getByRole('button', { name: 'C, arrives today at 08:27' })).toBeOnTheScreen();
 });

@@ -86,7 +86,15 @@ const RouteDetail = memo(function RouteDetailView({
       )}
       topControls={<RouteControls route={route} isFavorite={network.favorites.has(route.id)} />}
       peekHeight={HEADER_HEIGHT + peekRowCount * sizes.touchTarget}
-      footer={<RouteActions network={network} route={route} now={now} selection={selection} />}
+      footer={
+        <RouteActions
+          network={network}
+          route={route}
+          now={now}
+          selection={selection}
+          initialStopIndex={initialTrip.stopIndex}
+        />
+      }
     >
       <MapDrawerList
         data={route.stopIds}

@@ -25,13 +25,19 @@ export interface TripActionsProps {
   network: Network;
   /** The remaining times of the selected trip's next run. */
   departures: readonly Departure[];
+  /** The stop that the user came from. */
+  initialStopIndex?: number;
 }
 
 /** "Remind" and "Live", for the stop that the user chose, has a reminder at, or likely boards at. */
-export function TripActions({ network, departures }: TripActionsProps): ReactElement | null {
+export function TripActions({
+  network,
+  departures,
+  initialStopIndex,
+}: TripActionsProps): ReactElement | null {
   const { use24h } = useSettings();
   const reminders = useReminders();
-  const [chosenStopIndex, setChosenStopIndex] = useState<number>();
+  const [chosenStopIndex, setChosenStopIndex] = useState(initialStopIndex);
   const [sheet, setSheet] = useState<OpenSheet>();
   const closeSheet = (): void => setSheet(undefined);
   const departure =

@@ -86,7 +86,7 @@ export function TripChips({ dayType, day, selectedKey, onSelect }: TripChipsProp
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.lg },
-  content: { paddingHorizontal: spacing.lg - spacing.xs },
+  row: { flex: 1, marginLeft: -spacing.lg },
+  content: { paddingLeft: spacing.lg - spacing.xs },
   cell: { paddingHorizontal: spacing.xs },
 });

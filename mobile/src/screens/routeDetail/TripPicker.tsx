@@ -30,33 +30,29 @@ export function TripPicker(props: TripPickerProps): ReactElement {
   const { dayType, day, option, selectDayType, selectTrip } = selection;
   return (
     <>
-      <View style={styles.dayTypeRow}>
-        <View style={styles.dayTypes}>
-          <SegmentedControl
-            aria-label="Day type"
-            segments={DAY_TYPE_SEGMENTS}
-            value={dayType}
-            onChange={selectDayType}
+      <SegmentedControl
+        aria-label="Day type"
+        segments={DAY_TYPE_SEGMENTS}
+        value={dayType}
+        onChange={selectDayType}
+      />
+      <DayNotice {...props} />
+      {option && (
+        <View style={styles.trips}>
+          <TripChips
+            key={dayType}
+            dayType={dayType}
+            day={day}
+            selectedKey={option.key}
+            onSelect={selectTrip}
           />
-        </View>
-        {option && (
           <IconButton
             icon={CalendarCog}
             variant="tonal"
             aria-label={`Edit ${dayType} schedule`}
             onPress={() => navigation.navigate('ScheduleEditor', { routeId: route.id, dayType })}
           />
-        )}
-      </View>
-      <DayNotice {...props} />
-      {option && (
-        <TripChips
-          key={dayType}
-          dayType={dayType}
-          day={day}
-          selectedKey={option.key}
-          onSelect={selectTrip}
-        />
+        </View>
       )}
     </>
   );
@@ -81,6 +77,5 @@ function DayNotice({ network, route, now, selection }: TripPickerProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  dayTypeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  dayTypes: { flex: 1 },
+  trips: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

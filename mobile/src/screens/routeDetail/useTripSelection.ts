@@ -4,11 +4,9 @@ import type { DayType, IsoDate, Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
 import { buildRouteDay, type RouteDay, type TripOption } from '../../domain/routeDay';
 import { resolveServiceDay, resolveToday } from '../../domain/serviceDays';
+import type { StackParamList } from '../../navigation/types';
 
-export interface InitialTrip {
-  tripId?: string;
-  serviceDate?: IsoDate;
-}
+export type InitialTrip = Omit<StackParamList['RouteDetail'], 'routeId'>;
 
 interface Choice {
   dayType: DayType;

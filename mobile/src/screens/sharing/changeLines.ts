@@ -100,7 +100,7 @@ export function describeChange(
         text: `${nameReminder(change.previousMinutes)} moves to ${formatMinutes(change.minutes, use24h)}`,
       };
     case 'reminderUnmatched':
-      return { icon: BellOff, text: `${nameReminder(change.minutes)} will need a new bus` };
+      return { icon: BellOff, text: `${nameReminder(change.minutes)} loses its bus` };
     case 'reminderRemoved':
       return { icon: BellOff, text: `${nameReminder(change.minutes)} is deleted with its stop` };
     case 'generatorRule':

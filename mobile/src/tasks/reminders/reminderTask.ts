@@ -15,7 +15,7 @@ import { applyNotifications } from './applyNotifications';
 import { subscribeToRouteEdits, tryReplaceReminders } from './subscribeToRouteEdits';
 
 export interface ReminderStatus {
-  /** Absent until the first run has read it. */
+  /** Absent until a run has read it. */
   permission?: NotificationPermission;
   /** Whether the last run failed to schedule or cancel a notification. */
   hasFailure: boolean;
@@ -76,6 +76,10 @@ export function createReminderTask(services: Services, stores: AppStores): Remin
   /** The last plan that was applied in full, as JSON. */
   let appliedPlanJson: string | undefined;
 
+  function setPermission(permission: ReminderStatus['permission']): void {
+    statusStore.setState({ permission });
+  }
+
   async function updateNotifications(): Promise<void> {
     const now = clock.getNow();
     const { network } = networkStore.getState();
@@ -90,14 +94,14 @@ export function createReminderTask(services: Services, stores: AppStores): Remin
 
     const recreatesAll = needsRecreation;
     needsRecreation = false;
-    appliedPlanJson = undefined;
+    await notifier.getPermission().then(setPermission, () => setPermission(undefined));
     const { hasFailure, isComplete } = await applyNotifications(
       services,
       notifications,
       recreatesAll,
     );
     appliedPlanJson = isComplete && !hasFailure ? planJson : undefined;
-    statusStore.setState({ hasFailure, permission: await notifier.getPermission() });
+    statusStore.setState({ hasFailure });
   }
 
   const runner = createCoalescedRunner(
@@ -123,7 +127,7 @@ export function createReminderTask(services: Services, stores: AppStores): Remin
     async requestPermission() {
       const permission = await readOrRequestPermission().catch(() => 'denied' as const);
       if (permission !== statusStore.getState().permission) {
-        statusStore.setState({ permission });
+        setPermission(permission);
         void recreateNotifications();
       }
       return permission === 'granted';

@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+import { createRouteArbitrary, SEEDED } from '../../../test/arbitraries';
+import {
+  buildNetwork,
+  buildRoute,
+  buildTrip,
+  STOP_A,
+  STOP_B,
+  STOP_C,
+} from '../../../test/builders';
+import { buildReminder, replaceTimetable } from '../../../test/reminders';
+import { insertStop } from '../stopEdits';
+import { listAllTrips } from '../trips';
+import { countRemindersLostByRemoval, followTrip, followTrips } from './followTrips';
+import { planNotifications } from './notificationPlan';
+
+const trip = buildTrip('07:30 07:45');
+const route = buildRoute({ weekday: [trip] });
+const network = buildNetwork({ routes: [route] });
+const reminder = buildReminder(route);
+
+function buildEditedNetwork(routeOptions, holidays = []) {
+  return buildNetwork({ routes: [replaceTimetable(route, buildRoute(routeOptions))], holidays });
+}
+
+test('07:30 becomes 07:35 under a new id: a lead of 10 fires at 07:25', () => {
+  const edited = buildEditedNetwork({ weekday: ['07:35 07:50', '07:44 07:59'] });
+  const now = new Date('2027-01-12T07:00');
+
+  const moved = followTrip(edited, reminder);
+
+  const { notifications } = planNotifications(edited, [moved], { now, use24h: true, maxCount: 1 });
+  expect(new Date(notifications[0].fireAt)).toEqual(new Date('2027-01-12T07:25'));
+  expect(moved.movedFrom).toMatchObject({ minutes: 450 });
+});
+
+test('a reminder follows its own trip over any distance', () => {
+  const edited = buildEditedNetwork({
+    weekday: ['07:30 07:45', buildTrip('09:00 09:15', { id: trip.id })],
+  });
+
+  expect(followTrip(edited, reminder)).toMatchObject({ tripId: trip.id, minutes: 540 });
+});
+
+test('a new trip id at the same time needs no notice', () => {
+  const moved = followTrip(buildEditedNetwork({ weekday: ['07:30 07:45'] }), reminder);
+
+  expect(moved.tripId).not.toBe(trip.id);
+  expect(moved.movedFrom).toBeUndefined();
+});
+
+test('a trip exactly 15 minutes away takes the reminder', () => {
+  expect(followTrip(buildEditedNetwork({ weekday: ['07:15 07:30'] }), reminder).minutes).toBe(435);
+});
+
+test.each([
+  ['the nearest trip is 16 minutes away', { weekday: ['07:46 08:00'] }],
+  ['two trips are equally near', { weekday: ['07:25 07:40', '07:35 07:50'] }],
+  ['the near trip has another day type', { weekend: ['07:30 07:45'] }],
+  [
+    'the near trip runs on fewer days',
+    { weekday: [buildTrip('07:31 07:45', { daysOfWeek: [3] })] },
+  ],
+  ['the near time is an arrival', { stops: [STOP_B, STOP_A], weekday: ['07:15 07:30'] }],
+  ['its trip skips the stop', { weekday: [buildTrip('- 07:45', { id: trip.id })] }],
+])('a reminder is kept unchanged when %s', (_, routeOptions) => {
+  expect(followTrip(buildEditedNetwork(routeOptions), reminder)).toBe(reminder);
+});
+
+test('a moved reminder returns when its trip comes back', () => {
+  const otherTrip = buildTrip('07:40 07:55');
+  const moved = followTrip(buildEditedNetwork({ weekday: [otherTrip] }), reminder);
+
+  expect(followTrip(buildEditedNetwork({ weekday: [trip, otherTrip] }), moved)).toEqual(reminder);
+});
+
+test('a one-off whose date becomes a holiday moves to the holiday schedule', () => {
+  const edited = buildEditedNetwork({ weekday: [trip], holiday: ['07:40 07:55'] }, [
+    { date: '2027-01-12' },
+  ]);
+
+  expect(followTrip(edited, buildReminder(route, { repeat: false }))).toMatchObject({
+    minutes: 460,
+    dayType: 'holiday',
+  });
+});
+
+test('a reminder on a loop keeps its visit when a stop is inserted before it', () => {
+  const loop = buildRoute({ stops: [STOP_A, STOP_B, STOP_A], weekday: ['10:00 10:10 10:25'] });
+  const edited = buildNetwork({ routes: [insertStop(loop, 0, STOP_C.id)] });
+
+  expect(followTrip(edited, buildReminder(loop, { stopIndex: 2 }))).toMatchObject({
+    stopIndex: 3,
+    minutes: 625,
+  });
+});
+
+test.each([
+  ['route', buildNetwork()],
+  ['stop', buildEditedNetwork({ stops: [STOP_B, STOP_C], weekday: ['07:30 07:45'] })],
+])('a reminder is removed with its %s', (_, edited) => {
+  expect(followTrip(edited, reminder)).toBeUndefined();
+});
+
+test.each([
+  ['2027-01-12T07:30:59', 1],
+  ['2027-01-12T07:31:00', 0],
+])('at %s, followTrips keeps %i one-off for 07:30', (time, expectedCount) => {
+  const reminders = [buildReminder(route, { repeat: false })];
+
+  expect(followTrips(network, reminders, new Date(time))).toHaveLength(expectedCount);
+});
+
+test('removing one visit of a repeated stop loses no reminder', () => {
+  const loop = buildRoute({ stops: [STOP_A, STOP_B, STOP_A], weekday: ['10:00 10:10 10:25'] });
+  const reminders = [buildReminder(loop), buildReminder(loop, { stopIndex: 1 }), reminder];
+
+  expect([0, 1].map(index => countRemindersLostByRemoval(reminders, loop, index))).toEqual([0, 1]);
+});
+
+test('after any replacement, a reminder stays with its stop, reports a move, and is stable', () => {
+  const scheduledRoute = createRouteArbitrary().filter(item => listAllTrips(item).length > 0);
+  fc.assert(
+    fc.property(scheduledRoute, createRouteArbitrary(), fc.boolean(), (before, after, repeat) => {
+      const original = buildReminder(before, { repeat });
+      const edited = buildNetwork({ routes: [replaceTimetable(before, after)] });
+
+      const followed = followTrip(edited, original);
+
+      expect(followed !== undefined).toBe(after.stopIds.includes(original.stopId));
+      if (followed) {
+        expect(Math.abs(followed.minutes - original.minutes)).toBeLessThanOrEqual(15);
+        expect((followed.movedFrom ?? followed).minutes).toBe(original.minutes);
+        expect(followTrip(edited, followed)).toBe(followed);
+      }
+    }),
+    SEEDED,
+  );
+});

@@ -1,0 +1,220 @@
+import { buildNetwork, buildRoute, STOP_A, STOP_B, STOP_C } from '../../../test/builders';
+import { createTestServices, TEST_NOW } from '../../../test/createTestServices';
+import { REPLACE_OPTIONS } from '../../../test/dataStores';
+import { toImportContent } from '../../../test/exportFiles';
+import { createFakeLifecycle } from '../../../test/fakeLifecycle';
+import { createFakeNotifier } from '../../../test/fakeNotifier';
+import { createFakeClock } from '../../../test/fakes';
+import { buildReminder, replaceTimetable } from '../../../test/reminders';
+import { removeStop } from '../../domain/stopEdits';
+import { openAppStores } from '../../store/appStores';
+import { createReminderTask, topUpReminders } from './reminderTask';
+
+const stops = [STOP_A, STOP_B, STOP_C];
+const route = buildRoute({ stops, weekday: ['08:26 08:30 08:40'] });
+const toContent = version => toImportContent(buildNetwork({ routes: [version] }));
+const flushTask = () => jest.runAllTimersAsync();
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Launches with one stored reminder, and clears the calls that the launch made. */
+async function launch(reminder = buildReminder(route)) {
+  const clock = createFakeClock(TEST_NOW);
+  const notifier = createFakeNotifier(clock);
+  const lifecycle = createFakeLifecycle();
+  const services = createTestServices({ clock, notifier, lifecycle });
+  const stores = await openAppStores(services);
+  stores.actions.saveRoute(route, stops);
+  stores.reminderStore.saveReminder(reminder);
+  const task = createReminderTask(services, stores);
+  const stopTask = task.start();
+  await flushTask();
+  notifier.calls.length = 0;
+  return {
+    ...stores,
+    ...{ clock, notifier, lifecycle, services, task, stopTask, reminder },
+    getReminders: () => stores.reminderStore.getState().reminders,
+    countCalls: method => notifier.calls.filter(call => call.method === method).length,
+  };
+}
+
+test('launch schedules 14 days of a stored reminder', async () => {
+  const { notifier } = await launch();
+
+  expect(notifier.getPending()).toHaveLength(10);
+});
+
+test('an edit that changes no notification makes no native call', async () => {
+  const { actions, notifier } = await launch();
+
+  actions.saveRoute({ ...route, color: '#0a7f58' });
+  await flushTask();
+
+  expect(notifier.calls).toEqual([]);
+});
+
+test('a new holiday cancels only the notification of its date', async () => {
+  const { actions, countCalls } = await launch();
+
+  actions.saveHolidays([{ date: '2027-01-13' }]);
+  await flushTask();
+
+  expect([countCalls('cancel'), countCalls('schedule')]).toEqual([1, 0]);
+});
+
+test('the time format applies to pending notifications', async () => {
+  const { settingsStore, notifier } = await launch();
+
+  await settingsStore.updateSettings({ use24h: false });
+  await flushTask();
+
+  expect(notifier.getPending()[0].title).toBe('North Campus leaves at 8:26 AM');
+});
+
+test('a return to the foreground re-creates every trigger and reads the permission', async () => {
+  const { lifecycle, notifier, countCalls, task } = await launch();
+  notifier.setPermission('denied');
+
+  lifecycle.bringToForeground();
+  await flushTask();
+
+  expect(countCalls('schedule')).toBe(10);
+  expect(task.statusStore.getState().permission).toBe('denied');
+});
+
+test('after a time zone change, notifications keep their wall-clock time', async () => {
+  const { clock, notifier } = await launch();
+
+  setTimeZone('America/New_York');
+  clock.setNow(new Date('2027-01-12T12:00Z'));
+  await flushTask();
+
+  expect(notifier.getPending()[0].fireAt).toEqual(new Date('2027-01-12T13:16Z'));
+});
+
+test('one failed notification blocks no other, and is reported until a retry succeeds', async () => {
+  const { actions, notifier, task } = await launch();
+  notifier.fail('schedule', ([id]) => String(id).endsWith('2027-01-12'));
+
+  actions.saveRoute({ ...route, name: 'Express' });
+  await flushTask();
+
+  expect(notifier.getPending().filter(({ title }) => title.startsWith('Express'))).toHaveLength(9);
+  expect(task.statusStore.getState().hasFailure).toBe(true);
+
+  notifier.stopFailing();
+  void task.recreateNotifications();
+  await flushTask();
+
+  expect(task.statusStore.getState().hasFailure).toBe(false);
+});
+
+test('a one-off is delivered once, and deleted after its bus has left', async () => {
+  const { clock, notifier, getReminders } = await launch(buildReminder(route, { repeat: false }));
+
+  clock.setNow(new Date('2027-01-12T08:27'));
+  await flushTask();
+
+  expect(notifier.getDelivered()).toHaveLength(1);
+  expect(getReminders()).toEqual([]);
+});
+
+test('deleting a route removes its reminders and notifications', async () => {
+  const { actions, notifier, getReminders } = await launch();
+
+  actions.deleteRoute(route.id);
+  await flushTask();
+
+  expect([getReminders(), notifier.getPending()]).toEqual([[], []]);
+});
+
+test.each([
+  ['a deletion', actions => actions.deleteRoute(route.id)],
+  [
+    'an import that removes the stop',
+    actions => actions.importContent(toContent(removeStop(route, 0)), REPLACE_OPTIONS),
+  ],
+  [
+    'an import that moves the trip',
+    actions => {
+      const moved = replaceTimetable(route, buildRoute({ stops, weekday: ['08:31 08:35 08:45'] }));
+      return actions.importContent(toContent(moved), REPLACE_OPTIONS);
+    },
+  ],
+])('Undo of %s restores the reminder', async (_, runEdit) => {
+  const { actions, notifier, getReminders, reminder } = await launch();
+  const undo = runEdit(actions);
+  await flushTask();
+  expect(getReminders()).not.toEqual([reminder]);
+
+  undo();
+  await flushTask();
+
+  expect(getReminders()).toEqual([reminder]);
+  expect(notifier.getPending()).toHaveLength(10);
+});
+
+test('importing a deleted route does not restore its reminders', async () => {
+  const { actions, getReminders } = await launch();
+  actions.deleteRoute(route.id);
+
+  actions.importContent(toContent(route), REPLACE_OPTIONS);
+
+  expect(getReminders()).toEqual([]);
+});
+
+test('a failed reminder write does not fail the edit, and notifications still follow it', async () => {
+  const { actions, notifier, reminderStore } = await launch();
+  jest.spyOn(reminderStore, 'replaceReminders').mockImplementation(() => {
+    throw new Error('The disk is full.');
+  });
+
+  actions.saveRoute(replaceTimetable(route, buildRoute({ stops, weekday: ['08:31 08:35 08:45'] })));
+  await flushTask();
+
+  expect(notifier.getPending()[0].title).toBe('North Campus leaves at 08:31');
+});
+
+describe('topUpReminders', () => {
+  const DELIVERY_TIME = new Date('2027-01-12T08:16');
+
+  test('with no app running, it opens the stores and adds the next date', async () => {
+    const { stopTask, clock, services, notifier, countCalls } = await launch();
+    stopTask();
+    clock.setNow(DELIVERY_TIME);
+
+    await topUpReminders(services);
+
+    expect(countCalls('schedule')).toBe(1);
+    expect(notifier.getPending().at(-1).fireAt).toEqual(new Date('2027-01-26T08:16'));
+  });
+
+  test('beside the running app, it does not open the storage again', async () => {
+    const { services } = await launch();
+    const getAllKeys = jest.spyOn(services.recordStorage, 'getAllKeys');
+
+    await topUpReminders(services);
+
+    expect(getAllKeys).not.toHaveBeenCalled();
+  });
+
+  test('two at once schedule each notification once', async () => {
+    const { stopTask, clock, services, countCalls } = await launch();
+    stopTask();
+    clock.setNow(DELIVERY_TIME);
+
+    await Promise.all([topUpReminders(services), topUpReminders(services)]);
+
+    expect(countCalls('schedule')).toBe(1);
+  });
+
+  test('it does not cancel a due notification that the system has yet to deliver', async () => {
+    const { stopTask, services, countCalls } = await launch();
+    stopTask();
+
+    await topUpReminders({ ...services, clock: createFakeClock(DELIVERY_TIME) });
+
+    expect(countCalls('cancel')).toBe(0);
+  });
+});
