@@ -18,3 +18,4 @@ export const MAX_LABEL_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 1_000;
 
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_TIMETABLE_BYTES = 1024 * 1024;

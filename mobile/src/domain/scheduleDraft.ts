@@ -14,7 +14,7 @@ import { findRouteLimitError } from './routeLimits';
 import { appendTrips, replaceTrips, setTrips } from './scheduleEdits';
 import { getSchedule, getTrips } from './trips';
 
-export type EditorMode = 'repeat' | 'list';
+export type EditorMode = 'repeat' | 'list' | 'paste';
 
 /** New content for a schedule. Without `generatorRule`, the schedule keeps its own. */
 export interface ScheduleEdit {

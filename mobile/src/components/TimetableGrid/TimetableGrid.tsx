@@ -25,6 +25,8 @@ export interface TimetableGridProps {
   trips: readonly Trip[];
   /** Short text under a trip's number, such as "Wed only". */
   getCaption?(trip: Trip): string | undefined;
+  /** Returns the text of a cell that could not be read. The cell shows it as an error. */
+  getInvalidText?(tripIndex: number, stopIndex: number): string | undefined;
   /** Scrolled into view on mount, and when its position changes. */
   highlightedTripId?: string;
   /** Above this height the rows scroll. Defaults to half of the window. */
@@ -41,6 +43,7 @@ export function TimetableGrid({
   stopNames,
   trips,
   getCaption,
+  getInvalidText,
   highlightedTripId,
   maxHeight,
   onPressTrip,
@@ -159,6 +162,7 @@ export function TimetableGrid({
                       layout={layout}
                       use24h={use24h}
                       stickyStyle={stickyStyle}
+                      getInvalidText={getInvalidText}
                       onPressTrip={onPressTrip}
                       onPressCell={onPressCell}
                     />

@@ -20,6 +20,7 @@ interface TripColumnProps {
   use24h: boolean;
   /** Keeps the header at the top of the viewport. */
   stickyStyle: ComponentProps<typeof Animated.View>['style'];
+  getInvalidText?(tripIndex: number, stopIndex: number): string | undefined;
   onPressTrip?(trip: Trip): void;
   onPressCell?(trip: Trip, stopIndex: number): void;
 }
@@ -35,6 +36,7 @@ export const TripColumn = memo(function TripColumnContent({
   layout: { columnWidth, headerHeight, rowHeight },
   use24h,
   stickyStyle,
+  getInvalidText,
   onPressTrip,
   onPressCell,
 }: TripColumnProps): ReactElement {
@@ -47,25 +49,34 @@ export const TripColumn = memo(function TripColumnContent({
     const minutes = trip.stopMinutes[stopIndex] ?? null;
     const timeText = minutes === null ? undefined : formatMinutes(minutes, use24h);
     const dayText = minutes !== null && isNextDay(minutes) ? ' next day' : '';
+    const invalidText = getInvalidText?.(tripIndex, stopIndex);
+    const spokenText = invalidText ? `error, ${invalidText}` : (timeText ?? 'does not stop');
     return (
       <GridCell
         key={stopIndex}
-        aria-label={`${tripName}, ${stopNames[stopIndex]}, ${timeText ?? 'does not stop'}${dayText}`}
+        aria-label={`${tripName}, ${stopNames[stopIndex]}, ${spokenText}${dayText}`}
         onPress={onPressCell && (() => onPressCell(trip, stopIndex))}
         style={[
           styles.cell,
           { top: headerHeight + stopIndex * rowHeight, height: rowHeight },
           stopIndex < stopNames.length - 1 && styles.divider,
           { borderColor: colors.border },
+          invalidText !== undefined && { backgroundColor: colors.dangerSurface },
         ]}
       >
-        <Text
-          variant={isHighlighted ? 'timeStrong' : 'time'}
-          color={timeText ? timeColor : 'textMuted'}
-          numberOfLines={1}
-        >
-          {timeText ?? '–'}
-        </Text>
+        {invalidText ? (
+          <Text variant="timeStrong" color="danger" numberOfLines={1} style={styles.invalid}>
+            {invalidText}
+          </Text>
+        ) : (
+          <Text
+            variant={isHighlighted ? 'timeStrong' : 'time'}
+            color={timeText ? timeColor : 'textMuted'}
+            numberOfLines={1}
+          >
+            {timeText ?? '–'}
+          </Text>
+        )}
         {dayText !== '' && (
           <Text variant="meta" color="textSecondary" style={styles.nextDay}>
             +1
@@ -120,6 +131,7 @@ const styles = StyleSheet.create({
   header: { zIndex: 1 },
   fill: { flex: 1 },
   link: { textDecorationLine: 'underline' },
+  invalid: { maxWidth: '100%', textDecorationLine: 'line-through' },
   cell: { position: 'absolute', left: 0, right: 0 },
   divider: { borderBottomWidth: 1 },
   nextDay: { marginTop: -4 },

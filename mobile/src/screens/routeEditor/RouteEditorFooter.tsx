@@ -1,4 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner/Banner';
@@ -9,10 +10,16 @@ import type { RouteDraftEditor } from './useRouteDraft';
 export interface RouteEditorFooterProps {
   editor: RouteDraftEditor;
   onAddStop(): void;
+  /** Offered while the route has no stops. */
+  onStartFromSpreadsheet?(): void;
 }
 
 /** Stays on screen, so that its notice and its offer are seen at any scroll position. */
-export function RouteEditorFooter({ editor, onAddStop }: RouteEditorFooterProps): ReactElement {
+export function RouteEditorFooter({
+  editor,
+  onAddStop,
+  onStartFromSpreadsheet,
+}: RouteEditorFooterProps): ReactElement {
   return (
     <>
       {editor.draft.hasReassignedTimes && (
@@ -29,6 +36,15 @@ export function RouteEditorFooter({ editor, onAddStop }: RouteEditorFooterProps)
           <Button label="Estimate times" variant="outline" onPress={editor.estimateTimes} />
         )}
       </ButtonRow>
+      {onStartFromSpreadsheet && editor.draft.visits.length === 0 && (
+        <Button
+          label="Start from a spreadsheet"
+          icon={FileSpreadsheet}
+          variant="plain"
+          size="medium"
+          onPress={onStartFromSpreadsheet}
+        />
+      )}
     </>
   );
 }

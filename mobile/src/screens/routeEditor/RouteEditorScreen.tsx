@@ -9,7 +9,10 @@ import type { StackScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { RouteForm } from './RouteForm';
 
-export function RouteEditorScreen({ route }: StackScreenProps<'RouteEditor'>): ReactElement {
+export function RouteEditorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'RouteEditor'>): ReactElement {
   const routeId = route.params?.routeId;
   const network = useNetwork();
   const { clock } = useServices();
@@ -29,5 +32,11 @@ export function RouteEditorScreen({ route }: StackScreenProps<'RouteEditor'>): R
       </Screen>
     );
   }
-  return <RouteForm initialRoute={initialRoute} isNew={routeId === undefined} />;
+  return (
+    <RouteForm
+      initialRoute={initialRoute}
+      isNew={routeId === undefined}
+      onStartFromSpreadsheet={() => navigation.replace('TimetableImport')}
+    />
+  );
 }

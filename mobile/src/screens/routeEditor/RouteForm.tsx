@@ -24,10 +24,15 @@ import { VisitList } from './VisitList';
 export interface RouteFormProps {
   initialRoute: Route;
   isNew: boolean;
+  onStartFromSpreadsheet(): void;
 }
 
 /** The Route Editor, with the sheets and the full-screen layers that work on its draft. */
-export function RouteForm({ initialRoute, isNew }: RouteFormProps): ReactElement {
+export function RouteForm({
+  initialRoute,
+  isNew,
+  onStartFromSpreadsheet,
+}: RouteFormProps): ReactElement {
   const { details, editor, hasChanges, isValid, updateDetails, saveRoute } = useRouteForm(
     initialRoute,
     isNew,
@@ -90,6 +95,7 @@ export function RouteForm({ initialRoute, isNew }: RouteFormProps): ReactElement
     <RouteEditorFooter
       editor={editor}
       onAddStop={() => editor.checkStopLimit() && setOpenSheet('addStop')}
+      onStartFromSpreadsheet={isNew ? onStartFromSpreadsheet : undefined}
     />
   );
   const listHeader = (

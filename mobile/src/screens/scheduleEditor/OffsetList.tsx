@@ -21,7 +21,8 @@ const MAX_EXPANDED_STOP_COUNT = 10;
 const COLLAPSED_ROW_COUNT = 5;
 
 interface OffsetListProps extends EditorProps {
-  title: string;
+  /** Without it, the list has only `header` and `footer`. */
+  title?: string;
   header: ReactNode;
   footer: ReactNode;
 }
@@ -37,13 +38,14 @@ export function OffsetList({ editor, title, header, footer }: OffsetListProps): 
   const startIndex = offsets.findIndex(offset => offset !== null);
   const error = findOffsetsError(offsets);
   const errorIndex = Math.max(0, findDecreasingIndex(offsets));
-  const isCollapsible = stopNames.length > MAX_EXPANDED_STOP_COUNT;
+  const isShown = title !== undefined;
+  const isCollapsible = isShown && stopNames.length > MAX_EXPANDED_STOP_COUNT;
   const rowCount =
     isCollapsible && !isExpanded ? Math.max(COLLAPSED_ROW_COUNT, errorIndex + 1) : stopNames.length;
 
   return (
     <FlashList
-      data={stopNames.slice(0, rowCount)}
+      data={isShown ? stopNames.slice(0, rowCount) : []}
       renderItem={({ item: stopName, index }) => (
         <OffsetRow
           // A recycled row must not pass a focused input on to another stop.
@@ -64,14 +66,16 @@ export function OffsetList({ editor, title, header, footer }: OffsetListProps): 
       ListHeaderComponent={
         <>
           <View style={styles.stack}>{header}</View>
-          <SectionLabel placement="list">{title}</SectionLabel>
+          {isShown && <SectionLabel placement="list">{title}</SectionLabel>}
         </>
       }
       ListFooterComponent={
         <View style={[styles.stack, styles.footer]}>
-          <Text variant="caption" color="textMuted" style={styles.hint}>
-            Later stops move with the one you change. Tap a stop to skip it.
-          </Text>
+          {isShown && (
+            <Text variant="caption" color="textMuted" style={styles.hint}>
+              Later stops move with the one you change. Tap a stop to skip it.
+            </Text>
+          )}
           {isCollapsible && (
             <Button
               label={

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { FieldError } from '../../components/FieldError/FieldError';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { Text } from '../../components/Text/Text';
 import { formatCount, formatNameList } from '../../domain/format';
-import type { GeneratorForm } from '../../domain/generatorForm';
 import type { DayType } from '../../domain/model';
 import type { SavePlan } from '../../domain/scheduleDraft';
 import { getTrips } from '../../domain/trips';
 import { spacing } from '../../theme/tokens';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { MergeModeControl } from './MergeModeControl';
 import type { EditorProps } from './useScheduleEditor';
 
 /** "Saves 9 weekday trips. Deletes the weekend schedule." */
@@ -36,26 +34,14 @@ interface SaveBarProps extends EditorProps {
 
 /** States what the save button will write, across all day types. */
 export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
-  const { generatorResult, savePlan, trips, form } = editor;
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const { generatorResult, savePlan } = editor;
   const isPlanEmpty = savePlan.dayTypes.length === 0;
   const duplicateCount = generatorResult?.error ? 0 : (generatorResult?.duplicateCount ?? 0);
   const duplicateText =
     duplicateCount > 0 ? ` Skips ${formatCount(duplicateCount, 'duplicate')}.` : '';
   return (
     <>
-      {/* With the keyboard open, a small phone needs this height for the focused field. */}
-      {generatorResult && trips.length > 0 && !isKeyboardVisible && (
-        <SegmentedControl<GeneratorForm['mergeMode']>
-          aria-label="Existing trips"
-          segments={[
-            { value: 'replace', label: `Replace ${formatCount(trips.length, 'trip')}` },
-            { value: 'append', label: trips.length === 1 ? 'Add to it' : 'Add to them' },
-          ]}
-          value={form.mergeMode}
-          onChange={mergeMode => editor.updateForm({ mergeMode })}
-        />
-      )}
+      {generatorResult && <MergeModeControl editor={editor} />}
       {/* An error in the visible form is shown beside its field. */}
       {savePlan.error && !generatorResult?.error && <FieldError message={savePlan.error} />}
       {!savePlan.error && !isPlanEmpty && (

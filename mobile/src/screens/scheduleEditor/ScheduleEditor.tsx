@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import List from 'lucide-react-native/icons/list';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ComponentType, ReactElement } from 'react';
@@ -7,16 +8,18 @@ import { Chip } from '../../components/Chip/Chip';
 import type { IconComponent } from '../../components/Icon/Icon';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
-import { DAY_TYPE_LABELS } from '../../domain/format';
-import { DAY_TYPES, type DayType, type Route } from '../../domain/model';
+import type { DayType, Route } from '../../domain/model';
 import type { EditorMode } from '../../domain/scheduleDraft';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { spacing } from '../../theme/tokens';
+import { DayTypeControl } from './DayTypeControl';
 import { OffsetList } from './OffsetList';
+import { PasteBar } from './PasteBar';
+import { PasteFields } from './PasteFields';
+import { PastePreview } from './PastePreview';
 import { RepeatFields } from './RepeatFields';
 import { RepeatPreview } from './RepeatPreview';
 import { SaveBar } from './SaveBar';
@@ -48,10 +51,15 @@ const MODE_VIEWS: Record<EditorMode, ModeView> = {
     AboveOffsets: TripList,
     offsetsTitle: 'New trips · minutes from the start',
   },
+  paste: {
+    label: 'Paste',
+    icon: ClipboardPaste,
+    Fields: PasteFields,
+    AboveOffsets: PastePreview,
+    offsetsTitle: 'Minutes from the first stop',
+  },
 };
 const MODES = Object.keys(MODE_VIEWS) as EditorMode[];
-
-const DAY_TYPE_SEGMENTS = DAY_TYPES.map(value => ({ value, label: DAY_TYPE_LABELS[value] }));
 
 interface ScheduleEditorProps {
   /** The saved route. Its `stopIds` must not change while the editor is mounted. */
@@ -66,6 +74,8 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
   const editor = useScheduleEditor(route, initialDayType);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(editor.hasChanges);
   const { Fields, AboveOffsets, offsetsTitle, BelowOffsets } = MODE_VIEWS[editor.mode];
+  const isPasting = editor.mode === 'paste';
+  const showsOffsets = !isPasting || editor.paste.fit?.usesOffsets;
 
   function saveSchedules(): void {
     void runSaveAction(
@@ -81,20 +91,21 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
     <Screen
       header={<ScreenHeader title="Schedule" subtitle={route.name} leading="close" />}
       layout="fixed"
-      footer={<SaveBar editor={editor} onSave={saveSchedules} />}
+      footer={
+        isPasting ? (
+          <PasteBar editor={editor} />
+        ) : (
+          <SaveBar editor={editor} onSave={saveSchedules} />
+        )
+      }
     >
       <OffsetList
         editor={editor}
-        title={offsetsTitle}
+        title={showsOffsets ? offsetsTitle : undefined}
         header={
           <>
             <Card>
-              <SegmentedControl
-                aria-label="Day type"
-                segments={DAY_TYPE_SEGMENTS}
-                value={editor.dayType}
-                onChange={editor.setDayType}
-              />
+              <DayTypeControl value={editor.dayType} onChange={editor.setDayType} />
               <View style={styles.modes}>
                 {MODES.map(mode => (
                   <Chip

@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { DAY_TYPE_LABELS, formatCount } from '../../domain/format';
 import { DAY_TYPES, type DayType } from '../../domain/model';
 import { copyTrips, replaceTrips } from '../../domain/scheduleEdits';
 import { useDialog } from '../../hooks/useDialog';
+import { useTimetableSharing } from '../../hooks/useTimetableSharing';
 import { ShiftSheet } from './ShiftSheet';
 import type { EditorProps } from './useScheduleEditor';
 
@@ -16,6 +18,7 @@ import type { EditorProps } from './useScheduleEditor';
 export function ScheduleMenu({ editor }: EditorProps): ReactElement {
   const { dayType, trips, applyEdit } = editor;
   const dialog = useDialog();
+  const { exportScheduleCsv } = useTimetableSharing();
   const [openSheet, setOpenSheet] = useState<'menu' | 'shift' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const scheduleName = `${DAY_TYPE_LABELS[dayType]} schedule`;
@@ -55,6 +58,11 @@ export function ScheduleMenu({ editor }: EditorProps): ReactElement {
       label: `Copy to ${DAY_TYPE_LABELS[type]}`,
       icon: Copy,
     })),
+    {
+      value: () => exportScheduleCsv(editor.routeId, dayType, trips),
+      label: 'Export as CSV',
+      icon: FileSpreadsheet,
+    },
     { value: deleteSchedule, label: 'Delete schedule', icon: Trash, isDestructive: true },
   ];
 

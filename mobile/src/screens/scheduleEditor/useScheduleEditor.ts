@@ -18,9 +18,11 @@ import {
 } from '../../domain/scheduleDraft';
 import { useDialog } from '../../hooks/useDialog';
 import { useNetwork } from '../../hooks/useNetwork';
+import { usePastedTimetable, type PastedTimetable } from './usePastedTimetable';
 
 /** The draft of a route's schedules. Unless a member takes a day type, it uses the visible one. */
 export interface ScheduleEditorState {
+  routeId: string;
   stopNames: readonly string[];
   dayType: DayType;
   mode: EditorMode;
@@ -29,14 +31,16 @@ export interface ScheduleEditorState {
   trips: readonly Trip[];
   /** Set in the `repeat` mode. */
   generatorResult?: GeneratorResult;
+  /** Shared by all day types. */
+  paste: PastedTimetable;
   savePlan: SavePlan;
   hasChanges: boolean;
   getTrips(dayType: DayType): readonly Trip[];
   setDayType(dayType: DayType): void;
   setMode(mode: EditorMode): Promise<void>;
   updateForm(changes: Partial<GeneratorForm>): void;
-  /** Lists and shows `edit.trips`. Over a size limit, it only tells the user. */
-  applyEdit(edit: ScheduleEdit, dayType?: DayType): void;
+  /** Lists and shows `edit.trips`. Over a size limit, it tells the user and returns false. */
+  applyEdit(edit: ScheduleEdit, dayType?: DayType): boolean;
 }
 
 export interface EditorProps {
@@ -55,6 +59,7 @@ export function useScheduleEditor(route: Route, initialDayType: DayType): Schedu
     () => route.stopIds.map(id => getStopName(stops, id)),
     [route.stopIds, stops],
   );
+  const paste = usePastedTimetable(stopNames, dayType, form.stopOffsets);
   const generatorResult = useMemo(
     () => (mode === 'repeat' ? runGenerator(form, trips) : undefined),
     [mode, form, trips],
@@ -71,7 +76,7 @@ export function useScheduleEditor(route: Route, initialDayType: DayType): Schedu
     }));
   }
 
-  function applyEdit(edit: ScheduleEdit, targetDayType = dayType): void {
+  function applyEdit(edit: ScheduleEdit, targetDayType = dayType): boolean {
     const target = drafts[targetDayType];
     const nextDrafts = {
       ...drafts,
@@ -85,10 +90,20 @@ export function useScheduleEditor(route: Route, initialDayType: DayType): Schedu
     const limitError = findDraftLimitError(route, nextDrafts);
     if (limitError) {
       void dialog.inform({ title: 'Too many trips', message: limitError });
-      return;
+      return false;
     }
     setDrafts(nextDrafts);
     setDayType(targetDayType);
+    return true;
+  }
+
+  /** The "Paste" mode follows the user to another day type, unless that hides an edited form. */
+  function selectDayType(nextDayType: DayType): void {
+    const target = drafts[nextDayType];
+    if (mode === 'paste' && !target.isFormEdited) {
+      setDrafts({ ...drafts, [nextDayType]: { ...target, mode } });
+    }
+    setDayType(nextDayType);
   }
 
   async function setMode(nextMode: EditorMode): Promise<void> {
@@ -112,24 +127,28 @@ export function useScheduleEditor(route: Route, initialDayType: DayType): Schedu
         return;
       }
       if (shouldKeepTrips) {
-        applyEdit(edit);
-        return;
+        const isApplied = applyEdit(edit);
+        if (!isApplied) {
+          return;
+        }
       }
     }
     updateDraft(() => ({ mode: nextMode, isFormEdited: false }));
   }
 
   return {
+    routeId: route.id,
     stopNames,
     dayType,
     mode,
     form,
     trips,
     generatorResult,
+    paste,
     savePlan,
-    hasChanges: hasDraftChanges(drafts),
+    hasChanges: hasDraftChanges(drafts) || paste.input.text !== '',
     getTrips: type => getDraftTrips(route, drafts, type),
-    setDayType,
+    setDayType: selectDayType,
     setMode,
     updateForm: changes =>
       updateDraft(draft => ({

@@ -21,6 +21,7 @@ import { toCoordinateTexts, type StopFields, type StopFormState } from './useSto
 
 export interface StopFormProps {
   title: string;
+  subtitle?: string;
   form: StopFormState;
   /** The lines to draw under the stop. */
   paths: readonly RoutePath[];
@@ -31,25 +32,32 @@ export interface StopFormProps {
   /** The routes that share the stop. With fewer than two, the form shows no notice. */
   routeNames: readonly string[];
   initialFocus?: 'search' | 'coordinates';
+  /** Whether a search result sets only the position. By default it also sets the name. */
+  keepsName?: boolean;
   onSave(fields: StopFields): void;
   /** Defaults to going back in the stack. */
   onClose?(): void;
   /** Shown under the fields. */
   children?: ReactNode;
+  /** Buttons for the bottom bar. */
+  footer?: ReactNode;
 }
 
 /** The Stop Editor, for a stored stop or for one in a route's draft. */
 export function StopForm({
   title,
+  subtitle,
   form: { texts, errors, coordinate, fields, updateTexts },
   paths,
   searchOrigins,
   defaultRegion,
   routeNames,
   initialFocus,
+  keepsName = false,
   onSave,
   onClose,
   children,
+  footer,
 }: StopFormProps): ReactElement {
   const { MapView } = useServices();
   const mapRef = useRef<MapHandle>(null);
@@ -71,7 +79,9 @@ export function StopForm({
   }
 
   function selectPlace(place: Place): void {
-    updateTexts({ name: place.name });
+    if (!keepsName) {
+      updateTexts({ name: place.name });
+    }
     updateAndShowCoordinate(toCoordinateTexts(place));
   }
 
@@ -87,8 +97,15 @@ export function StopForm({
   return (
     <Screen
       header={
-        <ScreenHeader title={title} leading="close" onLeadingPress={onClose} actions={saveButton} />
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          leading="close"
+          onLeadingPress={onClose}
+          actions={saveButton}
+        />
       }
+      footer={footer}
     >
       <PlaceSearchPanel
         origins={searchOrigins}

@@ -1,0 +1,131 @@
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatDaysOfWeek } from '../../domain/daysOfWeek';
+import { formatCount, formatNameList } from '../../domain/format';
+import type { DayType, Trip } from '../../domain/model';
+import type { Orientation, TimetableProblem } from '../../domain/timetableCsv/timetable';
+import type { TimetableInputState } from '../../hooks/useTimetableInput';
+import { Card } from '../Card/Card';
+import { SectionLabel } from '../SectionLabel/SectionLabel';
+import { SegmentedControl, type Segment } from '../SegmentedControl/SegmentedControl';
+import { Text } from '../Text/Text';
+import { TimetableGrid } from '../TimetableGrid/TimetableGrid';
+import { CellSheet, type CellProblem } from './CellSheet';
+import { isCellProblem, ProblemList } from './ProblemList';
+
+const ORIENTATION_SEGMENTS: readonly Segment<Orientation>[] = [
+  { value: 'stopsInRows', label: 'Stops in rows' },
+  { value: 'stopsInColumns', label: 'Stops in columns' },
+];
+
+/** Typing in the paste field renders the preview again, but not its cells. */
+const MemoizedGrid = memo(TimetableGrid);
+
+export interface TimetablePreviewProps {
+  input: TimetableInputState;
+  dayType: DayType;
+  problems: readonly TimetableProblem[];
+  /** The finished trips on their route. Without it, the grid shows the sheet as it was read. */
+  result?: { stopNames: readonly string[]; trips: readonly Trip[] };
+  /** Shown between the problems and the grid. */
+  children?: ReactNode;
+}
+
+/** How a pasted timetable was read, with each bad cell marked and correctable. */
+export function TimetablePreview({
+  input: { timetable, orientation, setOrientation, editCell },
+  dayType,
+  problems,
+  result,
+  children,
+}: TimetablePreviewProps): ReactElement | null {
+  const [editedProblem, setEditedProblem] = useState<CellProblem>();
+  const sheet = useMemo(
+    () => ({
+      stopNames: Array.from(
+        { length: timetable?.stopCount ?? 0 },
+        (_, index) => timetable?.stopNames[index] || `Stop ${index + 1}`,
+      ),
+      trips: timetable?.trips.map((trip, index) => ({ ...trip, id: String(index) })) ?? [],
+    }),
+    [timetable],
+  );
+  const problemsByPosition = useMemo(
+    () => new Map(problems.filter(isCellProblem).map(p => [`${p.tripIndex} ${p.stopIndex}`, p])),
+    [problems],
+  );
+  const getCaption = useCallback(
+    (trip: Trip) => formatDaysOfWeek(trip.daysOfWeek, dayType),
+    [dayType],
+  );
+  const getInvalidText = useCallback(
+    (tripIndex: number, stopIndex: number) =>
+      problemsByPosition.get(`${tripIndex} ${stopIndex}`)?.cell.text,
+    [problemsByPosition],
+  );
+  const selectCell = useCallback(
+    (trip: Trip, stopIndex: number) =>
+      setEditedProblem(problemsByPosition.get(`${trip.id} ${stopIndex}`)),
+    [problemsByPosition],
+  );
+  if (!timetable) {
+    return null;
+  }
+
+  const { stopNames, trips } = result ?? sheet;
+  const shownOrientation = orientation ?? timetable.orientation;
+  const ignoredRows = timetable.ignoredRowNumbers.map(String);
+  return (
+    <>
+      <ProblemList problems={problems} onSelect={setEditedProblem} />
+      {children}
+      {trips.length > 0 && (
+        <>
+          <SectionLabel>{`Preview · ${formatCount(trips.length, 'trip')}`}</SectionLabel>
+          <MemoizedGrid
+            stopNames={stopNames}
+            trips={trips}
+            getCaption={getCaption}
+            getInvalidText={getInvalidText}
+            onPressCell={problemsByPosition.size > 0 ? selectCell : undefined}
+          />
+        </>
+      )}
+      {ignoredRows.length > 0 && (
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
+          {ignoredRows.length === 1
+            ? `Row ${ignoredRows.join()} was left out as a title or note.`
+            : `Rows ${formatNameList(ignoredRows, 8)} were left out as titles or notes.`}
+        </Text>
+      )}
+      {shownOrientation && (
+        <Card>
+          <Text variant="meta" color="textSecondary">
+            your sheet has
+          </Text>
+          <SegmentedControl
+            aria-label="Sheet layout"
+            segments={ORIENTATION_SEGMENTS}
+            value={shownOrientation}
+            onChange={setOrientation}
+          />
+        </Card>
+      )}
+      {editedProblem && (
+        <CellSheet
+          problem={editedProblem}
+          subtitle={timetable.stopNames[editedProblem.stopIndex ?? -1]}
+          onSubmit={text => {
+            setEditedProblem(undefined);
+            editCell(editedProblem.cell.name, text);
+          }}
+          onClose={() => setEditedProblem(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: 6 },
+});
