@@ -38,7 +38,7 @@ test('acceptance check 7: reminder', async ({ app }) => {
   await app.advanceClock(9);
   expect(await listDeliveredTitles(app)).toEqual([]);
   await app.advanceClock(1);
-  await expect.poll(() => listDeliveredTitles(app)).toEqual(['Shuttle leaves at 08:26']);
+  await expect.poll(() => listDeliveredTitles(app)).toEqual(['08:26 · Shuttle']);
 });
 
 test('acceptance check 10: offline use', async ({ app, page }) => {
@@ -60,7 +60,7 @@ test('acceptance check 10: offline use', async ({ app, page }) => {
   await app.getButton('Set reminder').tap();
   await expect
     .poll(() => app.notifications.getPending())
-    .toMatchObject([{ title: 'Shuttle leaves at 08:30' }]);
+    .toMatchObject([{ title: '08:30 · Shuttle' }]);
 
   await app.getButton('Edit route').tap();
   await app.getButton('Add stop').tap();

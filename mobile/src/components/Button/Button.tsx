@@ -70,7 +70,6 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        size === 'medium' && icon && styles.compact,
         { backgroundColor: background },
         border !== undefined && [styles.bordered, { borderColor: border }],
         style,
@@ -100,7 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   medium: { minHeight: sizes.touchTarget },
-  compact: { gap: 6, paddingHorizontal: spacing.md },
   large: { minHeight: sizes.control },
   bordered: { borderWidth: 1 },
   label: { flexShrink: 1 },

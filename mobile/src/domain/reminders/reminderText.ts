@@ -20,7 +20,7 @@ const REPEAT_LABELS: Record<DayType, string> = {
   holiday: 'holidays',
 };
 
-/** The title has the clock time, because a phone can deliver a notification late. */
+/** The clock time comes first: a phone can deliver late, and truncates a long title. */
 export function describeNotification(
   { stops }: Network,
   departure: Departure,
@@ -29,16 +29,15 @@ export function describeNotification(
 ): { title: string; body: string } {
   const { route, trip, departsAt, isArrival } = departure;
   const stopName = getStopName(stops, getDepartureStopId(departure));
-  const clockTime = formatClockTime(departsAt, use24h);
-  return isArrival
-    ? { title: `${route.name} arrives at ${clockTime}`, body: `In ${leadMin} min at ${stopName}` }
-    : {
-        title: `${route.name} leaves at ${clockTime}`,
-        body: joinDetails(
-          `In ${leadMin} min from ${stopName}`,
+  return {
+    title: joinDetails(formatClockTime(departsAt, use24h), route.name),
+    body: isArrival
+      ? `Arrives in ${leadMin} min at ${stopName}`
+      : joinDetails(
+          `Leaves in ${leadMin} min from ${stopName}`,
           formatDirection(stops, route, trip),
         ),
-      };
+  };
 }
 
 /** "today at 08:10", "Mon 6 Sep at 07:20" */

@@ -35,9 +35,8 @@ export function ReminderRow({
       description={joinDetails(route.name, formatDirection(stops, route, departure?.trip))}
       subtitle={joinDetails(
         `${reminder.leadMin} min before`,
-        reminder.repeat
-          ? formatRepeatDays(reminder.dayType, reminder.daysOfWeek)
-          : `once, ${formatDate(reminder.serviceDate)}`,
+        reminder.repeat ? formatRepeatDays(reminder.dayType, reminder.daysOfWeek) : 'once',
+        !reminder.repeat && !departure && formatDate(reminder.serviceDate),
       )}
       leading={<RouteBadge route={route} />}
       accessibilityHint={departure ? 'Edits the reminder' : 'Needs attention. Chooses another bus'}

@@ -69,7 +69,7 @@ test('the time format applies to pending notifications', async () => {
   await settingsStore.updateSettings({ use24h: false });
   await flushTask();
 
-  expect(notifier.getPending()[0].title).toBe('North Campus leaves at 8:26 AM');
+  expect(notifier.getPending()[0].title).toBe('8:26 AM · North Campus');
 });
 
 test('a return to the foreground re-creates every trigger and reads the permission', async () => {
@@ -100,7 +100,7 @@ test('one failed notification blocks no other, and is reported until a retry suc
   actions.saveRoute({ ...route, name: 'Express' });
   await flushTask();
 
-  expect(notifier.getPending().filter(({ title }) => title.startsWith('Express'))).toHaveLength(9);
+  expect(notifier.getPending().filter(({ title }) => title.endsWith('Express'))).toHaveLength(9);
   expect(task.statusStore.getState().hasFailure).toBe(true);
 
   notifier.stopFailing();
@@ -173,7 +173,7 @@ test('a failed reminder write does not fail the edit, and notifications still fo
   actions.saveRoute(replaceTimetable(route, buildRoute({ stops, weekday: ['08:31 08:35 08:45'] })));
   await flushTask();
 
-  expect(notifier.getPending()[0].title).toBe('North Campus leaves at 08:31');
+  expect(notifier.getPending()[0].title).toBe('08:31 · North Campus');
 });
 
 describe('topUpReminders', () => {
