@@ -21,7 +21,9 @@ CREATE TABLE records (
     stored_at  timestamptz NOT NULL,
     PRIMARY KEY (account_id, kind, id)
 );
-CREATE UNIQUE INDEX records_version ON records (account_id, version);
+-- The predicate is always true. It keeps lookups by key off this index: for an account that the statistics
+-- have not seen, the planner would prefer it to the primary key, and scan the account once for each key.
+CREATE UNIQUE INDEX records_version ON records (account_id, version) WHERE version > 0;
 CREATE INDEX records_purgeable ON records (account_id, stored_at) WHERE deleted OR kind = 'conflict';
 
 -- +goose Down

@@ -15,8 +15,8 @@ import (
 const ChangedChannel = "records_changed"
 
 const (
-	envelopeColumns = "kind, id, updated_at, deleted, device_id, version, size_bytes"
-	allColumns      = envelopeColumns + ", convert_to(data, 'UTF8') AS data"
+	allColumns      = "kind, id, updated_at, deleted, device_id, version, size_bytes, data"
+	envelopeColumns = "kind, id, updated_at, deleted, device_id, version, size_bytes, NULL AS data"
 
 	// purgeableCondition matches the records_purgeable index.
 	purgeableCondition = "(deleted OR kind = 'conflict') AND stored_at < ?"
@@ -58,18 +58,18 @@ func (r repository) lockAccount() (accountState, error) {
 
 // readPage returns the first page of versions in (afterVersion, lastVersion].
 func (r repository) readPage(afterVersion, lastVersion int64) (page, error) {
-	records := []record{}
 	if afterVersion >= lastVersion {
-		return page{records: records}, nil
+		return page{records: []record{}}, nil
 	}
-	err := r.db.Raw(`
+	// "version > 0" is the predicate of the records_version index.
+	records, err := r.queryRecords(`
 		SELECT `+allColumns+` FROM (
 			SELECT *, sum(size_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) - size_bytes AS preceding_bytes
-			FROM records WHERE account_id = ? AND version > ? AND version <= ?
+			FROM records WHERE account_id = ? AND version > 0 AND version > ? AND version <= ?
 			ORDER BY version LIMIT ?
 		) AS candidates
 		WHERE preceding_bytes < ? ORDER BY version`,
-		r.accountID, afterVersion, lastVersion, maxPageRecords, maxPageBytes).Scan(&records).Error
+		r.accountID, afterVersion, lastVersion, maxPageRecords, maxPageBytes)
 	if err != nil {
 		return page{}, err
 	}
@@ -90,17 +90,35 @@ func (r repository) findRecords(keys []recordKey, columns string) (map[recordKey
 	for index, key := range keys {
 		kinds[index], ids[index] = key.kind, key.id
 	}
-	var records []record
 	// LIMIT keeps the planner to one primary key lookup for each key, whatever the account's size.
-	err := r.db.Raw(`
+	records, err := r.queryRecords(`
 		SELECT stored.* FROM unnest(?::text[], ?::text[]) AS keys (kind, id), LATERAL (
 			SELECT `+columns+` FROM records WHERE account_id = ? AND kind = keys.kind AND id = keys.id LIMIT 1
-		) AS stored`, database.NewArray(kinds), database.NewArray(ids), r.accountID).Scan(&records).Error
+		) AS stored`, database.NewArray(kinds), database.NewArray(ids), r.accountID)
 	found := make(map[recordKey]*record, len(records))
 	for index := range records {
 		found[records[index].getKey()] = &records[index]
 	}
 	return found, err
+}
+
+// queryRecords runs a query of allColumns or envelopeColumns. It scans by hand, since GORM's reflection slows a pull.
+func (r repository) queryRecords(query string, args ...any) ([]record, error) {
+	rows, err := r.db.Raw(query, args...).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	records := []record{}
+	var row record
+	for rows.Next() {
+		err := rows.Scan(&row.Kind, &row.ID, &row.UpdatedAt, &row.Deleted, &row.DeviceID, &row.Version, &row.SizeBytes, (*[]byte)(&row.Data))
+		if err != nil {
+			return nil, err
+		}
+		records = append(records, row)
+	}
+	return records, rows.Err()
 }
 
 // saveRecords stores records under the next versions of the locked account, and returns its new state.
