@@ -4,6 +4,9 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { HolidaysScreen } from '../screens/holidays/HolidaysScreen';
+import { PaywallScreen } from '../screens/premium/PaywallScreen';
+import { RouteThemesScreen } from '../screens/premium/RouteThemesScreen';
+import { TermsScreen } from '../screens/premium/TermsScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { RouteDetailScreen } from '../screens/routeDetail/RouteDetailScreen';
 import { RouteEditorScreen } from '../screens/routeEditor/RouteEditorScreen';
@@ -38,6 +41,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Holidays" component={HolidaysScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="RouteThemes" component={RouteThemesScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
@@ -48,6 +53,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="TimetableImport" component={TimetableImportScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

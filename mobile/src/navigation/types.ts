@@ -30,6 +30,9 @@ export type StackParamList = {
   RecentlyDeleted: undefined;
   Reminders: undefined;
   SignIn: undefined;
+  Paywall: undefined;
+  RouteThemes: undefined;
+  Terms: undefined;
   Privacy: undefined;
   Licences: undefined;
 };
