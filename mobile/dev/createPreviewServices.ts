@@ -13,8 +13,8 @@ import { location } from './standIns/location';
 import { MapView } from './standIns/map/MapView';
 import { connectivity, fetchWithSwitches } from './standIns/network';
 import { notifier } from './standIns/notifier';
-import { pollChangeEvents } from './standIns/pollChangeEvents';
 import { createSettingsStorage, type BrowserStorage } from './standIns/storage';
+import { createSyncServer } from './standIns/syncServer';
 import { tokenStorage } from './standIns/tokenStorage';
 import { widgetPublisher } from './standIns/widgetPublisher';
 import { getSwitches } from './switches';
@@ -32,8 +32,7 @@ function createSwitchedPlaceSearch(client: ApiClient): PlaceSearch {
 }
 
 export function createPreviewServices(storage: PreviewStorage): Services {
-  // Metro forwards this path to API_BASE_URL.
-  const baseUrl = `${window.location.origin}/preview/api`;
+  const baseUrl = getSwitches().apiBaseUrl ?? `${window.location.origin}/preview/api`;
   const client = createApiClient({ baseUrl, fetch: fetchWithSwitches });
   return {
     billing,
@@ -50,10 +49,7 @@ export function createPreviewServices(storage: PreviewStorage): Services {
     placeSearch: createSwitchedPlaceSearch(client),
     recordStorage: storage.records,
     settingsStorage: createSettingsStorage(storage.settings),
-    syncServer: {
-      client,
-      openChangeEvents: (token, handlers) => pollChangeEvents(client, token, handlers),
-    },
+    syncServer: createSyncServer(client),
     tokenStorage,
     widgetPublisher,
   };

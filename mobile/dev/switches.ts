@@ -3,16 +3,19 @@ import { persist } from 'zustand/middleware';
 import type { NotificationPermission } from '../src/services/notifier';
 import type { PositionResult } from '../src/services/types';
 import { DEFAULT_BILLING_SWITCHES, type BillingSwitches } from './fakeBilling';
+import { DEFAULT_SERVER_SWITCHES, type MemoryServerSwitches } from './sync/memoryServer';
 
 /** The state of the simulated phone. Stand-ins read it; the dev panel and flows write it. */
-export interface Switches extends BillingSwitches {
+export interface Switches extends BillingSwitches, MemoryServerSwitches {
   /** The difference between the running clock and the system time. */
   clockOffsetMs: number;
   /** The epoch time at which the clock is paused, or `null` while it runs. */
   clockPausedAtMs: number | null;
   uses24HourClock: boolean;
-  isOffline: boolean;
-  networkDelayMs: number;
+  /** The Go server's address, read at launch. `null` uses Metro's proxy to `API_BASE_URL`. */
+  apiBaseUrl: string | null;
+  /** Read at launch. */
+  syncServerSource: 'server' | 'memory';
   placeSearchSource: 'server' | 'fake';
   locationStatus: PositionResult['status'];
   /** Changing it relaunches the app, because a build's map key is constant. */
@@ -31,8 +34,8 @@ const DEFAULT_SWITCHES: Switches = {
   clockOffsetMs: 0,
   clockPausedAtMs: null,
   uses24HourClock: true,
-  isOffline: false,
-  networkDelayMs: 0,
+  apiBaseUrl: null,
+  syncServerSource: 'server',
   placeSearchSource: 'server',
   locationStatus: 'found',
   hasMapKey: true,
@@ -44,6 +47,7 @@ const DEFAULT_SWITCHES: Switches = {
   allowsLiveActivities: true,
   failsLiveActivities: false,
   ...DEFAULT_BILLING_SWITCHES,
+  ...DEFAULT_SERVER_SWITCHES,
 };
 
 export const useSwitches = create<Switches>()(

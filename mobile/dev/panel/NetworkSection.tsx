@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { TEST_CODE, TEST_EMAIL_SUFFIX } from '../sync/testLogins';
 import { Section, SwitchCheckbox, SwitchSelect } from './fields';
 
 export function NetworkSection(): ReactElement {
@@ -23,6 +24,18 @@ export function NetworkSection(): ReactElement {
           { value: 'fake', label: 'Fixed places' },
         ]}
       />
+      <SwitchSelect
+        name="syncServerSource"
+        label="Sync (after a relaunch)"
+        options={[
+          { value: 'server', label: 'Go server' },
+          { value: 'memory', label: 'In memory' },
+        ]}
+      />
+      <SwitchCheckbox name="rejectsSessions" label="In-memory server answers 401" />
+      <p>
+        Sign in as anyone{TEST_EMAIL_SUFFIX} with the code {TEST_CODE}.
+      </p>
     </Section>
   );
 }

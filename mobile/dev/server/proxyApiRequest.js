@@ -1,27 +1,10 @@
-const fs = require('node:fs');
 const http = require('node:http');
 const https = require('node:https');
-const path = require('node:path');
-const { parseEnv } = require('node:util');
-
-const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
-
-function readEnvFile(fileName) {
-  const filePath = path.join(ROOT_DIRECTORY, fileName);
-  return fs.existsSync(filePath) ? parseEnv(fs.readFileSync(filePath, 'utf8')) : {};
-}
-
-function readApiBaseUrl() {
-  const baseUrl =
-    process.env.API_BASE_URL ||
-    readEnvFile('.env').API_BASE_URL ||
-    readEnvFile('.env.example').API_BASE_URL;
-  return baseUrl.replace(/\/$/, '');
-}
+const { readSetting } = require('./readSetting');
 
 /** Forwards `request` to `API_BASE_URL`, so that the server needs no CORS rule for the preview. */
 function proxyApiRequest(request, response, apiPath) {
-  const url = new URL(readApiBaseUrl() + apiPath);
+  const url = new URL(readSetting('API_BASE_URL').replace(/\/$/, '') + apiPath);
   const client = url.protocol === 'https:' ? https : http;
   const options = { method: request.method, headers: { ...request.headers, host: url.host } };
   const upstreamRequest = client.request(url, options, upstreamResponse => {

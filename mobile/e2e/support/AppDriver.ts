@@ -63,7 +63,11 @@ export class AppDriver {
     await this.page.evaluate(() => window.previewControls.setClockPaused(true));
     await this.setClock(now);
     const { failsStorageWrites = false, ...launchSwitches } = switches ?? {};
-    await this.setSwitches({ placeSearchSource: 'fake', ...launchSwitches });
+    await this.setSwitches({
+      placeSearchSource: 'fake',
+      syncServerSource: 'memory',
+      ...launchSwitches,
+    });
     if (data) {
       const file = await readFileSource(data === 'sample' ? buildSampleNetwork() : data);
       await this.page.evaluate(text => window.previewControls.importText(text), file.text);

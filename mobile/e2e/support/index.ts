@@ -1,14 +1,39 @@
 import { expect, test as baseTest } from '@playwright/test';
+import { startGoServer, type GoServer } from '../../dev/sync/goServer';
 import { AppDriver } from './AppDriver';
 import { collectProblems } from './collectProblems';
 
-export const test = baseTest.extend<{ app: AppDriver }>({
+const PROBLEMS_MESSAGE = 'The page must report no error and contact only localhost';
+const SERVER_BUILD_TIMEOUT_MS = 300_000;
+
+interface TestFixtures {
+  app: AppDriver;
+  /** Another device, in a browser context of its own. */
+  secondApp: AppDriver;
+}
+
+export const test = baseTest.extend<TestFixtures, { goServer: GoServer }>({
   context: async ({ context }, provide) => {
     const problems = await collectProblems(context);
     await provide(context);
-    expect(problems, 'The page must report no error and contact only localhost').toEqual([]);
+    expect(problems, PROBLEMS_MESSAGE).toEqual([]);
   },
   app: ({ page }, provide) => provide(new AppDriver(page)),
+  secondApp: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    const problems = await collectProblems(context);
+    await provide(new AppDriver(await context.newPage()));
+    await context.close();
+    expect(problems, PROBLEMS_MESSAGE).toEqual([]);
+  },
+  goServer: [
+    async ({}, provide) => {
+      const goServer = await startGoServer();
+      await provide(goServer);
+      await goServer.stop();
+    },
+    { scope: 'worker', timeout: SERVER_BUILD_TIMEOUT_MS },
+  ],
 });
 
 export { expect };

@@ -92,7 +92,7 @@ describe('Recently deleted', () => {
     actions.deleteRoute(route.id);
 
     const { deletedRoutesStore } = restart();
-    const [entry] = deletedRoutesStore.getState().deletedRoutes;
+    const [entry] = deletedRoutesStore.getState().entries;
     expect(readExportText(deletedRoutesStore.readExport(entry.id)).routes[0].schedules).toEqual(
       route.schedules,
     );
@@ -103,7 +103,7 @@ describe('Recently deleted', () => {
 
     actions.importContent(NEXT_TERM, REPLACE_OPTIONS);
 
-    expect(deletedRoutesStore.getState().deletedRoutes).toMatchObject([
+    expect(deletedRoutesStore.getState().entries).toMatchObject([
       { routeId: route.id, reason: 'replaced' },
     ]);
   });
@@ -117,7 +117,7 @@ describe('Recently deleted', () => {
 
     clock.setNow(new Date(time));
 
-    expect(restart().deletedRoutesStore.getState().deletedRoutes).toHaveLength(expectedCount);
+    expect(restart().deletedRoutesStore.getState().entries).toHaveLength(expectedCount);
   });
 });
 
@@ -149,7 +149,7 @@ describe('undo', () => {
 
     actions.deleteRoute(route.id)();
 
-    expect(deletedRoutesStore.getState().deletedRoutes).toEqual([]);
+    expect(deletedRoutesStore.getState().entries).toEqual([]);
   });
 
   test('is refused after a later edit', () => {
@@ -188,7 +188,7 @@ describe('import', () => {
 
     actions.importContent(toImportContent(source), REPLACE_OPTIONS);
 
-    expect(deletedRoutesStore.getState().deletedRoutes).toMatchObject([{ routeId: route.id }]);
+    expect(deletedRoutesStore.getState().entries).toMatchObject([{ routeId: route.id }]);
   });
 });
 
@@ -196,7 +196,7 @@ describe('restore', () => {
   function restoreReplacedRoute() {
     const stores = openTestStores(NETWORK);
     stores.actions.importContent(NEXT_TERM, REPLACE_OPTIONS);
-    const [entry] = stores.deletedRoutesStore.getState().deletedRoutes;
+    const [entry] = stores.deletedRoutesStore.getState().entries;
     const content = readExportText(stores.deletedRoutesStore.readExport(entry.id));
     const undo = stores.actions.importContent(content, REPLACE_OPTIONS, entry.id);
     return { ...stores, entry, undo };
@@ -205,7 +205,7 @@ describe('restore', () => {
   test('removes the entry', () => {
     const { restart, entry } = restoreReplacedRoute();
 
-    expect(restart().deletedRoutesStore.getState().deletedRoutes).not.toContainEqual(entry);
+    expect(restart().deletedRoutesStore.getState().entries).not.toContainEqual(entry);
   });
 
   test('undo stores the entry again', () => {
@@ -214,7 +214,7 @@ describe('restore', () => {
     undo();
 
     const { deletedRoutesStore } = restart();
-    expect(deletedRoutesStore.getState().deletedRoutes).toEqual([entry]);
+    expect(deletedRoutesStore.getState().entries).toEqual([entry]);
     expect(readExportText(deletedRoutesStore.readExport(entry.id)).routes).toEqual([route]);
   });
 });

@@ -1,9 +1,11 @@
 import {
   findReplacedRoutes,
+  isSameStop,
   planImport,
   type ImportOptions,
 } from '../domain/exportFile/importPlan';
 import type { ImportContent } from '../domain/exportFile/read';
+import { compareRoutes } from '../domain/exportFile/routeChanges';
 import { InputError } from '../domain/InputError';
 import type { Holiday, IsoDate, Route, Stop } from '../domain/model';
 import { invertChanges, type Network, type NetworkChange } from '../domain/network';
@@ -12,24 +14,35 @@ import { findRouteLimitError } from '../domain/routeLimits';
 import type { Clock } from '../services/types';
 import {
   archiveRoutes,
+  archiveStops,
   createRemovalWrites,
   EMPTY_ARCHIVE,
+  joinArchives,
   type Archive,
-  type DeletedRoutesStore,
+  type DeletedStop,
   type DeletionReason,
-} from './deletedRoutesStore';
+} from './archive';
+import type { DeletedRoutesStore } from './deletedRoutesStore';
 import type { NetworkStore } from './networkStore';
+import { findStopData } from './records';
 
 /** Reverts an action. Throws an `InputError` if routes or stops have changed since. */
 export type Undo = () => void;
 
 /** The user's edits. Each is one atomic commit: if it throws, nothing has changed. */
 export interface Actions {
-  /** Saves a route with the stops that its editor created or changed. */
-  saveRoute(route: Route, editedStops?: readonly Stop[]): void;
+  /**
+   * Saves a route with the stops that its editor created or changed, and restores each of its stops
+   * that is deleted. `baseUpdatedAt` is the `updatedAt` of the route when the editor opened: a
+   * version that arrived since then goes to Recently deleted.
+   */
+  saveRoute(route: Route, editedStops?: readonly Stop[], baseUpdatedAt?: string): void;
   /** Moves a route to Recently deleted. */
   deleteRoute(routeId: string): Undo;
+  /** A version that arrived since `stop.updatedAt` goes to Recently deleted. */
   saveStop(stop: Stop): void;
+  /** Swaps an entry of Recently deleted with the stop's current version. */
+  restoreStop(entry: DeletedStop): void;
   /** `id` is a route id or a stop id. */
   setFavorite(id: string, isFavorite: boolean): void;
   /** Saves `holidays`, and deletes the other holidays among `replacedDates`. */
@@ -39,6 +52,23 @@ export interface Actions {
    * there that `content` was read from, which the same commit removes.
    */
   importContent(content: ImportContent, options: ImportOptions, restoredEntryId?: string): Undo;
+}
+
+/** Returns the network's version of each of `drafts` that has changed since the draft was read. */
+function findOverwrittenStops(network: Network, drafts: readonly Stop[]): Stop[] {
+  return drafts.flatMap(draft => {
+    const stop = network.stops.get(draft.id);
+    return stop && stop.updatedAt !== draft.updatedAt && !isSameStop(stop, draft) ? stop : [];
+  });
+}
+
+function findOverwrittenRoutes(network: Network, draft: Route, baseUpdatedAt: string): Route[] {
+  const local = network.routes.get(draft.id);
+  return local &&
+    local.updatedAt !== baseUpdatedAt &&
+    compareRoutes({ local, incoming: draft }).length > 0
+    ? [local]
+    : [];
 }
 
 export function createActions(
@@ -52,10 +82,13 @@ export function createActions(
     changes: readonly NetworkChange[],
     added: Archive,
     removed: Archive,
+    keepsEditTimes: boolean,
   ): void {
     const extraWrites = new Map([...added.writes, ...createRemovalWrites(removed.entries)]);
-    networkStore.commitChanges(changes, { extraWrites, keepsEditTimes: true });
-    deletedRoutesStore.updateEntries(added.entries, removed.entries);
+    networkStore.commitChanges(changes, { extraWrites, keepsEditTimes });
+    if (extraWrites.size > 0) {
+      deletedRoutesStore.updateEntries(added.entries, removed.entries);
+    }
   }
 
   function commitWithUndo(
@@ -66,7 +99,7 @@ export function createActions(
   ): Undo {
     const before = getNetwork();
     const archive = archiveRoutes(before, lostRoutes, reason, clock.getNow());
-    commitArchives(changes, archive, restoredArchive);
+    commitArchives(changes, archive, restoredArchive, true);
     const after = getNetwork();
 
     return () => {
@@ -74,17 +107,33 @@ export function createActions(
       if (routes !== after.routes || stops !== after.stops) {
         throw new InputError('Your routes have changed since. Restore it from Recently deleted.');
       }
-      commitArchives(invertChanges(before, changes), restoredArchive, archive);
+      commitArchives(invertChanges(before, changes), restoredArchive, archive, true);
     };
   }
 
   return {
-    saveRoute(route, editedStops = []) {
+    saveRoute(route, editedStops = [], baseUpdatedAt = route.updatedAt) {
       const limitError = findRouteLimitError(route);
       if (limitError) {
         throw new InputError(limitError);
       }
-      networkStore.commitChanges(planRouteSave(getNetwork(), [route], editedStops));
+      const network = getNetwork();
+      const now = clock.getNow();
+      const usedStops = editedStops.filter(({ id }) => route.stopIds.includes(id));
+      const deletedStops = [...new Set(route.stopIds)]
+        .filter(id => !network.stops.has(id) && !usedStops.some(stop => stop.id === id))
+        .flatMap(id => findStopData(networkStore.records, id) ?? []);
+      const archive = joinArchives([
+        archiveRoutes(
+          network,
+          findOverwrittenRoutes(network, route, baseUpdatedAt),
+          'conflict',
+          now,
+        ),
+        archiveStops(findOverwrittenStops(network, usedStops), 'conflict', now),
+      ]);
+      const changes = planRouteSave(network, [route], [...usedStops, ...deletedStops]);
+      commitArchives(changes, archive, EMPTY_ARCHIVE, false);
     },
 
     deleteRoute(routeId) {
@@ -94,7 +143,24 @@ export function createActions(
     },
 
     saveStop(stop) {
-      networkStore.commitChanges([{ kind: 'stop', id: stop.id, value: stop }]);
+      const overwrittenStops = findOverwrittenStops(getNetwork(), [stop]);
+      const archive = archiveStops(overwrittenStops, 'conflict', clock.getNow());
+      commitArchives([{ kind: 'stop', id: stop.id, value: stop }], archive, EMPTY_ARCHIVE, false);
+    },
+
+    restoreStop({ id: entryId, stop }) {
+      const { stops, routeIdsByStopId } = getNetwork();
+      if (!routeIdsByStopId.has(stop.id)) {
+        throw new InputError('No route uses this stop any more. Restore its route first.');
+      }
+      const current = stops.get(stop.id);
+      const replacedStops = current && !isSameStop(current, stop) ? [current] : [];
+      commitArchives(
+        [{ kind: 'stop', id: stop.id, value: stop }],
+        archiveStops(replacedStops, 'replaced', clock.getNow()),
+        deletedRoutesStore.readArchive(entryId),
+        false,
+      );
     },
 
     setFavorite(id, isFavorite) {

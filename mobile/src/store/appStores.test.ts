@@ -64,9 +64,9 @@ test('a kill at any write of a route deletion leaves the old state or the new', 
     }
     const { networkStore, deletedRoutesStore } = openDataStores({ recordStorage, clock });
     const { routes, stops, favorites } = networkStore.getState().network;
-    const { deletedRoutes } = deletedRoutesStore.getState();
+    const deletedCount = deletedRoutesStore.getState().entries.length;
     outcomes.add(
-      `${routes.size} routes, ${stops.size} stops, ${favorites.size} favorites, ${deletedRoutes.length} deleted`,
+      `${routes.size} routes, ${stops.size} stops, ${favorites.size} favorites, ${deletedCount} deleted`,
     );
   }
 

@@ -9,6 +9,7 @@ import { countQuarantinedValues } from './quarantine';
 import { openReminderStore, type ReminderStore } from './reminderStore';
 import { openSettingsStore, type SettingsStore } from './settingsStore';
 import { migrateStorage, readStorageVersion } from './storageVersion';
+import { openSyncStore, type SyncStore } from './syncStore';
 
 export type StoreServices = Pick<
   Services,
@@ -20,6 +21,7 @@ export interface DataStores {
   deletedRoutesStore: DeletedRoutesStore;
   liveSessionStore: LiveSessionStore;
   reminderStore: ReminderStore;
+  syncStore: SyncStore;
   actions: Actions;
   /** How many stored values this launch found unreadable and set aside. */
   quarantinedCount: number;
@@ -48,6 +50,7 @@ export function openDataStores({
     deletedRoutesStore,
     liveSessionStore: openLiveSessionStore(recordStorage, clock),
     reminderStore: openReminderStore(recordStorage, clock),
+    syncStore: openSyncStore(recordStorage, clock, networkStore, deletedRoutesStore),
     actions: createActions(networkStore, deletedRoutesStore, clock),
     quarantinedCount: countQuarantinedValues(recordStorage) - previousQuarantinedCount,
   };

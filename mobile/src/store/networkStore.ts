@@ -9,6 +9,7 @@ import {
   isStoredRecord,
   RECORD_KEY_PREFIX,
   toChange,
+  type RecordMap,
   type StoredRecord,
 } from './records';
 
@@ -29,9 +30,15 @@ export interface NetworkStore extends Pick<
   'getState' | 'getInitialState' | 'subscribe'
 > {
   /** Every record by storage key, tombstones included. */
-  records: ReadonlyMap<string, StoredRecord>;
+  records: RecordMap;
   /** Commits local edits as dirty records. If the storage fails, it throws and nothing changes. */
   commitChanges(changes: readonly NetworkChange[], options?: CommitOptions): void;
+  /** Commits the differences between `records` and `nextRecords`, without marking them dirty. */
+  replaceRecords(nextRecords: RecordMap, extraWrites: Writes): void;
+}
+
+function getLiveData(record: StoredRecord | undefined): StoredRecord['data'] | undefined {
+  return record?.deleted ? undefined : record?.data;
 }
 
 export function openNetworkStore(storage: RecordStorage, clock: Clock): NetworkStore {
@@ -40,14 +47,24 @@ export function openNetworkStore(storage: RecordStorage, clock: Clock): NetworkS
     network: applyChanges(EMPTY_NETWORK, Array.from(records.values(), toChange)),
   }));
 
-  function commitRecords(newRecords: readonly StoredRecord[], extraWrites?: Writes): void {
+  function commitRecords(
+    newRecords: readonly StoredRecord[],
+    removedRecords: readonly StoredRecord[],
+    extraWrites?: Writes,
+  ): void {
     const writes = new Map(extraWrites);
     newRecords.forEach(record => writes.set(getRecordKey(record), JSON.stringify(record)));
+    removedRecords.forEach(record => writes.set(getRecordKey(record), null));
     commitWrites(storage, writes);
 
+    // A change of sync metadata alone keeps the network's identity, which Undo compares.
+    const changes = [...newRecords, ...removedRecords.map(record => ({ ...record, deleted: true }))]
+      .filter(record => getLiveData(record) !== getLiveData(records.get(getRecordKey(record))))
+      .map(toChange);
     newRecords.forEach(record => records.set(getRecordKey(record), record));
-    if (newRecords.length > 0) {
-      setState({ network: applyChanges(getState().network, newRecords.map(toChange)) });
+    removedRecords.forEach(record => records.delete(getRecordKey(record)));
+    if (changes.length > 0) {
+      setState({ network: applyChanges(getState().network, changes) });
     }
   }
 
@@ -62,7 +79,14 @@ export function openNetworkStore(storage: RecordStorage, clock: Clock): NetworkS
         change =>
           createEditedRecord(change, records.get(getRecordKey(change)), now, keepsEditTimes) ?? [],
       );
-      commitRecords(editedRecords, extraWrites);
+      commitRecords(editedRecords, [], extraWrites);
+    },
+    replaceRecords(nextRecords, extraWrites) {
+      commitRecords(
+        [...nextRecords].flatMap(([key, record]) => (records.get(key) === record ? [] : record)),
+        [...records].flatMap(([key, record]) => (nextRecords.has(key) ? [] : record)),
+        extraWrites,
+      );
     },
   };
 }

@@ -5,8 +5,12 @@ import { parseJson } from './json';
 const QUARANTINE_PREFIX = 'quarantine/';
 
 /** Returns the write that sets an unreadable value aside, under a key of its own. */
-export function createQuarantineWrite(key: string, text: string, now: Date): [string, string] {
-  return [`${QUARANTINE_PREFIX}${now.toISOString()}/${key}`, text];
+export function createQuarantineWrite(
+  key: string,
+  text: string,
+  timestamp: string,
+): [string, string] {
+  return [`${QUARANTINE_PREFIX}${timestamp}/${key}`, text];
 }
 
 export function countQuarantinedValues(storage: RecordStorage): number {
@@ -28,7 +32,7 @@ export function loadValues<Value>(
     if (isValid(value, key)) {
       values.set(key, value);
     } else {
-      writes.set(...createQuarantineWrite(key, text, now)).set(key, null);
+      writes.set(...createQuarantineWrite(key, text, now.toISOString())).set(key, null);
     }
   }
   commitWrites(storage, writes);

@@ -19,7 +19,7 @@ export async function readImportFile(
 
 /** Presents an entry of Recently deleted as a file, since restoring it is an import. */
 export function openDeletedRoute(store: DeletedRoutesStore, entryId: string): IncomingFile {
-  const entry = store.getState().deletedRoutes.find(({ id }) => id === entryId);
+  const entry = store.getState().entries.find(({ id }) => id === entryId);
   const text = store.readExport(entryId);
   return { name: entry?.name ?? '', byteCount: countUtf8Bytes(text), readText: async () => text };
 }

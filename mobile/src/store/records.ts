@@ -1,3 +1,4 @@
+import type { Stop } from '../domain/model';
 import type { NetworkChange, RecordKind, ValueByKind } from '../domain/network';
 
 /** A record as it is stored: its value, and the metadata that sync needs. */
@@ -14,11 +15,19 @@ export type StoredRecord = {
     deleted: boolean;
     /** Whether the record has changed since the server last acknowledged it. */
     isDirty: boolean;
-    /** The `updatedAt` of the last version that the server acknowledged, if any. */
+    /**
+     * The `updatedAt` of the last version that the server acknowledged. It is absent if that was a
+     * tombstone, because an edit after a deletion creates the record anew.
+     */
     syncedUpdatedAt?: string;
+    /** Why the server refused this version. The next edit clears it. */
+    rejectionCode?: string;
     data: ValueByKind[Kind];
   };
 }[RecordKind];
+
+/** Records by storage key. */
+export type RecordMap = ReadonlyMap<string, StoredRecord>;
 
 export const RECORD_KEY_PREFIX = 'record/';
 
@@ -35,6 +44,12 @@ export function isStoredRecord(value: unknown, key: string): value is StoredReco
     typeof record.updatedAt === 'string' &&
     getRecordKey(record) === key
   );
+}
+
+/** Returns the stop's last content, even if it is deleted. */
+export function findStopData(records: RecordMap, stopId: string): Stop | undefined {
+  const record = records.get(getRecordKey({ kind: 'stop', id: stopId }));
+  return record?.kind === 'stop' ? record.data : undefined;
 }
 
 export function toChange({ kind, id, deleted, data }: StoredRecord): NetworkChange {

@@ -12,7 +12,7 @@ import { SettingsSection } from './SettingsSection';
 export function BackupSection(): ReactElement {
   const navigation = useNavigation();
   const { deletedRoutesStore } = useAppStores();
-  const deletedCount = useStore(deletedRoutesStore, state => state.deletedRoutes.length);
+  const deletedCount = useStore(deletedRoutesStore, state => state.entries.length);
   return (
     <SettingsSection title="Backup and sharing">
       <SettingsRow
@@ -30,7 +30,7 @@ export function BackupSection(): ReactElement {
       <SettingsRow
         icon={ArchiveRestore}
         title="Recently deleted"
-        subtitle={deletedCount === 0 ? 'empty' : formatCount(deletedCount, 'route')}
+        subtitle={deletedCount === 0 ? 'empty' : formatCount(deletedCount, 'item')}
         onPress={() => navigation.navigate('RecentlyDeleted')}
       />
     </SettingsSection>

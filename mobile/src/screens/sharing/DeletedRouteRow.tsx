@@ -1,18 +1,23 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { IconTile } from '../../components/IconTile/IconTile';
 import { ListRow } from '../../components/ListRow/ListRow';
 import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { toIsoDate } from '../../domain/dates';
-import { formatClockTime, formatCount, formatRelativeDate } from '../../domain/format';
-import { useSettings } from '../../hooks/useSettings';
 import {
-  countDaysLeft,
-  type DeletedRoute,
-  type DeletionReason,
-} from '../../store/deletedRoutesStore';
+  formatClockTime,
+  formatCoordinate,
+  formatCount,
+  formatRelativeDate,
+  joinDetails,
+} from '../../domain/format';
+import { useSettings } from '../../hooks/useSettings';
+import type { DeletedEntry, DeletionReason } from '../../store/archive';
+import { countDaysLeft } from '../../store/deletedRoutesStore';
 
 const REASON_LABELS: Record<DeletionReason, string> = {
   deleted: 'deleted',
@@ -21,7 +26,7 @@ const REASON_LABELS: Record<DeletionReason, string> = {
 };
 
 export interface DeletedRouteRowProps {
-  entry: DeletedRoute;
+  entry: DeletedEntry;
   now: Date;
   position: RowPosition;
   onRestore(): void;
@@ -43,9 +48,20 @@ export function DeletedRouteRow({
   return (
     <ListRow
       title={entry.name}
+      description={
+        entry.kind === 'stop'
+          ? joinDetails('Stop', formatCoordinate(entry.stop), entry.stop.note)
+          : undefined
+      }
       subtitle={`${daysLeft} left · ${REASON_LABELS[entry.reason]} ${date}, ${time}`}
       position={position}
-      leading={<RouteBadge route={entry} />}
+      leading={
+        entry.kind === 'route' ? (
+          <RouteBadge route={entry} />
+        ) : (
+          <IconTile icon={MapPin} tone="neutral" />
+        )
+      }
     >
       <ButtonRow>
         <Button

@@ -39,5 +39,5 @@ test.each([
   await pressButton('Delete North Campus for good');
   await pressButton(new RegExp(`^${answer}$`));
 
-  expect(stores.deletedRoutesStore.getState().deletedRoutes).toHaveLength(expectedCount);
+  expect(stores.deletedRoutesStore.getState().entries).toHaveLength(expectedCount);
 });

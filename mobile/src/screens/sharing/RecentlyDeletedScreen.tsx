@@ -14,11 +14,8 @@ import { useNow } from '../../hooks/useNow';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useToast } from '../../hooks/useToast';
 import type { StackScreenProps } from '../../navigation/types';
-import {
-  countDaysLeft,
-  DELETED_ROUTE_RETENTION_DAYS,
-  type DeletedRoute,
-} from '../../store/deletedRoutesStore';
+import type { DeletedEntry, DeletedRoute, DeletedStop } from '../../store/archive';
+import { countDaysLeft, DELETED_ROUTE_RETENTION_DAYS } from '../../store/deletedRoutesStore';
 import { openDeletedRoute, readImportFile } from '../../store/readImportFile';
 import { DeletedRouteRow } from './DeletedRouteRow';
 
@@ -34,10 +31,11 @@ export function RecentlyDeletedScreen({
   const contentStyle = useListContentStyle();
   const now = useNow();
   const isRestoring = useRef(false);
-  const { deletedRoutes } = useStore(deletedRoutesStore);
-  const entries = deletedRoutes.filter(entry => countDaysLeft(entry, now) > 0);
+  const entries = useStore(deletedRoutesStore).entries.filter(
+    entry => countDaysLeft(entry, now) > 0,
+  );
 
-  async function restoreEntry(entry: DeletedRoute): Promise<void> {
+  async function restoreRoute(entry: DeletedRoute): Promise<void> {
     if (isRestoring.current) {
       return;
     }
@@ -54,10 +52,18 @@ export function RecentlyDeletedScreen({
     isRestoring.current = false;
   }
 
-  async function deleteEntry(entry: DeletedRoute): Promise<void> {
+  async function restoreStop(entry: DeletedStop): Promise<void> {
+    await runSaveAction(
+      () => actions.restoreStop(entry),
+      () => toast.show({ message: `${entry.name} restored` }),
+    );
+  }
+
+  async function deleteEntry(entry: DeletedEntry): Promise<void> {
+    const contents = entry.kind === 'route' ? ', with its stops and times,' : '';
     const isConfirmed = await dialog.confirm({
       title: 'Delete for good?',
-      message: `This copy of “${entry.name}”, with its stops and times, can’t be restored afterwards.`,
+      message: `This copy of “${entry.name}”${contents} can’t be restored afterwards.`,
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });
@@ -80,7 +86,7 @@ export function RecentlyDeletedScreen({
         <EmptyState
           icon={Trash}
           title="Nothing to restore"
-          message="A route that you delete, or replace with an import, waits here in case you want it back."
+          message="A route that is deleted, replaced by an import or overwritten by sync waits here in case you want it back."
         />
       </Screen>
     );
@@ -98,7 +104,7 @@ export function RecentlyDeletedScreen({
             entry={item}
             now={now}
             position={getRowPosition(index, entries.length)}
-            onRestore={() => restoreEntry(item)}
+            onRestore={() => (item.kind === 'route' ? restoreRoute(item) : restoreStop(item))}
             onDelete={() => deleteEntry(item)}
           />
         )}

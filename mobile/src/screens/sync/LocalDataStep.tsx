@@ -1,0 +1,111 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner/Banner';
+import { Button } from '../../components/Button/Button';
+import { Icon } from '../../components/Icon/Icon';
+import { Pressable } from '../../components/Pressable/Pressable';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { Text } from '../../components/Text/Text';
+import { formatCount } from '../../domain/format';
+import { useNetwork } from '../../hooks/useNetwork';
+import { DELETED_ROUTE_RETENTION_DAYS } from '../../store/deletedRoutesStore';
+import type { LocalDataChoice } from '../../tasks/sync/planAccountChange';
+import { radii, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { useRequest } from './useRequest';
+
+const OPTIONS: readonly { value: LocalDataChoice; title: string; description: string }[] = [
+  {
+    value: 'merge',
+    title: 'Merge',
+    description:
+      'Add this device’s routes, holidays and favourites to the account. You’ll have both sets.',
+  },
+  {
+    value: 'replace',
+    title: 'Replace',
+    description: `Remove them from this device and show only the account’s. The routes wait in Recently deleted for ${DELETED_ROUTE_RETENTION_DAYS} days.`,
+  },
+];
+
+export interface LocalDataStepProps {
+  email: string;
+  previousEmail: string;
+  onChoose(choice: LocalDataChoice): Promise<void>;
+}
+
+/** Asks what happens to this device's routes when it signs in to another account. */
+export function LocalDataStep({
+  email,
+  previousEmail,
+  onChoose,
+}: LocalDataStepProps): ReactElement {
+  const { colors } = useTheme();
+  const { routes } = useNetwork();
+  const { isRunning, failure, runRequest } = useRequest();
+  const [choice, setChoice] = useState<LocalDataChoice>('merge');
+  const contents = routes.size > 0 ? formatCount(routes.size, 'route') : 'holidays';
+  const origin = previousEmail === email ? 'an earlier account with this address' : previousEmail;
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Another account" subtitle={email} leading="close" />}
+      footer={
+        <Button
+          label={choice === 'merge' ? 'Merge and sync' : 'Replace and sync'}
+          variant={choice === 'merge' ? 'primary' : 'danger'}
+          isLoading={isRunning}
+          onPress={() => runRequest(() => onChoose(choice))}
+        />
+      }
+    >
+      {failure && <Banner variant="danger" {...failure} />}
+      <Text color="textSecondary" style={styles.question}>
+        This device has {contents} from <Text variant="bodyStrong">{origin}</Text>. Choose what
+        happens next.
+      </Text>
+      <View role="radiogroup" style={styles.options}>
+        {OPTIONS.map(({ value, title, description }) => {
+          const isSelected = value === choice;
+          const borderColor = isSelected ? colors.accent : colors.surface;
+          return (
+            <Pressable
+              key={value}
+              role="radio"
+              aria-label={`${title}. ${description}`}
+              aria-checked={isSelected}
+              onPress={() => setChoice(value)}
+              style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+            >
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                color={isSelected ? 'accentText' : 'textMuted'}
+                size={24}
+              />
+              <View style={styles.texts}>
+                <Text variant="cardTitle">{title}</Text>
+                <Text color="textSecondary">{description}</Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { paddingHorizontal: spacing.xs },
+  options: { gap: spacing.md },
+  option: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 2,
+  },
+  texts: { flex: 1, gap: spacing.xs },
+});
