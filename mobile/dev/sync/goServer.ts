@@ -11,6 +11,9 @@ import { openChangeEvents } from './nodeChangeEvents';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 
+/** Allows for a build with an empty Go cache. */
+export const SERVER_START_TIMEOUT_MS = 300_000;
+
 const runFile = promisify(execFile);
 
 export interface GoServer extends Backend {

@@ -1,10 +1,9 @@
 import { expect, test as baseTest } from '@playwright/test';
-import { startGoServer, type GoServer } from '../../dev/sync/goServer';
+import { SERVER_START_TIMEOUT_MS, startGoServer, type GoServer } from '../../dev/sync/goServer';
 import { AppDriver } from './AppDriver';
 import { collectProblems } from './collectProblems';
 
 const PROBLEMS_MESSAGE = 'The page must report no error and contact only localhost';
-const SERVER_BUILD_TIMEOUT_MS = 300_000;
 
 interface TestFixtures {
   app: AppDriver;
@@ -32,7 +31,7 @@ export const test = baseTest.extend<TestFixtures, { goServer: GoServer }>({
       await provide(goServer);
       await goServer.stop();
     },
-    { scope: 'worker', timeout: SERVER_BUILD_TIMEOUT_MS },
+    { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
   ],
 });
 
