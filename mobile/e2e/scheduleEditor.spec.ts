@@ -44,6 +44,29 @@ test('"Add to them" keeps the existing trips and skips duplicates', async ({ app
   await expect(page.getByRole('radio', { name: 'Replace 6 trips' })).toBeVisible();
 });
 
+test('a pasted timetable is corrected, saved and exported', async ({ app, page }) => {
+  await openEditor(app);
+
+  await app.getButton('Paste').tap();
+  await page
+    .getByLabel('Timetable', { exact: true })
+    .fill('GATE\tGarage\r\n7:05\t7:15\r\n8:05\tabc\r\n9:05\t9:15');
+  await app.getButton(/^B3: “abc” isn’t a time/).tap();
+  await page.getByLabel('Cell text').fill('8:15');
+  await app.getButton('Update').tap();
+  await app.getButton(/^Garage/).tap();
+  await page.getByRole('radio', { name: '2. Depot' }).tap();
+  await app.getButton('Use 3 trips').tap();
+  await app.getButton('Save').tap();
+  await app.getButton('Edit weekday schedule').tap();
+  await app.getButton('Schedule actions').tap();
+
+  expect(await app.captureSharedFile(app.getButton('Export as CSV'))).toEqual({
+    name: 'Shuttle 2027-01-12 weekday.csv',
+    text: '\ufeffStop,Trip 1,Trip 2,Trip 3\r\nGate,07:05,08:05,09:05\r\nDepot,07:15,08:15,09:15\r\n',
+  });
+});
+
 test('an edited time shows on Stop Detail', async ({ app }) => {
   await openEditor(app, { weekday: [['08:10', '08:25']] });
 

@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import type { TimetableProblem } from '../../domain/timetableCsv/timetable';
+import type { NamedCell, TimetableProblem } from '../../domain/timetableCsv/timetable';
 import { Button } from '../Button/Button';
 import { Sheet } from '../Sheet/Sheet';
 import { TextField } from '../TextField/TextField';
 
-export interface CellProblem extends TimetableProblem {
-  cell: NonNullable<TimetableProblem['cell']>;
+/** A cell to edit. It has no `message` when it is valid by itself. */
+export interface EditedCell extends Partial<TimetableProblem> {
+  cell: NamedCell;
 }
 
 interface CellFormProps {
-  problem: CellProblem;
+  editedCell: EditedCell;
   onSubmit(text: string): void;
 }
 
@@ -19,15 +20,20 @@ interface CellSheetProps extends CellFormProps {
 }
 
 /** Corrects one cell of a pasted timetable. */
-export function CellSheet({ problem, subtitle, onSubmit, onClose }: CellSheetProps): ReactElement {
+export function CellSheet({
+  editedCell,
+  subtitle,
+  onSubmit,
+  onClose,
+}: CellSheetProps): ReactElement {
   return (
-    <Sheet title={`Cell ${problem.cell.name}`} subtitle={subtitle} onClose={onClose}>
-      <CellForm problem={problem} onSubmit={onSubmit} />
+    <Sheet title={`Cell ${editedCell.cell.name}`} subtitle={subtitle} onClose={onClose}>
+      <CellForm editedCell={editedCell} onSubmit={onSubmit} />
     </Sheet>
   );
 }
 
-function CellForm({ problem: { cell, message }, onSubmit }: CellFormProps): ReactElement {
+function CellForm({ editedCell: { cell, message }, onSubmit }: CellFormProps): ReactElement {
   const [text, setText] = useState(cell.text);
   const isUnchanged = text === cell.text;
   return (

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/format';
-import { formatProblem, type TimetableProblem } from '../../domain/timetableCsv/timetable';
+import {
+  formatProblem,
+  type NamedCell,
+  type TimetableProblem,
+} from '../../domain/timetableCsv/timetable';
 import { Banner } from '../Banner/Banner';
 import { ListGroup } from '../ListGroup/ListGroup';
 import { ListRow } from '../ListRow/ListRow';
-import type { CellProblem } from './CellSheet';
 
 const MAX_LISTED_CELL_COUNT = 5;
+
+type CellProblem = TimetableProblem & { cell: NamedCell };
 
 interface ProblemListProps {
   problems: readonly TimetableProblem[];
   onSelect(problem: CellProblem): void;
 }
 
-export function isCellProblem(problem: TimetableProblem): problem is CellProblem {
+function isCellProblem(problem: TimetableProblem): problem is CellProblem {
   return problem.cell !== undefined;
 }
 

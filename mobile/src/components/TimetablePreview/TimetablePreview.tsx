@@ -10,12 +10,12 @@ import { SectionLabel } from '../SectionLabel/SectionLabel';
 import { SegmentedControl, type Segment } from '../SegmentedControl/SegmentedControl';
 import { Text } from '../Text/Text';
 import { TimetableGrid } from '../TimetableGrid/TimetableGrid';
-import { CellSheet, type CellProblem } from './CellSheet';
-import { isCellProblem, ProblemList } from './ProblemList';
+import { CellSheet, type EditedCell } from './CellSheet';
+import { ProblemList } from './ProblemList';
 
 const ORIENTATION_SEGMENTS: readonly Segment<Orientation>[] = [
-  { value: 'stopsInRows', label: 'Stops in rows' },
-  { value: 'stopsInColumns', label: 'Stops in columns' },
+  { value: 'stopsInRows', label: 'Rows' },
+  { value: 'stopsInColumns', label: 'Columns' },
 ];
 
 /** Typing in the paste field renders the preview again, but not its cells. */
@@ -39,7 +39,7 @@ export function TimetablePreview({
   result,
   children,
 }: TimetablePreviewProps): ReactElement | null {
-  const [editedProblem, setEditedProblem] = useState<CellProblem>();
+  const [editedCell, setEditedCell] = useState<EditedCell>();
   const sheet = useMemo(
     () => ({
       stopNames: Array.from(
@@ -51,7 +51,7 @@ export function TimetablePreview({
     [timetable],
   );
   const problemsByPosition = useMemo(
-    () => new Map(problems.filter(isCellProblem).map(p => [`${p.tripIndex} ${p.stopIndex}`, p])),
+    () => new Map(problems.map(problem => [`${problem.tripIndex} ${problem.stopIndex}`, problem])),
     [problems],
   );
   const getCaption = useCallback(
@@ -60,13 +60,17 @@ export function TimetablePreview({
   );
   const getInvalidText = useCallback(
     (tripIndex: number, stopIndex: number) =>
-      problemsByPosition.get(`${tripIndex} ${stopIndex}`)?.cell.text,
+      problemsByPosition.get(`${tripIndex} ${stopIndex}`)?.cell?.text,
     [problemsByPosition],
   );
+  // Any cell can be the cause of a problem: a time that is too late makes the next one run backwards.
   const selectCell = useCallback(
-    (trip: Trip, stopIndex: number) =>
-      setEditedProblem(problemsByPosition.get(`${trip.id} ${stopIndex}`)),
-    [problemsByPosition],
+    (trip: Trip, stopIndex: number) => {
+      const cell = timetable?.trips[Number(trip.id)]?.getCell(stopIndex);
+      const message = problemsByPosition.get(`${trip.id} ${stopIndex}`)?.message;
+      setEditedCell(cell && { cell, message, stopIndex });
+    },
+    [timetable, problemsByPosition],
   );
   if (!timetable) {
     return null;
@@ -77,7 +81,7 @@ export function TimetablePreview({
   const ignoredRows = timetable.ignoredRowNumbers.map(String);
   return (
     <>
-      <ProblemList problems={problems} onSelect={setEditedProblem} />
+      <ProblemList problems={problems} onSelect={setEditedCell} />
       {children}
       {trips.length > 0 && (
         <>
@@ -87,7 +91,7 @@ export function TimetablePreview({
             trips={trips}
             getCaption={getCaption}
             getInvalidText={getInvalidText}
-            onPressCell={problemsByPosition.size > 0 ? selectCell : undefined}
+            onPressCell={problems.length > 0 ? selectCell : undefined}
           />
         </>
       )}
@@ -101,25 +105,25 @@ export function TimetablePreview({
       {shownOrientation && (
         <Card>
           <Text variant="meta" color="textSecondary">
-            your sheet has
+            your sheet has its stops in
           </Text>
           <SegmentedControl
-            aria-label="Sheet layout"
+            aria-label="Your sheet has its stops in"
             segments={ORIENTATION_SEGMENTS}
             value={shownOrientation}
             onChange={setOrientation}
           />
         </Card>
       )}
-      {editedProblem && (
+      {editedCell && (
         <CellSheet
-          problem={editedProblem}
-          subtitle={timetable.stopNames[editedProblem.stopIndex ?? -1]}
+          editedCell={editedCell}
+          subtitle={timetable.stopNames[editedCell.stopIndex ?? -1]}
           onSubmit={text => {
-            setEditedProblem(undefined);
-            editCell(editedProblem.cell.name, text);
+            setEditedCell(undefined);
+            editCell(editedCell.cell.name, text);
           }}
-          onClose={() => setEditedProblem(undefined)}
+          onClose={() => setEditedCell(undefined)}
         />
       )}
     </>

@@ -10,6 +10,12 @@ export interface PrintOptions {
   today: IsoDate;
 }
 
+interface PageParts {
+  title: string;
+  styles?: Html;
+  content: Html;
+}
+
 export const DAY_TYPE_HEADINGS: Record<DayType, string> = {
   weekday: 'Monday to Friday',
   weekend: 'Saturday and Sunday',
@@ -57,7 +63,11 @@ function renderFooter(network: Network, today: IsoDate): Html {
 }
 
 /** Wraps `content` in a document that makes no request and runs no script. */
-export function renderPage(title: string, content: Html, network: Network, today: IsoDate): string {
+export function renderPage(
+  network: Network,
+  today: IsoDate,
+  { title, styles, content }: PageParts,
+): string {
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -69,7 +79,7 @@ export function renderPage(title: string, content: Html, network: Network, today
           content="default-src 'none'; style-src 'unsafe-inline'"
         />
         <title>${title}</title>
-        ${PRINT_STYLES}
+        ${PRINT_STYLES} ${styles}
       </head>
       <body>
         ${content} ${renderFooter(network, today)}

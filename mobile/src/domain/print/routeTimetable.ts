@@ -75,7 +75,7 @@ function renderBlock(route: Route, stopNames: string[], block: Block, use24h: bo
       html`<tr>
         <th scope="row" class="${getStopClass(stopIndex, stopNames.length)}"><bdi>${name}</bdi></th>
         ${trips.map(trip => renderTime(trip.stopMinutes[stopIndex] ?? null, use24h))}
-        ${emptyColumns.map(() => html`<td></td>`)}
+        ${emptyColumns.map(() => html`<td class="unused"></td>`)}
       </tr>`,
   );
   return html`<table class="trips ${classes.filter(Boolean).join(' ')}">
@@ -91,7 +91,7 @@ function renderBlock(route: Route, stopNames: string[], block: Block, use24h: bo
       </tr>
       <tr class="labels">
         <th scope="col">Stop</th>
-        ${labels} ${emptyColumns.map(() => html`<th></th>`)}
+        ${labels} ${emptyColumns.map(() => html`<th class="unused"></th>`)}
       </tr>
     </thead>
     <tbody>
@@ -128,5 +128,5 @@ export function buildRouteTimetable(
     </header>
     ${blocks.map(block => renderBlock(route, stopNames, block, use24h))}
   </main>`;
-  return renderPage(`${route.name} timetable`, content, network, today);
+  return renderPage(network, today, { title: `${route.name} timetable`, content });
 }

@@ -13,10 +13,14 @@ import {
   renderServiceDates,
   type PrintOptions,
 } from './page';
+import { POSTER_STYLES } from './posterStyles';
 import { listStopServices, type PosterTime, type StopService } from './stopServices';
 
 /** With more times than this on one day type, they are listed as minutes past each hour. */
-const MAX_LISTED_TIME_COUNT = 12;
+const MAX_LISTED_TIME_COUNT = 20;
+/** A longer line diagram is set in columns under the times, rather than beside them. */
+const MAX_SIDE_LINE_STOPS = 24;
+const MAX_LARGE_TYPE_SERVICES = 2;
 const NOTE_LETTERS = 'abcdefghjkmnpqrstuvwxyz';
 
 /** Returns "a", "b", …, then "aa", "bb", … */
@@ -79,7 +83,12 @@ function renderTimes({ times }: StopService, use24h: boolean): Html {
     </p>`;
 }
 
-function renderService(network: Network, service: StopService, use24h: boolean): Html {
+function renderService(
+  network: Network,
+  service: StopService,
+  stopName: string,
+  use24h: boolean,
+): Html {
   const { route, isArrival, lineStops } = service;
   const lineItems = lineStops.map(
     ({ name, minuteCount }, index) =>
@@ -89,6 +98,7 @@ function renderService(network: Network, service: StopService, use24h: boolean):
       </li>`,
   );
   const direction = isArrival ? 'Arrivals only' : formatDirection(network.stops, route);
+  const bodyClass = lineStops.length <= MAX_SIDE_LINE_STOPS ? 'beside' : 'below';
   return html`<section class="service" style="--route: ${route.color}">
     <div class="service-heading">
       <div class="heading">
@@ -97,13 +107,16 @@ function renderService(network: Network, service: StopService, use24h: boolean):
           <h2><bdi>${route.name}</bdi></h2>
           <p class="direction"><bdi>${direction}</bdi></p>
         </div>
+        <p class="here">at <bdi>${stopName}</bdi></p>
       </div>
       ${renderServiceDates(route)}
     </div>
-    ${renderTimes(service, use24h)}
-    <ol class="line">
-      ${lineItems}
-    </ol>
+    <div class="${bodyClass}">
+      <div class="times">${renderTimes(service, use24h)}</div>
+      <ol class="line">
+        ${lineItems}
+      </ol>
+    </div>
   </section>`;
 }
 
@@ -114,13 +127,20 @@ export function buildStopPoster(
   { use24h, today }: PrintOptions,
 ): string {
   const services = listStopServices(network, stop.id);
-  const content = html`<main class="poster">
+  const hasFewTimes =
+    services.length <= MAX_LARGE_TYPE_SERVICES &&
+    services.flatMap(service => service.times).length <= MAX_LISTED_TIME_COUNT;
+  const content = html`<main class="poster ${hasFewTimes && 'large'}">
     <header>
       <div class="direction">${services[0]?.isArrival ? 'Buses to' : 'Buses from'}</div>
       <h1><bdi>${stop.name}</bdi></h1>
       ${stop.note && html`<p><bdi>${stop.note}</bdi></p>`}
     </header>
-    ${services.map(service => renderService(network, service, use24h))}
+    ${services.map(service => renderService(network, service, stop.name, use24h))}
   </main>`;
-  return renderPage(`${stop.name} stop poster`, content, network, today);
+  return renderPage(network, today, {
+    title: `${stop.name} stop poster`,
+    styles: POSTER_STYLES,
+    content,
+  });
 }

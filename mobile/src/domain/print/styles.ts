@@ -141,6 +141,9 @@ export const PRINT_STYLES = html`<style>
     border-left: 0.15mm solid #999;
     text-align: center;
   }
+  .trips .unused + .unused {
+    border-left: none;
+  }
   .trips .labels small {
     display: block;
     font-size: 7.5pt;
@@ -207,84 +210,5 @@ export const PRINT_STYLES = html`<style>
   .stop.first::after,
   .stop.last::after {
     border-width: 1.4mm;
-  }
-
-  .poster h1 {
-    font-size: 34pt;
-  }
-  .service + .service {
-    margin-top: 7mm;
-  }
-  .service,
-  .service-heading {
-    break-inside: avoid;
-  }
-  .service-heading {
-    padding-top: 5mm;
-    break-after: avoid;
-  }
-  .line {
-    margin-top: 3mm;
-    column-count: 3;
-    column-gap: 5mm;
-    list-style: none;
-  }
-  .line .stop {
-    display: flex;
-    justify-content: space-between;
-    gap: 2mm;
-    padding-block: 0.5mm;
-    break-inside: avoid;
-  }
-  .line .first,
-  .line .last {
-    font-weight: 700;
-  }
-  .line span {
-    flex: none;
-    font-weight: 400;
-  }
-  .hours {
-    margin-top: 3mm;
-  }
-  .hours .labels th {
-    padding-inline: 2mm;
-    font-size: 11pt;
-  }
-  .hours .labels small {
-    margin-left: 2mm;
-    font-size: 8pt;
-    font-weight: 400;
-  }
-  .hours tbody th,
-  .hours td {
-    padding: 0.6mm 2mm;
-    border-bottom: 0.15mm solid #999;
-    font-size: 12pt;
-    vertical-align: top;
-  }
-  .hours tbody th {
-    background: #efefef;
-    white-space: nowrap;
-  }
-  .hours :is(th, td) + :is(th, td) {
-    border-left: 0.3mm solid #000;
-  }
-  .hours td span {
-    display: inline-block;
-    min-width: 7mm;
-    padding-right: 1.5mm;
-    white-space: nowrap;
-  }
-  .hours.few td {
-    padding-block: 2mm;
-    font-size: 16pt;
-    font-weight: 700;
-  }
-  .hours.few td span {
-    padding-right: 5mm;
-  }
-  .hours.few sup {
-    font-size: 9pt;
   }
 </style>`;

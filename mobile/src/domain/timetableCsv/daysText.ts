@@ -1,4 +1,5 @@
 import { ALLOWED_DAYS_OF_WEEK, getDayName } from '../daysOfWeek';
+import { MAX_LABEL_LENGTH } from '../limits';
 
 const ALL_DAYS = ALLOWED_DAYS_OF_WEEK.holiday;
 const MIN_DAY_PREFIX_LENGTH = 3;
@@ -49,6 +50,9 @@ export function parseDaysText(text: string): number[] | undefined {
 
 /** Like `parseDaysText`, and also finds the days in "Trip 3 (Wed only)" and "3 Wed only". */
 export function findDaysInLabel(label: string): number[] | undefined {
+  if (label.length > MAX_LABEL_LENGTH) {
+    return undefined;
+  }
   const days = parseDaysText(/\(([^()]*)\)$/.exec(label)?.[1] ?? label);
   return days ?? parseDaysText(label.replace(/^\D*\d+\W*/, ''));
 }

@@ -63,7 +63,9 @@ function createAligner(
     const [match] = matches;
     const baseOffset = (typeof match === 'number' && target.offsets[match]) || 0;
     return ([minutes]) =>
-      target.offsets.map(offset => (offset === null ? null : (minutes ?? 0) + offset - baseOffset));
+      typeof minutes === 'number' && match !== 'ignored'
+        ? target.offsets.map(offset => (offset === null ? null : minutes + offset - baseOffset))
+        : [];
   }
   const sourceIndexes = target.stopNames.map((_, index) =>
     matches.length > 0 ? matches.indexOf(index) : index,

@@ -13,6 +13,8 @@ export interface Layout {
   nameLineIndex?: number;
   /** Indexes into one line of `tripAxis`. */
   stopCellIndexes: readonly number[];
+  /** The one-based row or column of each stop in the text. */
+  stopLineNumbers: readonly number[];
   labelCellIndexes: readonly number[];
   /** The one of `labelCellIndexes` whose heading is "Days". */
   daysCellIndex?: number;
@@ -90,13 +92,15 @@ export function findLayout(sheet: Sheet, block: TimeBlock, orientation: Orientat
 
   function isStopLine(index: number): boolean {
     const label = getStopLabel(index);
-    const isEmpty = listFilledCells(getInnerCells(stopAxis, index, tripAxis)).length === 0;
-    // A row with only a name is a title or a note, but such a column is a stop without times.
-    const isUnservedStop = !areStopsInRows && isEmpty && nameLine !== undefined && label !== '';
+    const cells = listFilledCells(getInnerCells(stopAxis, index, tripAxis));
+    const hasOnlyLabels = cells.length > 0 && cells.every(cell => isTripLabel(cell.text));
+    // A row with a name and no times can be a title or a note, but such a column is a stop.
+    const isNamedColumn =
+      !areStopsInRows && nameLine !== undefined && label !== '' && !hasOnlyLabels;
     return (
       !getHeadingKind(label) &&
       !isDetachedRow(stopAxis, index) &&
-      (isUnservedStop || isTableLine(stopAxis, index, tripAxis, nameLine !== undefined))
+      (isNamedColumn || isTableLine(stopAxis, index, tripAxis, nameLine !== undefined))
     );
   }
 
@@ -145,6 +149,9 @@ export function findLayout(sheet: Sheet, block: TimeBlock, orientation: Orientat
     tripLineIndexes,
     nameLineIndex,
     stopCellIndexes,
+    stopLineNumbers: stopCellIndexes.map(
+      index => (areStopsInRows ? sheet.rowNumbers : sheet.columnNumbers)[index] ?? 0,
+    ),
     labelCellIndexes,
     daysCellIndex: infoIndexes.find(index => getHeadingKind(getStopLabel(index)) === 'days'),
     ignoredRowNumbers: sheet.rowNumbers.filter((_, index) => !usedRowIndexes.has(index)),

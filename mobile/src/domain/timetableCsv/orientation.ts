@@ -28,8 +28,7 @@ function isNameLine(axis: Axis, index: number, crossAxis: Axis): boolean {
     .filter(({ text, value }) => value.kind === 'text' && !isTripLabel(text))
     .map(cell => cell.text);
   const isMergedTitle = cells.length > 1 && new Set(names).size === 1;
-  const headingKind = getHeadingKind(getLineLabel(axis, index, crossAxis));
-  return 2 * names.length >= cells.length && !isMergedTitle && headingKind !== 'days';
+  return 2 * names.length >= cells.length && !isMergedTitle;
 }
 
 /** Returns the index in `tripAxis` of the line with the stop names, if there is one. */
@@ -42,7 +41,8 @@ export function findNameLine(tripAxis: Axis, stopAxis: Axis): number | undefined
     nameIndexes.find(index => getKind(index) === 'stop') ??
     nameIndexes.find(index => getKind(index) !== 'other') ??
     nameIndexes[0] ??
-    indexes.find(index => hasStopHeading(tripAxis, index, stopAxis))
+    // Under a "Stop" heading, the names can be numbers, or follow the times.
+    [...indexes, tripAxis.lastIndex + 1].find(index => hasStopHeading(tripAxis, index, stopAxis))
   );
 }
 
@@ -106,6 +106,10 @@ export function selectOrientation(
     compareScores(
       Number(isNameLine(columns, nameColumn, rows) && countLines(rows) > 1),
       Number(isNameLine(rows, nameRow, columns) && countLines(columns) > 1),
+    ) ??
+    compareScores(
+      Number(hasStopHeading(columns, nameColumn, rows)),
+      Number(hasStopHeading(rows, nameRow, columns)),
     ) ??
     compareScores(Number(cornerKind === 'stop'), Number(cornerKind === 'trip'));
   if (!orientation) {

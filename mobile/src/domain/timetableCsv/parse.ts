@@ -5,6 +5,7 @@ import { STOP_LIMIT_MESSAGE, TRIP_LIMIT_MESSAGE } from '../routeLimits';
 import type { Steps } from '../steps';
 import { unescapeStopName } from './labels';
 import { findLayout, type Layout } from './layout';
+import { listLayoutProblems } from './layoutProblems';
 import { selectOrientation } from './orientation';
 import { readTrips } from './readTrips';
 import { readSheet, type CellEdits } from './sheet';
@@ -85,7 +86,7 @@ function* readTimetable(text: string, options: ParseOptions): Steps<Timetable> {
     stopNames,
     trips,
     ignoredRowNumbers: layout.ignoredRowNumbers,
-    problems: nameProblems.concat(problems),
+    problems: listLayoutProblems(layout).concat(nameProblems, problems),
   };
 }
 

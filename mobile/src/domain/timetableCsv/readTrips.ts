@@ -2,6 +2,7 @@ import type { Steps } from '../steps';
 import { findDaysInLabel, parseDaysText } from './daysText';
 import { getLabelMeridiem } from './labels';
 import type { Layout } from './layout';
+import { createSecondTableProblem } from './layoutProblems';
 import { EMPTY_CELL, type Cell } from './sheet';
 import { quoteText, type TimetableProblem, type TimetableTrip } from './timetable';
 import { findCertainStart, readTripTimes, type TripContext } from './tripTimes';
@@ -84,19 +85,19 @@ export function* readTrips(
     const days = readTripDays(layout, lineIndex);
     const start = stopMinutes.find(minutes => minutes !== null);
     const tripIndex = trips.length;
+    const getCell: TimetableTrip['getCell'] = stopIndex =>
+      layout.tripAxis.describeCell(lineIndex, layout.stopCellIndexes[stopIndex] ?? 0);
     if (start !== undefined || errors.length > 0) {
-      trips.push({ stopMinutes, ...days });
+      trips.push({ stopMinutes, ...days, getCell });
     } else if (days.daysCell && cells.every(cell => cell.text === '')) {
-      const message = `${quoteText(days.daysCell.text)} seems to start another timetable. Paste one at a time.`;
-      problems.push({ cell: days.daysCell, message });
+      problems.push(createSecondTableProblem(days.daysCell));
     }
     if (days.daysCell && !days.daysOfWeek) {
       const message = `${quoteText(days.daysCell.text)} isn’t a list of days. Write it like Wed, Mon–Thu or Not Fri.`;
       problems.push({ cell: days.daysCell, message });
     }
     for (const { stopIndex, message } of errors) {
-      const cell = layout.tripAxis.describeCell(lineIndex, layout.stopCellIndexes[stopIndex] ?? 0);
-      problems.push({ cell, message, stopIndex, tripIndex });
+      problems.push({ cell: getCell(stopIndex), message, stopIndex, tripIndex });
     }
     previousStart = start ?? previousStart;
     yield index / lines.length;

@@ -1,7 +1,7 @@
 import { formatMinutes } from '../format';
 import { getHeadingKind } from './labels';
 import { EMPTY_CELL, getCellName, type Cell, type Sheet } from './sheet';
-import { quoteText, TimetableError } from './timetable';
+import { quoteText, TimetableError, type NamedCell } from './timetable';
 
 /** The sheet's rows or its columns, so that one rule serves both orientations. */
 export interface Axis {
@@ -10,7 +10,7 @@ export interface Axis {
   firstIndex: number;
   lastIndex: number;
   /** Returns the name and text of `lines[lineIndex][cellIndex]`. */
-  describeCell(lineIndex: number, cellIndex: number): { name: string; text: string };
+  describeCell(lineIndex: number, cellIndex: number): NamedCell;
 }
 
 /** The smallest rectangle around the times, without numeric labels. */
@@ -61,10 +61,17 @@ function isLabelLine(axis: Axis, index: number, innerIndex: number, crossAxis: A
   const areAllIntegers = cells.filter(isTimeLike).every(isInteger);
   // A title row, such as a year, can widen the block over the column of labels.
   const headingKind = getHeadingKind(label || (cells[0]?.text ?? ''));
-  if (headingKind) {
-    return areAllIntegers || headingKind !== 'trip' || getHeadingKind(innerLabel) !== 'trip';
-  }
   const innerCells = getInnerCells(axis, innerIndex, crossAxis);
+  if (headingKind === 'stop' || headingKind === 'trip') {
+    // Trips can be named after their start, but a stop can also be called "Bus".
+    const repeatsInnerTimes = innerCells.every(
+      (cell, cellIndex) => !isTimeLike(cell) || cell.text === cells[cellIndex]?.text,
+    );
+    return areAllIntegers || (repeatsInnerTimes && index < innerIndex);
+  }
+  if (headingKind) {
+    return true;
+  }
   const hasInnerText = innerLabel !== '' || innerCells[0]?.value.kind === 'text';
   const isTitle = crossAxis.lines.some(
     line => line[index]?.text === label && line.filter(cell => cell.text !== '').length === 1,

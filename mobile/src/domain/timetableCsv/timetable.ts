@@ -4,11 +4,16 @@ import type { StopMinutes } from '../model';
 /** Whether each stop is a row or a column of the sheet. */
 export type Orientation = 'stopsInRows' | 'stopsInColumns';
 
+export interface NamedCell {
+  /** The spreadsheet reference, such as "C4". */
+  name: string;
+  text: string;
+}
+
 export interface TimetableProblem {
   /** Written for the user. It does not repeat `cell.name`. */
   message: string;
-  /** `name` is the spreadsheet reference, such as "C4". */
-  cell?: { name: string; text: string };
+  cell?: NamedCell;
   /** Indexes into the `Timetable`, when the problem belongs to one stop or trip. */
   stopIndex?: number;
   tripIndex?: number;
@@ -20,7 +25,9 @@ export interface TimetableTrip {
   /** As the sheet lists them, for any day type. */
   daysOfWeek?: DaysOfWeek;
   /** The cell that `daysOfWeek` was read from. */
-  daysCell?: TimetableProblem['cell'];
+  daysCell?: NamedCell;
+  /** Returns the cell of this trip at one stop. */
+  getCell(stopIndex: number): NamedCell;
 }
 
 /** A parsed sheet. Its times are complete only while `problems` is empty. */
@@ -40,9 +47,9 @@ export interface Timetable {
 /** Thrown inside the parser for a problem that leaves no table to preview. */
 export class TimetableError extends Error {
   override name = 'TimetableError';
-  readonly cell: TimetableProblem['cell'];
+  readonly cell?: NamedCell;
 
-  constructor(message: string, cell?: TimetableProblem['cell']) {
+  constructor(message: string, cell?: NamedCell) {
     super(message);
     this.cell = cell;
   }

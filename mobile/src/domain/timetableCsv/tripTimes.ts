@@ -95,7 +95,7 @@ function findTimeError(text: string, minutes: number, previous: number): string 
   if (minutes >= previous) {
     return undefined;
   }
-  const isMissingPm = previous - minutes > MINUTES_PER_HALF_DAY / 2 && previous < 13 * 60;
+  const isMissingPm = minutes >= 60 && previous - minutes > MINUTES_PER_HALF_DAY / 2;
   const hint = isMissingPm ? ' Add “pm” if it is in the afternoon.' : '';
   return `${quoteText(text)} is earlier than the stop before it (${formatServiceTime(previous, true)}).${hint}`;
 }

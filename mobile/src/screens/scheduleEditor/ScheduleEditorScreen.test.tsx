@@ -219,3 +219,53 @@ test('a draft cannot be saved after the stops have changed', async () => {
   expect(screen.getByRole('button', { name: 'Start again' })).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
+
+describe('Paste', () => {
+  async function pasteText(text: string): Promise<void> {
+    await pressButton('Paste');
+    fireEvent.changeText(screen.getByLabelText('Timetable'), text);
+    await screen.findByText(/^Preview/i, undefined, { timeout: 5_000 });
+  }
+
+  test('a bad cell is marked in the grid and blocks the trips', async () => {
+    await openEditor(LISTED_ROUTE);
+
+    await pasteText('A,B\n7:05,7:15\n8:05,abc');
+
+    expect(screen.getByLabelText('Trip 2, B, error, abc')).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Use these trips' })).toBeDisabled();
+  });
+
+  test('the cell before a backwards time can be corrected', async () => {
+    await openEditor(LISTED_ROUTE);
+    await pasteText('A,B\n17:05,7:15');
+
+    await pressButton('Trip 1, A, 17:05');
+    fireEvent.changeText(await screen.findByLabelText('Cell text'), '7:05');
+    await pressButton('Update');
+
+    expect(await screen.findByText('Use 1 trip', undefined, { timeout: 5_000 })).toBeTruthy();
+  });
+
+  test('"Add to them" keeps the listed trips and skips duplicates', async () => {
+    const { getSavedTrips } = await openEditor(LISTED_ROUTE);
+    await pasteText('A,B\n8:00,8:10\n9:00,9:10');
+
+    pressControl('radio', 'Add to them');
+    await pressButton('Use 2 trips');
+    await pressButton('Save');
+
+    expect(getSavedTrips().map(trip => trip.stopMinutes[0])).toEqual([420, 480, 540]);
+  });
+
+  test('the pasted text follows a change of day type', async () => {
+    const { getSavedTrips } = await openEditor(LISTED_ROUTE);
+    await pasteText('A,B\n9:00,9:10');
+
+    pressControl('radio', 'Weekend');
+    await pressButton('Use 1 trip');
+    await pressButton('Save');
+
+    expect([getSavedTrips().length, getSavedTrips('weekend').length]).toEqual([2, 1]);
+  });
+});

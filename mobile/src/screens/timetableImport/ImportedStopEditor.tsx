@@ -58,7 +58,7 @@ export function ImportedStopEditor({
   return (
     <EditorLayer onRequestClose={requestClose}>
       <StopForm
-        title="Position stop"
+        title={stop ? 'Edit stop' : 'Add stop'}
         subtitle={name}
         // The timetable's name is the one that riders know, so a search result keeps it.
         keepsName

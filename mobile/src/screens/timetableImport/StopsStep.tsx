@@ -95,7 +95,12 @@ export function StopsStep({ draft, onBack, onSave }: StopsStepProps): ReactEleme
         <Screen
           layout="fixed"
           header={
-            <ScreenHeader title="New route" subtitle="2 of 2 · stops" onLeadingPress={onBack} />
+            <ScreenHeader
+              title="New route"
+              subtitle="2 of 2 · stops"
+              leading="back"
+              onLeadingPress={onBack}
+            />
           }
           footer={footer}
         >

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { TimetableInput } from '../../components/TimetableInput/TimetableInput';
 import { TimetablePreview } from '../../components/TimetablePreview/TimetablePreview';
 import { RouteDetailsCard } from '../routeEditor/RouteDetailsCard';
@@ -15,7 +16,7 @@ interface TimetableStepProps {
   onContinue(): void;
 }
 
-/** The first step: the route's name, and its timetable. */
+/** The first step: the timetable, and the route's name. */
 export function TimetableStep({ draft, onContinue }: TimetableStepProps): ReactElement {
   const { input, dayType } = draft;
   const scrollRef = useRef<ScrollView>(null);
@@ -27,7 +28,7 @@ export function TimetableStep({ draft, onContinue }: TimetableStepProps): ReactE
     if (draft.areDetailsValid) {
       onContinue();
     } else {
-      scrollRef.current?.scrollTo({ y: 0 });
+      scrollRef.current?.scrollToEnd();
     }
   }
 
@@ -44,16 +45,17 @@ export function TimetableStep({ draft, onContinue }: TimetableStepProps): ReactE
         />
       }
     >
-      <RouteDetailsCard
-        details={draft.details}
-        showsErrors={showsErrors}
-        onChange={draft.updateDetails}
-      />
       <Card>
         <DayTypeControl value={dayType} onChange={draft.setDayType} />
         <TimetableInput input={input} onPickFile={draft.pickFile} />
       </Card>
       <TimetablePreview input={input} dayType={dayType} problems={draft.problems} />
+      <SectionLabel>Route</SectionLabel>
+      <RouteDetailsCard
+        details={draft.details}
+        showsErrors={showsErrors}
+        onChange={draft.updateDetails}
+      />
     </Screen>
   );
 }
