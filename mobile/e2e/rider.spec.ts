@@ -86,3 +86,49 @@ test('Route Detail keeps the next trip in view as the day goes on', async ({ app
 
   await expect(app.getButton('Trip at 17:09')).toBeInViewport({ ratio: 1 });
 });
+
+test('the Timetable scrolls to the next trip, and a time opens its trip', async ({ app }) => {
+  await app.open({ data: SHUTTLE_FILE });
+  await app.openLink(`route/${deriveId('route', 'Shuttle')}`);
+
+  await app.getButton('Timetable').tap();
+  await expect(app.getButton('Trip 13, Gate, 08:09')).toBeInViewport({ ratio: 1 });
+  await app.getButton('Trip 14, Library, 08:27').tap();
+  await app.getButton('Show this trip').tap();
+
+  await expect(app.getButton('Depot, 08:34')).toBeVisible();
+});
+
+test('"Where to?" lists direct trips, today and on a chosen date', async ({ app, page }) => {
+  await app.open({ data: SHUTTLE_FILE });
+  await app.openLink(`stop/${deriveId('stop', 'Library')}`);
+
+  await app.getButton('Where to?').tap();
+  await page.getByRole('searchbox').fill('gate');
+  await expect(page.getByRole('heading', { name: /^No direct bus/ })).toBeVisible();
+  await page.getByRole('searchbox').fill('dep');
+  await app.getButton('Depot, 7 min, Shuttle').tap();
+  await expect(app.getButton(/in 6 minutes, 08:12, Arrive 08:19, 7 min ride$/)).toBeVisible();
+
+  await app.getButton('Date, Today').tap();
+  await app.pickDate('2027-02-02');
+  await app.getButton('Done').tap();
+  await expect(app.getButton(/Tue 2 Feb at 05:12, Arrive 05:19/)).toBeVisible();
+});
+
+test("Route Detail's day types and actions each fit one row at 320 points", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ data: SHUTTLE_FILE });
+  await app.openLink(`route/${deriveId('route', 'Shuttle')}`);
+  await app.getButton('Follow live').tap();
+
+  const timetableBox = await app.getButton('Timetable').boundingBox();
+  const liveBox = await app.getButton('Stop live countdown').boundingBox();
+  const dayTypeBox = await page.getByRole('radiogroup', { name: 'Day type' }).boundingBox();
+
+  expect(liveBox?.y).toBeCloseTo(timetableBox?.y ?? NaN, -1);
+  expect(dayTypeBox?.height).toBe(44);
+});

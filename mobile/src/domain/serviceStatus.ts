@@ -1,4 +1,5 @@
-import { toIsoDate } from './dates';
+import { toIsoDate, toLocalDate } from './dates';
+import { formatDateWithYear } from './dateText';
 import { formatDate } from './format';
 import { DAY_TYPES, type IsoDate } from './model';
 import type { Network } from './network';
@@ -83,4 +84,28 @@ export function describeNoService(
   }
   const date = findNextServiceDate(network, indexes, now);
   return { title, nextService: date ? `Next service ${formatDate(date)}` : 'No upcoming service' };
+}
+
+export interface NoServiceOnDate extends Required<NoServiceText> {
+  nextDate?: IsoDate;
+}
+
+/** Says that no trip of `indexes` runs on `date`, and when the service resumes after it. */
+export function describeNoServiceOnDate(
+  network: Network,
+  indexes: readonly TimeIndex[],
+  date: IsoDate,
+  today: IsoDate,
+): NoServiceOnDate {
+  const nextDate = findNextServiceDate(network, indexes, toLocalDate(date));
+  return {
+    title:
+      date === today
+        ? NO_SERVICE_LABELS.noServiceToday
+        : `No service on ${formatDateWithYear(date, today)}`,
+    nextService: nextDate
+      ? `Next service ${formatDateWithYear(nextDate, today)}`
+      : 'No later service',
+    nextDate,
+  };
 }

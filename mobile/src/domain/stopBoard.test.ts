@@ -74,3 +74,17 @@ describe('getDepartureHint', () => {
     expect(listHints([buildRoute({ weekday: ['09:00 09:10'] })], STOP_B.id)[0]).toBeUndefined();
   });
 });
+
+test('the board of a date holds both the night before it and its own night', () => {
+  const network = buildNetwork({
+    routes: [buildRoute({ weekday: ['08:00 08:10', '25:30 25:40'] })],
+  });
+  const query = { now: new Date('2027-01-12T08:06'), limit: 10, date: '2027-02-02' };
+
+  const { days } = buildStopBoard(network, STOP_A.id, query);
+
+  expect(days.map(day => [day.date, day.departures.map(({ minutes }) => minutes)])).toEqual([
+    ['2027-02-02', [1530, 480]],
+    ['2027-02-03', [1530]],
+  ]);
+});

@@ -1,9 +1,15 @@
 import { toIsoDate } from './dates';
 import { findNextDepartures, getDepartureStopId, type Departure } from './departures';
+import { findAlightingTime } from './directTrips';
 import type { IsoDate } from './model';
 import type { Network } from './network';
-import { isTripRunning, resolveServiceDay } from './serviceDays';
-import { describeNoService, type NoServiceText } from './serviceStatus';
+import { isTripRunning, resolveServiceDay, toInstant } from './serviceDays';
+import {
+  describeNoService,
+  describeNoServiceOnDate,
+  findNextServiceDate,
+  type NoServiceText,
+} from './serviceStatus';
 import { getStopTimeIndex, type ScheduledTime } from './timeIndex';
 
 export interface DepartureDay {
@@ -16,8 +22,10 @@ export interface StopBoard {
   days: DepartureDay[];
   /** Whether `limit` cut the departures off. */
   hasMore: boolean;
-  /** Set when nothing is left today. */
+  /** Set when nothing is left today, or nothing runs on the query's date. */
   noService?: NoServiceText;
+  /** The next date with service, when `days` is empty. */
+  nextDate?: IsoDate;
 }
 
 export interface StopBoardQuery {
@@ -25,6 +33,10 @@ export interface StopBoardQuery {
   limit: number;
   /** Keeps the routes with this name. The variants of one line share a name. */
   routeName?: string;
+  /** Keeps the trips that continue to this stop. */
+  destinationId?: string;
+  /** A date after today. The board then holds that date, through to the end of its service day. */
+  date?: IsoDate;
 }
 
 function groupByDate(departures: readonly Departure[]): DepartureDay[] {
@@ -45,18 +57,27 @@ function groupByDate(departures: readonly Departure[]): DepartureDay[] {
 export function buildStopBoard(
   network: Network,
   stopId: string,
-  { now, limit, routeName }: StopBoardQuery,
+  { now, limit, routeName, destinationId, date }: StopBoardQuery,
 ): StopBoard {
-  const filter = ({ route }: ScheduledTime): boolean =>
-    routeName === undefined || route.name === routeName;
-  const departures = findNextDepartures(network, stopId, { now, limit: limit + 1, filter });
+  const filter = (time: ScheduledTime): boolean =>
+    (routeName === undefined || time.route.name === routeName) &&
+    (destinationId === undefined || findAlightingTime(time, destinationId) !== undefined);
+  const searchWindow = date
+    ? { now: new Date(toInstant(resolveServiceDay(date, network.holidays), 0)), dayCount: 0 }
+    : { now };
+  const departures = findNextDepartures(network, stopId, {
+    ...searchWindow,
+    limit: limit + 1,
+    filter,
+  });
   const board = {
     days: groupByDate(departures.slice(0, limit)),
     hasMore: departures.length > limit,
   };
 
   const today = toIsoDate(now);
-  if (board.days[0]?.date === today || departures[0]?.serviceDate === today) {
+  const firstDate = date ?? today;
+  if (board.days[0]?.date === firstDate || departures[0]?.serviceDate === firstDate) {
     return board;
   }
   const { weekday, weekend, holiday } = getStopTimeIndex(network, stopId);
@@ -65,7 +86,15 @@ export function buildStopBoard(
     weekend: weekend.filter(filter),
     holiday: holiday.filter(filter),
   };
-  return { ...board, noService: describeNoService(network, [index], now) };
+  if (date) {
+    const { nextDate, ...noService } = describeNoServiceOnDate(network, [index], date, today);
+    return { ...board, noService, nextDate };
+  }
+  return {
+    ...board,
+    noService: describeNoService(network, [index], now),
+    nextDate: departures.length === 0 ? findNextServiceDate(network, [index], now) : undefined,
+  };
 }
 
 /**

@@ -8,9 +8,11 @@ import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { RouteThemesScreen } from '../screens/premium/RouteThemesScreen';
 import { TermsScreen } from '../screens/premium/TermsScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { ReturnRouteScreen } from '../screens/returnRoute/ReturnRouteScreen';
 import { RouteDetailScreen } from '../screens/routeDetail/RouteDetailScreen';
 import { RouteEditorScreen } from '../screens/routeEditor/RouteEditorScreen';
 import { ScheduleEditorScreen } from '../screens/scheduleEditor/ScheduleEditorScreen';
+import { ServiceDatesScreen } from '../screens/serviceDates/ServiceDatesScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ExportScreen } from '../screens/sharing/ExportScreen';
@@ -19,6 +21,7 @@ import { RecentlyDeletedScreen } from '../screens/sharing/RecentlyDeletedScreen'
 import { StopDetailScreen } from '../screens/stopDetail/StopDetailScreen';
 import { StopEditorScreen } from '../screens/stopEditor/StopEditorScreen';
 import { SignInScreen } from '../screens/sync/SignInScreen';
+import { TimetableScreen } from '../screens/timetable/TimetableScreen';
 import { TimetableImportScreen } from '../screens/timetableImport/TimetableImportScreen';
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
@@ -38,6 +41,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+      <Stack.Screen name="Timetable" component={TimetableScreen} />
+      <Stack.Screen name="ServiceDates" component={ServiceDatesScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Holidays" component={HolidaysScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
@@ -47,6 +52,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Licences" component={LicencesScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
         <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
+        <Stack.Screen name="ReturnRoute" component={ReturnRouteScreen} />
         <Stack.Screen name="StopEditor" component={StopEditorScreen} />
         <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />

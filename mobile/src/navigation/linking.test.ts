@@ -10,3 +10,12 @@ test.each([
     expectedRoute,
   ]);
 });
+
+test.each([
+  ['2027-02-02', '2027-02-02'],
+  ['tomorrow', undefined],
+])('a stop link with the date %s passes %s', (text, expectedDate) => {
+  const state = getStateFromPath(`stop/abc?date=${text}`, linking.config);
+
+  expect(state.routes[1].params.date).toBe(expectedDate);
+});

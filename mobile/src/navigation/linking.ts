@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { z } from 'zod';
 import type { StackParamList } from './types';
 
 const URL_PREFIX = 'timepoint://';
@@ -10,7 +11,10 @@ export const linking: LinkingOptions<StackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      StopDetail: 'stop/:stopId',
+      StopDetail: {
+        path: 'stop/:stopId',
+        parse: { date: text => z.iso.date().safeParse(text).data },
+      },
       RouteDetail: 'route/:routeId',
     },
   },

@@ -17,7 +17,12 @@ export type StackParamList = {
   RouteDetail: { routeId: string; tripId?: string; serviceDate?: IsoDate; stopIndex?: number };
   /** Without `routeId`, the editor creates a route. */
   RouteEditor: { routeId?: string } | undefined;
-  StopDetail: { stopId: string };
+  /** Creates the return route of the route `routeId`. */
+  ReturnRoute: { routeId: string };
+  /** Without a `date` in the future, Timetable and Stop Detail follow the clock. */
+  Timetable: { routeId: string; date?: IsoDate };
+  ServiceDates: { routeId: string };
+  StopDetail: { stopId: string; date?: IsoDate };
   StopEditor: { stopId: string };
   ScheduleEditor: { routeId: string; dayType: DayType };
   Holidays: undefined;

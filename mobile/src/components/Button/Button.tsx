@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing, type Colors } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { ButtonDensityContext } from '../ButtonRow/ButtonDensityContext';
 import { Icon, type IconComponent } from '../Icon/Icon';
 import { Pressable } from '../Pressable/Pressable';
 import { Text } from '../Text/Text';
@@ -60,6 +61,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const density = useContext(ButtonDensityContext);
   const { background, content, border } = customColors ?? getVariantColors(variant, colors);
   return (
     <Pressable
@@ -70,13 +72,16 @@ export function Button({
       style={[
         styles.button,
         styles[size],
+        density !== 'regular' && styles.compact,
         { backgroundColor: background },
         border !== undefined && [styles.bordered, { borderColor: border }],
         style,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} />}
-      {!isLoading && icon && <Icon icon={icon} customColor={content} size={18} />}
+      {!isLoading && density !== 'textOnly' && icon && (
+        <Icon icon={icon} customColor={content} size={18} />
+      )}
       <Text
         variant={size === 'large' ? 'bodyStrong' : 'label'}
         align="center"
@@ -100,6 +105,7 @@ const styles = StyleSheet.create({
   },
   medium: { minHeight: sizes.touchTarget },
   large: { minHeight: sizes.control },
+  compact: { gap: 6, paddingHorizontal: spacing.sm },
   bordered: { borderWidth: 1 },
   label: { flexShrink: 1 },
 });

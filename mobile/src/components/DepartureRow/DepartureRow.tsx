@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatDaysOfWeek } from '../../domain/daysOfWeek';
 import type { Departure } from '../../domain/departures';
+import type { Ride } from '../../domain/directTrips';
 import {
   formatClockTime,
   formatDirection,
+  formatDuration,
   formatSpokenTime,
   getCountdown,
   joinDetails,
 } from '../../domain/format';
 import { getStopName, type Network } from '../../domain/network';
+import { getTripDayType } from '../../domain/tripRuns';
 import { findFirstStopIndex } from '../../domain/trips';
 import { useSettings } from '../../hooks/useSettings';
 import { useTheme } from '../../theme/useTheme';
@@ -25,6 +29,8 @@ export interface DepartureRowProps extends Pick<ListRowProps, 'position' | 'acti
   title?: string;
   /** Follows the clock time, such as "last bus today". */
   detail?: string;
+  /** The rider's arrival at their destination, which replaces the direction. */
+  ride?: Ride;
   /** False under a heading that names the day. */
   showsDay?: boolean;
 }
@@ -35,6 +41,7 @@ export function DepartureRow({
   now,
   title,
   detail,
+  ride,
   showsDay = true,
   ...rowProps
 }: DepartureRowProps): ReactElement {
@@ -46,18 +53,26 @@ export function DepartureRow({
   const direction = isArrival
     ? `from ${getStopName(stops, route.stopIds[findFirstStopIndex(trip)])}`
     : formatDirection(stops, route, trip);
+  const arrivalText = ride && `Arrive ${formatClockTime(ride.arrivesAt, use24h)}`;
+  const details = [
+    ride && `${formatDuration(ride.durationMinutes)} ride`,
+    trip.daysOfWeek && formatDaysOfWeek(trip.daysOfWeek, getTripDayType(departure)),
+    detail,
+  ];
   const subtitle = joinDetails(
     isArrival && 'Arrives',
     !isClock && formatClockTime(departsAt, use24h),
-    detail,
+    ...details,
   );
   const spokenTime = `${isArrival ? 'arrives ' : ''}${formatSpokenTime(departsAt, now, use24h)}`;
 
   return (
     <ListRow
       {...rowProps}
-      aria-label={[`${route.name} ${direction}`, spokenTime, detail].filter(Boolean).join(', ')}
-      title={title ?? direction}
+      aria-label={[`${route.name} ${direction}`, spokenTime, arrivalText, ...details]
+        .filter(Boolean)
+        .join(', ')}
+      title={title ?? arrivalText ?? direction}
       titleColor={isArrival ? 'textSecondary' : 'text'}
       subtitle={subtitle || route.name}
       leading={<RouteBadge route={route} />}

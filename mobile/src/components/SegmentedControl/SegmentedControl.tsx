@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Pressable } from '../Pressable/Pressable';
 import { Text } from '../Text/Text';
+
+/** The share of the track that `fill` divides equally. The rest is for labels that need more. */
+const EQUAL_SHARE_PERCENT = 90;
 
 export interface Segment<Value> {
   value: Value;
@@ -20,6 +22,7 @@ export interface SegmentedControlProps<Value> {
   size?: 'fill' | 'compact';
 }
 
+/** A segment is never narrower than its label: one that does not fit moves to a second row. */
 export function SegmentedControl<Value>({
   'aria-label': ariaLabel,
   segments,
@@ -28,18 +31,14 @@ export function SegmentedControl<Value>({
   size = 'fill',
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, shadows, isDark } = useTheme();
-  const { isLargeText } = useWindowLayout();
+  const equalShareStyle = { minWidth: `${EQUAL_SHARE_PERCENT / segments.length}%` as const };
   const selectedStyle = { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card };
   const selectedColor = isDark ? 'text' : 'accentText';
   return (
     <View
       role="radiogroup"
       aria-label={ariaLabel}
-      style={[
-        styles.track,
-        isLargeText && styles.wrapping,
-        { backgroundColor: colors.surfaceMuted },
-      ]}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >
       {segments.map(segment => {
         const isSelected = segment.value === value;
@@ -51,7 +50,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             feedback="fade"
             onPress={() => onChange(segment.value)}
-            style={[styles.target, size === 'fill' && !isLargeText && styles.equalWidth]}
+            style={[styles.target, size === 'fill' && equalShareStyle]}
           >
             <View style={[styles.segment, styles[size], isSelected && selectedStyle]}>
               <Text
@@ -70,10 +69,8 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.card },
-  wrapping: { flexWrap: 'wrap' },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.card },
   target: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: spacing.xs },
-  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

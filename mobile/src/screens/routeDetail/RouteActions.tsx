@@ -3,11 +3,14 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Text } from '../../components/Text/Text';
 import { MIN_SCHEDULED_STOP_COUNT } from '../../domain/limits';
 import type { Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
+import { resolveToday } from '../../domain/serviceDays';
 import { listRemainingDepartures } from '../../domain/tripRuns';
+import { TimetableButton } from './TimetableButton';
 import { TripActions } from './TripActions';
 import type { TripSelection } from './useTripSelection';
 
@@ -42,12 +45,17 @@ export function RouteActions({
   }
 
   if (!option) {
+    const hasTimetable = route.schedules.length > 0;
     return (
-      <Button
-        label={`Add ${dayType} schedule`}
-        icon={CalendarPlus}
-        onPress={() => navigation.navigate('ScheduleEditor', { routeId, dayType })}
-      />
+      <ButtonRow isCompact>
+        {hasTimetable && <TimetableButton routeId={routeId} />}
+        <Button
+          label={`Add ${dayType} schedule`}
+          icon={CalendarPlus}
+          size={hasTimetable ? 'medium' : 'large'}
+          onPress={() => navigation.navigate('ScheduleEditor', { routeId, dayType })}
+        />
+      </ButtonRow>
     );
   }
 
@@ -58,13 +66,22 @@ export function RouteActions({
     now,
     fromDate,
   );
+  const isToday = !serviceDate && dayType === resolveToday(now, network.holidays).dayType;
   return departures.length > 0 ? (
-    <TripActions network={network} departures={departures} initialStopIndex={initialStopIndex} />
+    <TripActions
+      network={network}
+      departures={departures}
+      initialStopIndex={initialStopIndex}
+      timetableDate={isToday ? undefined : departures[0]?.serviceDate}
+    />
   ) : (
-    <Text variant="caption" color="textSecondary" align="center">
-      {dayType === 'holiday'
-        ? 'No holiday is coming up for this trip. Add dates in Settings.'
-        : 'This trip has no dates coming up.'}
-    </Text>
+    <>
+      <Text variant="caption" color="textSecondary" align="center">
+        {dayType === 'holiday'
+          ? 'No holiday is coming up for this trip. Add dates in Settings.'
+          : 'This trip has no dates coming up.'}
+      </Text>
+      <TimetableButton routeId={routeId} />
+    </>
   );
 }

@@ -100,3 +100,25 @@ test('the reminder sheet can change to another stop of the trip', async () => {
 
   expect(screen.getByRole('button', { name: 'C, arrives today at 08:27' })).toBeOnTheScreen();
 });
+
+test('the Timetable opens on the next date of the selected day type', async () => {
+  const { navigation } = await renderRoute(buildRoute({ weekend: ['09:00 09:10'] }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Weekend' }));
+
+  await pressButton('Timetable');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Timetable',
+    params: { date: '2027-01-16' },
+  });
+});
+
+test('duplicating opens the copy', async () => {
+  const { navigation, stores } = await renderRoute();
+  await pressButton('More actions');
+
+  await pressButton('Duplicate route');
+
+  const { routes } = stores.networkStore.getState().network;
+  expect(routes.get(navigation.getCurrentRoute().params.routeId).name).toBe('North Campus (2)');
+});

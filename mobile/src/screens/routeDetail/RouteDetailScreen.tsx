@@ -18,6 +18,7 @@ import { RouteActions } from './RouteActions';
 import { RouteControls } from './RouteControls';
 import { RouteDetailMap } from './RouteDetailMap';
 import { RouteHeading } from './RouteHeading';
+import { ServiceDatesLink } from './ServiceDatesLink';
 import { TripPicker } from './TripPicker';
 import { useTripSelection, type InitialTrip } from './useTripSelection';
 
@@ -66,6 +67,7 @@ const RouteDetail = memo(function RouteDetailView({
   const header = (
     <View style={styles.header}>
       <RouteHeading route={route} stops={network.stops} trip={option?.trip} />
+      <ServiceDatesLink route={route} now={now} />
       {route.description ? <CollapsibleText text={route.description} /> : null}
       {route.stopIds.length < MIN_SCHEDULED_STOP_COUNT ? (
         <NoServiceNotice

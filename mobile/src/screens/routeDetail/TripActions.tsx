@@ -7,12 +7,14 @@ import { LiveButton } from '../../components/LiveButton/LiveButton';
 import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { getDepartureStopId, type Departure } from '../../domain/departures';
 import { formatClockTime, joinDetails } from '../../domain/format';
+import type { IsoDate } from '../../domain/model';
 import { getStopName, type Network } from '../../domain/network';
 import { findReminder } from '../../domain/reminders/reminder';
 import { suggestBoardingDeparture } from '../../domain/tripRuns';
 import { useReminders } from '../../hooks/useReminders';
 import { useSettings } from '../../hooks/useSettings';
 import { ReminderSheet } from '../reminders/ReminderSheet';
+import { TimetableButton } from './TimetableButton';
 
 /** An open sheet keeps its trip while the selection follows the clock. */
 interface OpenSheet {
@@ -27,13 +29,19 @@ export interface TripActionsProps {
   departures: readonly Departure[];
   /** The stop that the user came from. */
   initialStopIndex?: number;
+  /** Absent for today's timetable. */
+  timetableDate?: IsoDate;
 }
 
-/** "Remind" and "Live", for the stop that the user chose, has a reminder at, or likely boards at. */
+/**
+ * "Timetable", then "Remind" and "Live" for the stop that the user chose, has a reminder at, or
+ * likely boards at.
+ */
 export function TripActions({
   network,
   departures,
   initialStopIndex,
+  timetableDate,
 }: TripActionsProps): ReactElement | null {
   const { use24h } = useSettings();
   const reminders = useReminders();
@@ -51,7 +59,8 @@ export function TripActions({
   const hasReminder = findReminder(reminders, departure) !== undefined;
   return (
     <>
-      <ButtonRow>
+      <ButtonRow isCompact>
+        <TimetableButton routeId={departure.route.id} date={timetableDate} />
         <Button
           label={hasReminder ? 'Reminder' : 'Remind'}
           aria-label={hasReminder ? 'Edit reminder' : undefined}

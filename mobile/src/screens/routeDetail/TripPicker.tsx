@@ -4,17 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
-import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
-import { DAY_TYPE_LABELS } from '../../domain/format';
-import { DAY_TYPES, type Route } from '../../domain/model';
+import type { Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
 import { describeNoService, NO_SERVICE_LABELS } from '../../domain/serviceStatus';
 import { getStartTimeIndex } from '../../domain/timeIndex';
 import { spacing } from '../../theme/tokens';
+import { DayTypeControl } from '../scheduleEditor/DayTypeControl';
 import { TripChips } from './TripChips';
 import type { TripSelection } from './useTripSelection';
-
-const DAY_TYPE_SEGMENTS = DAY_TYPES.map(value => ({ value, label: DAY_TYPE_LABELS[value] }));
 
 export interface TripPickerProps {
   network: Network;
@@ -30,12 +27,7 @@ export function TripPicker(props: TripPickerProps): ReactElement {
   const { dayType, day, option, selectDayType, selectTrip } = selection;
   return (
     <>
-      <SegmentedControl
-        aria-label="Day type"
-        segments={DAY_TYPE_SEGMENTS}
-        value={dayType}
-        onChange={selectDayType}
-      />
+      <DayTypeControl value={dayType} onChange={selectDayType} />
       <DayNotice {...props} />
       {option && (
         <View style={styles.trips}>

@@ -9,12 +9,14 @@ import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { Tag } from '../../components/Tag/Tag';
 import { Text } from '../../components/Text/Text';
+import { toIsoDate } from '../../domain/dates';
 import type { RoutePreview } from '../../domain/exportFile/importPreview';
 import type { Network } from '../../domain/network';
 import { useSettings } from '../../hooks/useSettings';
+import { useServices } from '../../services/ServicesContext';
 import { sizes, spacing } from '../../theme/tokens';
 import { describeChange, type ChangeLine } from './changeLines';
-import { formatRouteSummary } from './routeText';
+import { describeCalendar, formatRouteSummary } from './routeText';
 
 /** Below this window width, "You have this" would leave the name too little room. */
 const MIN_INLINE_TAG_WIDTH = 360;
@@ -29,14 +31,16 @@ export function ImportRouteRow({ preview, stops, position }: ImportRouteRowProps
   const { use24h } = useSettings();
   const { route, isNew, changes, isOlder } = preview;
   const subtitle = formatRouteSummary(route);
+  const description = describeCalendar(route, toIsoDate(useServices().clock.getNow()));
   const status = isNew ? 'New' : 'You have this';
   const tag = <Tag label={status} tone={isNew ? 'accent' : 'warning'} />;
   const isTagInline = useWindowDimensions().width >= MIN_INLINE_TAG_WIDTH || isNew;
   return (
     <ListRow
       title={route.name}
+      description={description}
       subtitle={subtitle}
-      aria-label={`${route.name}, ${subtitle}, ${status}`}
+      aria-label={[route.name, description, subtitle, status].filter(Boolean).join(', ')}
       position={position}
       leading={<RouteBadge route={route} />}
       trailing={isTagInline && tag}

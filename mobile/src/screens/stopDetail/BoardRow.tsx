@@ -6,6 +6,7 @@ import { DepartureRow } from '../../components/DepartureRow/DepartureRow';
 import { IconButton } from '../../components/IconButton/IconButton';
 import type { RowPosition } from '../../components/ListRow/rowPosition';
 import type { Departure } from '../../domain/departures';
+import { findRide } from '../../domain/directTrips';
 import { formatClockTime } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import { getFireInstant } from '../../domain/reminders/leadTime';
@@ -20,24 +21,34 @@ export interface BoardRowProps {
   departure: Departure;
   now: Date;
   position: RowPosition;
+  /** The stop whose arrival time the row shows. */
+  destinationId?: string;
   onPressBell(): void;
 }
 
 /** A departure that opens its trip, with the bell for its reminder. */
-export function BoardRow({ network, onPressBell, ...rowProps }: BoardRowProps): ReactElement {
+export function BoardRow({
+  network,
+  destinationId,
+  onPressBell,
+  ...rowProps
+}: BoardRowProps): ReactElement {
   const navigation = useNavigation();
   const { use24h } = useSettings();
   const { departure, now } = rowProps;
   const reminder = findReminder(useReminders(), departure);
+  // The first or last bus of a line need not be the first or last to the destination.
+  const hint = destinationId ? undefined : getDepartureHint(network, departure, now);
   const busName = `the ${formatClockTime(departure.departsAt, use24h)} ${departure.route.name}`;
   return (
     <DepartureRow
       {...rowProps}
       stops={network.stops}
+      ride={destinationId ? findRide(network.holidays, departure, destinationId) : undefined}
       detail={
         reminder
           ? `reminder ${formatClockTime(getFireInstant(departure, reminder.leadMin), use24h)}`
-          : getDepartureHint(network, departure, now)
+          : hint
       }
       showsDay={false}
       action={

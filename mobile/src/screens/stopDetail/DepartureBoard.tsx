@@ -1,21 +1,24 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip/Chip';
-import { ChipRow } from '../../components/ChipRow/ChipRow';
+import { Button } from '../../components/Button/Button';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { toIsoDate } from '../../domain/dates';
 import type { Departure } from '../../domain/departures';
-import { formatRelativeDate } from '../../domain/format';
-import type { Stop } from '../../domain/model';
+import { listBoardingRouteNames } from '../../domain/directTrips';
+import { formatDate, formatRelativeDate } from '../../domain/format';
+import type { IsoDate, Stop } from '../../domain/model';
 import { getRoutesAtStop, type Network } from '../../domain/network';
 import { buildStopBoard } from '../../domain/stopBoard';
 import { compareByName } from '../../domain/text';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { BoardChips } from './BoardChips';
 import { listBoardItems, type BoardItem } from './boardItems';
 import { BoardRow } from './BoardRow';
+import { DestinationField } from './DestinationField';
 import { StopCard } from './StopCard';
 
 /** A busy stop has thousands of departures a week, so the list grows as it scrolls. */
@@ -25,29 +28,46 @@ export interface DepartureBoardProps {
   network: Network;
   stop: Stop;
   now: Date;
+  /** A date after today. Absent while the board follows the clock. */
+  date: IsoDate | undefined;
+  onChangeDate(date: IsoDate | undefined): void;
   onRemind(departure: Departure): void;
 }
 
-/** The stop's card, the route filter and the upcoming departures, as one list. */
+/** The stop's card, the filters and the upcoming departures, as one list. */
 export const DepartureBoard = memo(function DepartureBoardView({
   network,
   stop,
   now,
+  date,
+  onChangeDate,
   onRemind,
 }: DepartureBoardProps): ReactElement {
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [chosenRouteName, setChosenRouteName] = useState<string>();
+  const [chosenDestinationId, setChosenDestinationId] = useState<string>();
+  const today = toIsoDate(now);
 
   const routes = useMemo(
     () => getRoutesAtStop(network, stop.id).sort(compareByName),
     [network, stop.id],
   );
-  const routeNames = [...new Set(routes.map(route => route.name))];
-  // The chosen route may have been renamed or deleted since.
+  // The chosen stop or route may have been renamed, changed or deleted since.
+  const boardingNames = useMemo(
+    () => listBoardingRouteNames(network, stop.id, chosenDestinationId),
+    [network, stop.id, chosenDestinationId],
+  );
+  const destination =
+    boardingNames.size > 0 ? network.stops.get(chosenDestinationId ?? '') : undefined;
+  const destinationId = destination?.id;
+  const routeNames = [...new Set(routes.map(route => route.name))].filter(
+    name => !destination || boardingNames.has(name),
+  );
   const routeName = routeNames.find(name => name === chosenRouteName);
-  const board = buildStopBoard(network, stop.id, { now, limit, routeName });
+  const board = buildStopBoard(network, stop.id, { now, limit, routeName, destinationId, date });
+  const { nextDate } = board;
   const items = listBoardItems(board);
 
   function renderItem({ item, target }: ListRenderItemInfo<BoardItem>): ReactElement {
@@ -66,6 +86,7 @@ export const DepartureBoard = memo(function DepartureBoardView({
         departure={departure}
         now={now}
         position={position}
+        destinationId={destinationId}
         onPressBell={() => onRemind(departure)}
       />
     );
@@ -73,24 +94,35 @@ export const DepartureBoard = memo(function DepartureBoardView({
 
   const header = (
     <View style={styles.header}>
-      <StopCard stop={stop} routes={routes} stops={network.stops} />
-      {routeNames.length > 1 && (
-        <ChipRow>
-          {[undefined, ...routeNames].map(name => (
-            <Chip
-              key={name ?? ''}
-              label={name ?? 'All'}
-              aria-label={name === undefined ? 'Show all routes' : `Show only ${name}`}
-              isSelected={name === routeName}
-              onPress={() => setChosenRouteName(name)}
-            />
-          ))}
-        </ChipRow>
+      {!destination && <StopCard stop={stop} routes={routes} stops={network.stops} today={today} />}
+      {(boardingNames.size > 0 || chosenDestinationId !== undefined) && (
+        <DestinationField
+          origin={stop}
+          destination={destination}
+          onChange={setChosenDestinationId}
+        />
+      )}
+      {routes.some(route => route.schedules.length > 0) && (
+        <BoardChips
+          date={date}
+          today={today}
+          routeNames={routeNames}
+          routeName={routeName}
+          onChangeDate={onChangeDate}
+          onChangeRouteName={setChosenRouteName}
+        />
       )}
       {board.noService && (
         <NoServiceNotice
           title={board.noService.title}
           message={board.noService.nextService ?? 'Open the route to add times for this stop.'}
+        />
+      )}
+      {nextDate && (
+        <Button
+          label={`Show ${formatDate(nextDate)}`}
+          variant="outline"
+          onPress={() => onChangeDate(nextDate)}
         />
       )}
     </View>

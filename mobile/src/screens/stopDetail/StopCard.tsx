@@ -1,24 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CollapsibleText } from '../../components/CollapsibleText/CollapsibleText';
 import { Icon } from '../../components/Icon/Icon';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { RouteMap } from '../../components/RouteMap/RouteMap';
 import { fitRegion } from '../../domain/geometry';
-import type { Route, Stop } from '../../domain/model';
+import type { IsoDate, Route, Stop } from '../../domain/model';
 import { getRouteStops, type Network } from '../../domain/network';
+import { useTimetableSharing } from '../../hooks/useTimetableSharing';
 import { spacing } from '../../theme/tokens';
 import { StopRoutesRow } from './StopRoutesRow';
+
+/** Below this window height, the map shrinks to keep the first departure in view. */
+const MIN_TALL_MAP_WINDOW_HEIGHT = 700;
 
 export interface StopCardProps {
   stop: Stop;
   /** The routes that serve `stop`. */
   routes: readonly Route[];
   stops: Network['stops'];
+  today: IsoDate;
 }
 
 /** Where the stop is, its note, and the way to its routes. */
@@ -26,8 +32,11 @@ export const StopCard = memo(function StopCardView({
   stop,
   routes,
   stops,
+  today,
 }: StopCardProps): ReactElement {
   const navigation = useNavigation();
+  const { printStopPoster } = useTimetableSharing();
+  const isMapTall = useWindowDimensions().height >= MIN_TALL_MAP_WINDOW_HEIGHT;
   const features = useMemo(
     () => ({
       region: fitRegion([stop]),
@@ -44,8 +53,17 @@ export const StopCard = memo(function StopCardView({
   return (
     <ListGroup>
       <View>
-        <RouteMap {...features} isInteractive={false} style={styles.map} />
-        <View style={styles.editButton}>
+        <RouteMap
+          {...features}
+          isInteractive={false}
+          style={isMapTall ? styles.tallMap : styles.shortMap}
+        />
+        <View style={styles.buttons}>
+          <IconButton
+            icon={Printer}
+            aria-label="Print poster"
+            onPress={() => printStopPoster(stop.id)}
+          />
           <IconButton
             icon={Pencil}
             aria-label="Edit stop"
@@ -61,14 +79,21 @@ export const StopCard = memo(function StopCardView({
           </View>
         </View>
       ) : null}
-      {routes.length > 0 && <StopRoutesRow routes={routes} stops={stops} />}
+      {routes.length > 0 && <StopRoutesRow routes={routes} stops={stops} today={today} />}
     </ListGroup>
   );
 });
 
 const styles = StyleSheet.create({
-  map: { height: 132 },
-  editButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  tallMap: { height: 132 },
+  shortMap: { height: 84 },
+  buttons: {
+    position: 'absolute',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    right: spacing.sm,
+    bottom: spacing.sm,
+  },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,9 +10,9 @@ const festival = buildRoute({
   weekend: ['11:00 11:15'],
 });
 
-function renderStop(stopId = STOP_B.id) {
+function renderStop(stopId = STOP_B.id, date = undefined) {
   const network = buildNetwork({ routes: [campus, festival] });
-  return renderScreen('StopDetail', { stopId }, seedNetwork(network));
+  return renderScreen('StopDetail', { stopId, date }, seedNetwork(network));
 }
 
 test('the last time of a trip is labelled as an arrival', async () => {
@@ -54,4 +54,40 @@ test('an unknown id shows the deleted state', async () => {
   await renderStop('unknown');
 
   expect(screen.getByRole('heading', { name: 'This stop is no longer here' })).toBeOnTheScreen();
+});
+
+test('"Where to?" keeps only the trips to the destination, until it is cleared', async () => {
+  await renderStop();
+  await pressButton('Where to?');
+
+  await pressButton('C, 15 min, Festival');
+  expect(screen.getAllByText('Arrive 11:15')).toHaveLength(2);
+  expect(screen.queryByText('Arrives · 08:12')).toBeNull();
+
+  await pressButton('Clear destination');
+  expect(screen.getByText('Arrives · 08:12')).toBeOnTheScreen();
+});
+
+test('a terminus does not offer "Where to?"', async () => {
+  await renderStop(STOP_C.id);
+
+  expect(screen.queryByRole('button', { name: 'Where to?' })).toBeNull();
+});
+
+test('a date without service leads to the next service date', async () => {
+  await renderStop(STOP_A.id, '2027-01-23');
+  expect(screen.getByText('No service on Sat 23 Jan')).toBeOnTheScreen();
+
+  await pressButton('Show Mon 25 Jan');
+
+  expect(screen.getByRole('button', { name: /Mon 25 Jan at 08:00/ })).toBeOnTheScreen();
+});
+
+test('"Print poster" shares the poster of this stop', async () => {
+  const { services } = await renderStop();
+  const shareFiles = jest.spyOn(services.files, 'shareFiles');
+
+  await pressButton('Print poster');
+
+  expect(shareFiles.mock.calls[0][0][0].name).toBe('B 2027-01-12 poster.html');
 });

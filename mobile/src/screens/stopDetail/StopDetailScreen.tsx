@@ -3,10 +3,11 @@ import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/Delete
 import { FavoriteButton } from '../../components/FavoriteButton/FavoriteButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { toIsoDate } from '../../domain/dates';
 import type { Departure } from '../../domain/departures';
 import { formatCount, joinDetails } from '../../domain/format';
 import { getRoutesAtStop } from '../../domain/network';
-import { resolveToday } from '../../domain/serviceDays';
+import { resolveServiceDay } from '../../domain/serviceDays';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
@@ -22,17 +23,20 @@ export function StopDetailScreen({
   const now = useFocusedValue(useNow());
   const setFavorite = useSetFavorite();
   const [reminderDeparture, setReminderDeparture] = useState<Departure>();
+  const [chosenDate, setChosenDate] = useState(params.date);
   const stop = network.stops.get(params.stopId);
   if (!stop) {
     return <DeletedRecordScreen kind="stop" />;
   }
 
+  const today = toIsoDate(now);
+  const date = chosenDate && chosenDate > today ? chosenDate : undefined;
   const header = (
     <ScreenHeader
       title={stop.name}
       subtitle={joinDetails(
         formatCount(getRoutesAtStop(network, stop.id).length, 'route'),
-        `${resolveToday(now, network.holidays).dayType} service`,
+        `${resolveServiceDay(date ?? today, network.holidays).dayType} service`,
       )}
       leading="back"
       actions={
@@ -52,6 +56,8 @@ export function StopDetailScreen({
         network={network}
         stop={stop}
         now={now}
+        date={date}
+        onChangeDate={setChosenDate}
         onRemind={setReminderDeparture}
       />
       {reminderDeparture && (

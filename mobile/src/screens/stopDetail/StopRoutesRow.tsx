@@ -8,17 +8,19 @@ import { getRowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { formatCount, formatDirection, joinDetails } from '../../domain/format';
-import type { Route } from '../../domain/model';
+import type { IsoDate, Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
+import { describeServiceRanges } from '../../domain/serviceRanges';
 import { spacing } from '../../theme/tokens';
 
 export interface StopRoutesRowProps {
   routes: readonly Route[];
   stops: Network['stops'];
+  today: IsoDate;
 }
 
 /** Opens the stop's only route, or a sheet with all of them. */
-export function StopRoutesRow({ routes, stops }: StopRoutesRowProps): ReactElement {
+export function StopRoutesRow({ routes, stops, today }: StopRoutesRowProps): ReactElement {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const onlyRoute = routes.length === 1 ? routes[0] : undefined;
@@ -32,6 +34,7 @@ export function StopRoutesRow({ routes, stops }: StopRoutesRowProps): ReactEleme
     return (
       <ListRow
         title={onlyRoute.name}
+        description={describeServiceRanges(onlyRoute, today)}
         leading={<RouteBadge route={onlyRoute} />}
         hasChevron
         onPress={() => openRoute(onlyRoute)}
@@ -53,6 +56,7 @@ export function StopRoutesRow({ routes, stops }: StopRoutesRowProps): ReactEleme
               <ListRow
                 key={route.id}
                 title={route.name}
+                description={describeServiceRanges(route, today)}
                 subtitle={joinDetails(
                   formatDirection(stops, route),
                   formatCount(route.stopIds.length, 'stop'),
