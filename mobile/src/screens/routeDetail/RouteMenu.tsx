@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton/IconButton';
-import { OptionSheet, type SheetOption } from '../../components/OptionSheet/OptionSheet';
+import type { ReactElement } from 'react';
+import { MenuButton, type MenuAction } from '../../components/MenuButton/MenuButton';
 import { toIsoDate } from '../../domain/dates';
 import { MIN_SCHEDULED_STOP_COUNT } from '../../domain/limits';
 import type { Route } from '../../domain/model';
@@ -34,7 +32,6 @@ export function RouteMenu({ route }: RouteMenuProps): ReactElement {
   const runSaveAction = useSaveAction();
   const deleteRoute = useDeleteRoute();
   const { printRoute } = useTimetableSharing();
-  const [isOpen, setIsOpen] = useState(false);
   const routeId = route.id;
   const hasTrips = route.schedules.length > 0;
   const hasEnoughStops = route.stopIds.length >= MIN_SCHEDULED_STOP_COUNT;
@@ -50,7 +47,7 @@ export function RouteMenu({ route }: RouteMenuProps): ReactElement {
     );
   }
 
-  const options: SheetOption<() => void>[] = [
+  const menuActions: MenuAction[] = [
     {
       label: 'Service dates',
       description: describeServiceRanges(route, toIsoDate(clock.getNow())) ?? ALL_YEAR_LABEL,
@@ -80,17 +77,5 @@ export function RouteMenu({ route }: RouteMenuProps): ReactElement {
     },
   ];
 
-  return (
-    <>
-      <IconButton icon={Ellipsis} aria-label="More actions" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <OptionSheet
-          title={route.name}
-          options={options}
-          onSelect={runAction => runAction()}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  return <MenuButton aria-label="More actions" title={route.name} actions={menuActions} />;
 }

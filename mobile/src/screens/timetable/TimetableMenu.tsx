@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Printer from 'lucide-react-native/icons/printer';
-import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton/IconButton';
-import { OptionSheet, type SheetOption } from '../../components/OptionSheet/OptionSheet';
+import type { ReactElement } from 'react';
+import { MenuButton, type MenuAction } from '../../components/MenuButton/MenuButton';
 import type { DayType, Route } from '../../domain/model';
 import { getSchedule } from '../../domain/trips';
 import { useTimetableSharing } from '../../hooks/useTimetableSharing';
@@ -20,11 +18,10 @@ export interface TimetableMenuProps {
 export function TimetableMenu({ route, dayType }: TimetableMenuProps): ReactElement {
   const navigation = useNavigation();
   const { printRoute, exportScheduleCsv } = useTimetableSharing();
-  const [isOpen, setIsOpen] = useState(false);
   const routeId = route.id;
   const hasSchedule = getSchedule(route, dayType) !== undefined;
 
-  const options: SheetOption<() => void>[] = [
+  const menuActions: MenuAction[] = [
     {
       label: `${hasSchedule ? 'Edit' : 'Add'} ${dayType} schedule`,
       icon: CalendarCog,
@@ -51,17 +48,5 @@ export function TimetableMenu({ route, dayType }: TimetableMenuProps): ReactElem
     },
   ];
 
-  return (
-    <>
-      <IconButton icon={Ellipsis} aria-label="Timetable actions" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <OptionSheet
-          title={route.name}
-          options={options}
-          onSelect={runAction => runAction()}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  return <MenuButton aria-label="Timetable actions" title={route.name} actions={menuActions} />;
 }
