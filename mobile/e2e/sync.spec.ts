@@ -112,7 +112,17 @@ test('acceptance check 8: round trip through export, with sync on', async ({
   expect(await readNetwork(app)).toEqual(expectedNetwork);
 });
 
-test('the Stop Editor finds a place through the Go server', async ({ app, page, goServer }) => {
+test('with sync off, the Go server gets only the Stop Editor’s place search', async ({
+  app,
+  page,
+  goServer,
+}) => {
+  const requestedPaths = new Set<string>();
+  page.on('request', request => {
+    if (request.url().startsWith(`${goServer.baseUrl}/`)) {
+      requestedPaths.add(new URL(request.url()).pathname);
+    }
+  });
   await app.open({ data: ROUTES, switches: getServerSwitches(goServer) });
   await app.openLink(`stop/${deriveId('stop', 'Gate')}`);
   await app.getButton(/^Edit( stop)?$/).tap();
@@ -126,6 +136,7 @@ test('the Stop Editor finds a place through the Go server', async ({ app, page, 
 
   await expect(page.getByLabel('Latitude')).toHaveValue(/^52\.1967/);
   await expect(page.getByLabel('Longitude')).toHaveValue(/^-1\.4982/);
+  expect([...requestedPaths]).toEqual(['/places']);
 });
 
 test('after a 401, signing in to another account can replace the routes', async ({ app, page }) => {

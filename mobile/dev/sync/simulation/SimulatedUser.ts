@@ -34,6 +34,7 @@ const SHARED_FILE: ImportContent = runSteps(
 /** One person, who makes random edits on any of their devices through the app's actions. */
 export class SimulatedUser {
   private nameCount = 0;
+  private previousRouteId = '';
   /** The route version that each device's open editor started from. */
   private readonly drafts = new Map<TestDevice, RouteDraft>();
 
@@ -47,12 +48,14 @@ export class SimulatedUser {
     const { random, history } = this;
     const { actions } = device.stores;
     const { routes, stops } = device.network;
-    const route = random.pickItem(routes.values());
+    // Returning to the same route often makes concurrent edits likely.
+    const previousRoute = random.getInteger(2) === 0 ? routes.get(this.previousRouteId) : undefined;
+    const route = previousRoute ?? random.pickItem(routes.values());
+    this.previousRouteId = route?.id ?? '';
     const stop = random.pickItem(stops.values());
     const edits = {
       createRoute: () => this.createRoute(device),
       editRoute: () => route && this.saveEditedRoute(device, route),
-      editRouteAgain: () => route && this.saveEditedRoute(device, route),
       deleteRoute: () => route && actions.deleteRoute(route.id),
       deleteRouteAndUndo: () => route && actions.deleteRoute(route.id)(),
       renameStop: () => stop && actions.saveStop({ ...stop, name: this.createName() }),
@@ -62,7 +65,12 @@ export class SimulatedUser {
       restoreEntry: () => this.restoreEntry(device),
       useDraft: () => this.useDraft(device, route),
     };
-    const name = random.pickItem(Object.keys(edits)) as keyof typeof edits;
+    const name = random.pickItem([
+      ...Object.keys(edits),
+      'editRoute',
+      'editRoute',
+      'editRoute',
+    ]) as keyof typeof edits;
     const draft = this.drafts.get(device);
     const seenVersions = name === 'useDraft' && draft ? [getVersionKey(draft.route)] : undefined;
     history.recordEdit(device, edits[name], seenVersions);

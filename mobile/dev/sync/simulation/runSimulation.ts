@@ -15,7 +15,7 @@ const MAX_SKEW_MINUTES = 90;
 /** One seed in this many has a database restore, which suspends two of the invariants. */
 const RESTORE_SEED_INTERVAL = 8;
 /** Small, so that responses span several pages and pushes meet `retry`. */
-const MEMORY_PAGE_SIZE = 8;
+const MAX_PAGE_SIZE = 12;
 
 export interface SimulationResult {
   violations: string[];
@@ -184,7 +184,7 @@ class Simulation {
 /** Drives three devices through the history that `seed` selects, then checks the invariants. */
 export async function runSimulation(
   seed: number,
-  backend: Backend = createMemoryServer({ pageSize: MEMORY_PAGE_SIZE }),
+  backend: Backend = createMemoryServer({ pageSize: 1 + (Math.abs(seed) % MAX_PAGE_SIZE) }),
 ): Promise<SimulationResult> {
   const simulation = new Simulation(createRandom(seed), backend);
   const { steps, history, devices } = simulation;

@@ -53,8 +53,9 @@ export const PRIVACY_TOPICS: readonly PrivacyTopic[] = [
     icon: Cloud,
     title: 'Cloud sync',
     paragraphs: [
-      'Sync is off unless you turn it on. With sync, Timepoint’s server stores your email address, your routes, stops, timetables, holidays and favourites, an identifier for each device, and when each sign-in was last used. Reminders and settings stay on the device.',
-      'The server erases a deleted item after 30 days. Deleting your account erases your email address and everything that you synced.',
+      'Sync is off unless you turn it on. With sync, Timepoint’s server stores your email address, your routes, stops, timetables, holidays and favourites with the time of each change, a random identifier for each device, and when each sign-in was last used. Reminders and settings stay on the device.',
+      'To limit abuse, the server counts sign-in attempts for about a day, under scrambled forms of the email address and the IP address.',
+      'Deleted items sync too. The server erases them after 30 days, as it does a version that lost to another device’s change. Deleting your account erases your email address and everything that you synced. Your routes stay on your devices.',
     ],
   },
 ];

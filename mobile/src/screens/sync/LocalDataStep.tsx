@@ -64,8 +64,7 @@ export function LocalDataStep({
     >
       {failure && <Banner variant="danger" {...failure} />}
       <Text color="textSecondary" style={styles.question}>
-        This device has {contents} from <Text variant="bodyStrong">{origin}</Text>. Choose what
-        happens next.
+        This device has {contents} from <Text variant="bodyStrong">{origin}</Text>.
       </Text>
       <View role="radiogroup" style={styles.options}>
         {OPTIONS.map(({ value, title, description }) => {

@@ -59,8 +59,8 @@ export function formatLastSync(lastSyncAt: string, now: Date, use24h: boolean): 
 export function formatProgress({ stage, doneCount, totalCount }: SyncProgress): string {
   const verb = { upload: 'sending', download: 'receiving', check: 'checking' }[stage];
   return totalCount === undefined
-    ? `${verb} · ${formatCount(doneCount, 'item')} so far`
-    : `${verb} · ${formatInteger(doneCount)} of ${formatCount(totalCount, 'item')}`;
+    ? `${verb} · ${formatCount(doneCount, 'route')} so far`
+    : `${verb} · ${formatInteger(doneCount)} of ${formatCount(totalCount, 'route')}`;
 }
 
 /** Explains why a sign-in or account request failed, and what to do next. */

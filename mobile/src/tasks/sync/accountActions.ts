@@ -31,7 +31,7 @@ export interface SchedulerControls {
   expireSession(): void;
 }
 
-/** For the removal of a token that nothing reads any more. The next launch tries again. */
+/** Removes the token of an ended session. After a failure, the next launch tries again. */
 export async function removeUnusedToken(
   { tokenStorage }: SyncServices,
   { syncStore }: DataStores,

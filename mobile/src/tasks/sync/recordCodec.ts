@@ -106,12 +106,19 @@ function decodeRecord(envelope: RecordEnvelope): StoredRecord {
   return { kind, id, updatedAt, deleted, isDirty: false, syncedUpdatedAt, data } as StoredRecord;
 }
 
-/** Validates the records of consecutive pages, one record a step. */
+export function countRoutes(records: Iterable<{ kind: string }>): number {
+  return [...records].filter(({ kind }) => kind === 'route').length;
+}
+
+/** Validates the records of consecutive pages, one record a step. Progress counts only routes. */
 export function* decodeRecords(pageRecords: readonly RecordEnvelope[]): Steps<ReceivedRecords> {
   const envelopes = new Map(pageRecords.map(envelope => [getRecordKey(envelope), envelope]));
   const received: ReceivedRecords = { envelopes, records: [], conflicts: [], unreadable: [] };
-  for (const [index, envelope] of [...envelopes.values()].entries()) {
-    yield index / envelopes.size;
+  const routeCount = Math.max(countRoutes(envelopes.values()), 1);
+  let decodedRouteCount = 0;
+  for (const envelope of envelopes.values()) {
+    yield decodedRouteCount / routeCount;
+    decodedRouteCount += envelope.kind === 'route' ? 1 : 0;
     try {
       if (envelope.kind === 'conflict') {
         const loser = decodeRecord(envelopeSchema.parse(envelope.data));

@@ -8,11 +8,11 @@ import type { SyncCommit } from '../../store/syncStore';
 import { resetSyncMetadata, RETRY_CODE, type Exchange } from './mergeRecords';
 import { planCommit } from './planCommit';
 import { buildPushBatch, listPendingRecords } from './pushBatch';
-import { decodeRecords } from './recordCodec';
+import { countRoutes, decodeRecords } from './recordCodec';
 import type { SyncProgress } from './syncStatus';
 
 /** A smaller transfer ends too soon for progress to be readable. */
-const MIN_PROGRESS_RECORD_COUNT = 100;
+const MIN_PROGRESS_ROUTE_COUNT = 5;
 
 export interface SyncRun {
   api: SyncApi;
@@ -42,14 +42,14 @@ async function receivePages(
   let page = firstPage;
   let envelopes: RecordEnvelope[] = page.records;
   while (page.hasMore) {
-    run.onProgress({ stage: 'download', doneCount: envelopes.length });
+    run.onProgress({ stage: 'download', doneCount: countRoutes(envelopes) });
     page = await run.api.pullPage(page.cursor);
     envelopes = envelopes.concat(page.records);
   }
-  const totalCount = envelopes.length;
+  const totalCount = countRoutes(envelopes);
   const received = await runInSlices(decodeRecords(envelopes), fraction => {
-    if (totalCount >= MIN_PROGRESS_RECORD_COUNT) {
-      run.onProgress({ stage: 'check', doneCount: Math.floor(fraction * totalCount), totalCount });
+    if (totalCount >= MIN_PROGRESS_ROUTE_COUNT) {
+      run.onProgress({ stage: 'check', doneCount: Math.round(fraction * totalCount), totalCount });
     }
   });
   const exchange = { ...request, received, cursor: page.cursor, deviceId: run.deviceId };
@@ -61,8 +61,8 @@ async function pullChanges(run: SyncRun, since: string): Promise<void> {
   await receivePages(run, await run.api.pullPage(since), request);
 }
 
-/** Pushes one batch of `pendingRecords`, and returns how many records the server processed. */
-async function pushBatch(run: SyncRun, pendingRecords: readonly StoredRecord[]): Promise<number> {
+/** Pushes one batch of `pendingRecords`. */
+async function pushBatch(run: SyncRun, pendingRecords: readonly StoredRecord[]): Promise<void> {
   const { records, payload } = await runInSlices(buildPushBatch(pendingRecords, run.deviceId));
   const result = await run.api.pushRecords(run.stores.syncStore.getState().cursor, payload);
   const retryCount = result.rejected.filter(({ code }) => code === RETRY_CODE).length;
@@ -71,19 +71,18 @@ async function pushBatch(run: SyncRun, pendingRecords: readonly StoredRecord[]):
   }
   const request = { sentRecords: records, rejections: result.rejected, isFullPull: false };
   await receivePages(run, result, request);
-  return records.length - retryCount;
 }
 
 /** Pushes until nothing is pending, including the edits and stop repairs made meanwhile. */
 async function pushChanges(run: SyncRun): Promise<void> {
-  let doneCount = 0;
   let pendingRecords = listPendingRecords(run.stores.networkStore.records);
+  const totalCount = countRoutes(pendingRecords);
   while (pendingRecords.length > 0) {
-    const totalCount = doneCount + pendingRecords.length;
-    if (totalCount >= MIN_PROGRESS_RECORD_COUNT) {
+    if (totalCount >= MIN_PROGRESS_ROUTE_COUNT) {
+      const doneCount = Math.max(totalCount - countRoutes(pendingRecords), 0);
       run.onProgress({ stage: 'upload', doneCount, totalCount });
     }
-    doneCount += await pushBatch(run, pendingRecords);
+    await pushBatch(run, pendingRecords);
     pendingRecords = listPendingRecords(run.stores.networkStore.records);
   }
 }

@@ -13,7 +13,7 @@ export type FailureCause =
   | 'quotaExceeded'
   | 'rejected';
 
-/** The counts are of records. The size of a download is unknown until its last page. */
+/** The counts are of routes, which are nearly all of the bytes. The size of a download is unknown until its last page. */
 export interface SyncProgress {
   stage: 'upload' | 'download' | 'check';
   doneCount: number;

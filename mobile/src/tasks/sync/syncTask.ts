@@ -41,8 +41,12 @@ export function createSyncTask(services: SyncServices, stores: DataStores): Sync
 
   function expireSession(): void {
     scheduler = undefined;
-    const notices: SyncNotice[] = [...syncStore.getState().notices, { kind: 'sessionExpired' }];
-    tryCommit({ state: { session: 'expired', notices } });
+    const { session, notices } = syncStore.getState();
+    if (session === 'active') {
+      tryCommit({
+        state: { session: 'expired', notices: [...notices, { kind: 'sessionExpired' }] },
+      });
+    }
   }
 
   /** A scheduler runs exactly while sync is on and the session is active. */
