@@ -38,3 +38,25 @@ test('a failed save reverts the change', async () => {
 
   expect(store.getState().use24h).toBe(false);
 });
+
+test('a failed save keeps an entitlement that arrived during it', async () => {
+  const setItem = jest.fn().mockRejectedValueOnce(new Error('full')).mockResolvedValue(undefined);
+  const store = await openSettingsStore({ ...createMemorySettingsStorage(), setItem }, DEVICE);
+
+  await Promise.allSettled([
+    store.updateSettings({ use24h: true }),
+    store.cacheEntitlement({ entitlement: 'premium', isEntitlementExpiryExact: false }),
+  ]);
+
+  expect(store.getState()).toMatchObject({ use24h: false, entitlement: 'premium' });
+});
+
+test('an unreadable expiry counts as passed', async () => {
+  const storage = createMemorySettingsStorage(
+    new Map([['settings', '{"entitlement":"premium","entitlementExpiry":"soon"}']]),
+  );
+
+  const store = await openSettingsStore(storage, DEVICE);
+
+  expect(store.getState().entitlementExpiry).toBe('1970-01-01T00:00:00.000Z');
+});

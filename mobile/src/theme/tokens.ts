@@ -123,6 +123,7 @@ export const sizes = {
   icon: 20,
   smallIcon: 16,
   tabBar: 56,
+  adSlot: 52,
   /** The maximum width of a screen's content. */
   column: 640,
   /** The window width from which the tablet layouts apply. */

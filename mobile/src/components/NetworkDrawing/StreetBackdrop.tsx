@@ -8,7 +8,7 @@ const MINOR_STREETS =
 const MAJOR_STREETS = 'M-60 64H460M-60 252H460M88 -60V460M294 -60V460';
 const WATER = 'M338 0C312 58 340 112 366 168C388 214 398 252 400 300V0Z';
 
-/** Invented streets, a park and a shore. They are decoration, and show no real geography. */
+/** Invented streets, parks and a shore. They are decoration, and show no real geography. */
 export function StreetBackdrop(): ReactElement {
   const { land, park, water, road, highway } = useTheme().mapPalette;
   return (
@@ -16,6 +16,7 @@ export function StreetBackdrop(): ReactElement {
       <Rect width={400} height={400} fill={land} />
       <G transform="rotate(-9 200 200)">
         <Rect x={30} y={324} width={112} height={96} rx={18} fill={park} />
+        <Rect x={30} y={184} width={52} height={60} rx={10} fill={park} />
         <Path d={MINOR_STREETS} stroke={road} strokeWidth={3} fill="none" />
         <Path d={MAJOR_STREETS} stroke={highway} strokeWidth={8} fill="none" />
       </G>

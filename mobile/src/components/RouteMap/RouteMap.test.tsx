@@ -3,10 +3,13 @@ import { useImperativeHandle, type ReactElement } from 'react';
 import { createTestServices } from '../../../test/createTestServices';
 import type { MapViewComponent, MapViewProps } from '../../services/mapView';
 import { ServicesContext } from '../../services/ServicesContext';
+import { openAppStores, type AppStores } from '../../store/appStores';
+import { AppStoresContext } from '../../store/AppStoresContext';
 import type { MapPin } from './mapFeatures';
 import { RouteMap, type RouteMapProps } from './RouteMap';
 
 const showRegion = jest.fn();
+let stores: AppStores;
 
 function FakeMapView({ ref }: MapViewProps): null {
   useImperativeHandle(ref, () => ({ showRegion }));
@@ -23,12 +26,17 @@ function buildMap(
 ): ReactElement {
   return (
     <ServicesContext value={createTestServices({ MapView })}>
-      <RouteMap {...props} />
+      <AppStoresContext value={stores}>
+        <RouteMap {...props} />
+      </AppStoresContext>
     </ServicesContext>
   );
 }
 
-beforeEach(() => showRegion.mockClear());
+beforeEach(async () => {
+  showRegion.mockClear();
+  stores = await openAppStores(createTestServices());
+});
 
 test('the camera follows a pin that moves', () => {
   render(buildMap({ pins: buildPins(52) }));

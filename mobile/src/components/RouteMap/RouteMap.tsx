@@ -1,10 +1,12 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { fitRegion, type Region } from '../../domain/geometry';
+import { useMapStyle } from '../../hooks/useMapStyle';
 import type { MapHandle, MapMarker, MapViewProps } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
+import { getMapTheme } from '../../theme/mapStyles';
 import { sizes, spacing } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { MapHint } from '../MapHint/MapHint';
 import { NetworkDrawing } from '../NetworkDrawing/NetworkDrawing';
 import { StopPin } from '../StopPin/StopPin';
@@ -52,14 +54,19 @@ export function RouteMap({
   ...handlers
 }: RouteMapProps): ReactElement {
   const { MapView } = useServices();
-  const theme = useTheme();
+  const mapStyle = useMapStyle();
+  const theme = getMapTheme(mapStyle, useTheme().isDark);
   const mapRef = useRef<MapHandle>(null);
   useImperativeHandle(ref, () => ({ showRegion: next => mapRef.current?.showRegion(next) }), []);
 
   const lines = useMemo(() => toMapLines(paths, theme), [paths, theme]);
   const markers = useMemo(
-    () => [...pins.map(pin => toMarker(pin, theme.isDark, hasLargePinTargets)), ...extraMarkers],
-    [pins, extraMarkers, theme.isDark, hasLargePinTargets],
+    () =>
+      [...pins.map(pin => toMarker(pin, theme.isDark, hasLargePinTargets)), ...extraMarkers].map(
+        // A marker's shade depends on the map's land colour.
+        marker => ({ ...marker, appearanceKey: `${marker.appearanceKey},${mapStyle}` }),
+      ),
+    [pins, extraMarkers, theme.isDark, hasLargePinTargets, mapStyle],
   );
   const targetRegion = useMemo(
     () => region ?? fitRegion(listCoordinates(paths, pins)),
@@ -83,34 +90,36 @@ export function RouteMap({
 
   return (
     <View style={[styles.container, { backgroundColor: theme.mapPalette.land }, style]}>
-      {MapView ? (
-        <MapView
-          {...handlers}
-          ref={mapRef}
-          initialRegion={targetRegion}
-          lines={lines}
-          markers={markers}
-          palette={theme.mapPalette}
-          padding={padding}
-          isInteractive={isInteractive}
-        />
-      ) : (
-        <>
-          <NetworkDrawing
-            paths={paths}
-            pins={pins}
-            region={targetRegion}
-            padding={drawingPadding}
+      <ThemeContext value={theme}>
+        {MapView ? (
+          <MapView
+            {...handlers}
+            ref={mapRef}
+            initialRegion={targetRegion}
+            lines={lines}
+            markers={markers}
+            palette={theme.mapPalette}
+            padding={padding}
+            isInteractive={isInteractive}
           />
-          <MapHint
-            label="Street map unavailable"
-            style={[
-              styles.notice,
-              { top: padding.top + spacing.sm, right: padding.right + spacing.sm },
-            ]}
-          />
-        </>
-      )}
+        ) : (
+          <>
+            <NetworkDrawing
+              paths={paths}
+              pins={pins}
+              region={targetRegion}
+              padding={drawingPadding}
+            />
+            <MapHint
+              label="Street map unavailable"
+              style={[
+                styles.notice,
+                { top: padding.top + spacing.sm, right: padding.right + spacing.sm },
+              ]}
+            />
+          </>
+        )}
+      </ThemeContext>
     </View>
   );
 }

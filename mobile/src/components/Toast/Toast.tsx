@@ -10,13 +10,15 @@ import { Text } from '../Text/Text';
 import type { ToastOptions } from './ToastContext';
 
 export interface ToastProps extends ToastOptions {
+  /** Leaves room for the ad slot. */
+  isRaised: boolean;
   onClose(): void;
 }
 
 /** The view behind `useToast`. It floats above the tab bar, or a footer with one row. */
-export function Toast({ message, action, onClose }: ToastProps): ReactElement {
+export function Toast({ message, action, isRaised, onClose }: ToastProps): ReactElement {
   const { colors, shadows } = useTheme();
-  const bottom = useTabBarOffset() + sizes.tabBar + spacing.xl;
+  const bottom = useTabBarOffset() + sizes.tabBar + spacing.xl + (isRaised ? sizes.adSlot : 0);
   const progress = useSharedValue(0);
   useAnnouncement(message);
 
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg + spacing.xs,
     borderRadius: radii.card + 2,
   },
-  message: { flexShrink: 1, paddingVertical: 14 },
+  // A margin, because a browser draws the lines past `numberOfLines` into the padding.
+  message: { flexShrink: 1, marginVertical: 14 },
   action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
 });

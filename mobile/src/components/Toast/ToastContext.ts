@@ -8,6 +8,8 @@ export interface ToastOptions {
 export interface ToastApi {
   /** Replaces the current toast. It closes after a timeout, which is longer with an action. */
   show(options: ToastOptions): void;
+  /** Keeps toasts clear of the ad slot until the returned function is called. */
+  raiseAboveAd(): () => void;
 }
 
 export const ToastContext = createContext<ToastApi | null>(null);

@@ -5,7 +5,7 @@ const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 10_000;
 
 export interface ToastState {
-  toast: ToastOptions | null;
+  toast: (ToastOptions & { isRaised: boolean }) | null;
   toastApi: ToastApi;
   closeToast(): void;
 }
@@ -13,7 +13,18 @@ export interface ToastState {
 /** Holds the current toast, and clears it after its timeout. */
 export function useToastState(): ToastState {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const toastApi = useMemo<ToastApi>(() => ({ show: setToast }), []);
+  // A count, because one screen's ad can appear before the previous screen's has gone.
+  const [adCount, setAdCount] = useState(0);
+  const toastApi = useMemo<ToastApi>(
+    () => ({
+      show: setToast,
+      raiseAboveAd() {
+        setAdCount(count => count + 1);
+        return () => setAdCount(count => count - 1);
+      },
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -24,5 +35,9 @@ export function useToastState(): ToastState {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return { toast, toastApi, closeToast: () => setToast(null) };
+  return {
+    toast: toast && { ...toast, isRaised: adCount > 0 },
+    toastApi,
+    closeToast: () => setToast(null),
+  };
 }

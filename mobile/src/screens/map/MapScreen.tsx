@@ -1,3 +1,4 @@
+import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -9,9 +10,12 @@ import { selectMapContent } from '../../domain/mapContent';
 import type { Coordinate, Stop } from '../../domain/model';
 import { getRouteStops } from '../../domain/network';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useLocateUser } from '../../hooks/useLocateUser';
+import { useNetwork } from '../../hooks/useNetwork';
 import type { TabScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
+import { MapStyleSheet } from '../premium/MapStyleSheet';
 import { DrawerBehavior } from './DrawerBehavior';
 import { DrawerContent } from './DrawerContent';
 import { PEEK_HEIGHT } from './DrawerHeader';
@@ -20,12 +24,11 @@ import { MapControls } from './MapControls';
 import { describeStop } from './MapRows';
 import { NetworkMap } from './NetworkMap';
 import { SearchResults } from './SearchResults';
-import { useFocusedNetwork } from './useFocusedNetwork';
 import { useMapCamera } from './useMapCamera';
 import { useVisibleFeatures } from './useVisibleFeatures';
 
 export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
-  const network = useFocusedNetwork();
+  const network = useFocusedValue(useNetwork());
   const hasMap = useServices().MapView !== null;
   const { isLocating, locateUser } = useLocateUser();
   const [query, setQuery] = useState('');
@@ -34,6 +37,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
   const [selectedId, setSelectedId] = useState('');
   const [userCoordinate, setUserCoordinate] = useState<Coordinate>();
   const [listedStops, setListedStops] = useState<readonly Stop[]>();
+  const [isMapStyleOpen, setIsMapStyleOpen] = useState(false);
 
   const content = useMemo(
     () => selectMapContent(network, isFavoritesOnly),
@@ -130,16 +134,23 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
           />
         }
         cornerControls={
-          hasMap && (
+          <>
             <IconButton
-              icon={LocateFixed}
-              aria-label="Centre on me"
-              isDisabled={isLocating}
-              onPress={() => {
-                void centerOnUser();
-              }}
+              icon={Layers}
+              aria-label="Map style"
+              onPress={() => setIsMapStyleOpen(true)}
             />
-          )
+            {hasMap && (
+              <IconButton
+                icon={LocateFixed}
+                aria-label="Centre on me"
+                isDisabled={isLocating}
+                onPress={() => {
+                  void centerOnUser();
+                }}
+              />
+            )}
+          </>
         }
       >
         {!isSearching && (
@@ -158,6 +169,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
         <DrawerBehavior selectedId={selection?.id} />
       </MapDrawer>
       {isSearching && <SearchResults network={network} query={query} actions={actions} />}
+      {isMapStyleOpen && <MapStyleSheet onClose={() => setIsMapStyleOpen(false)} />}
       {listedStops && (
         <OptionSheet
           title="Which stop?"

@@ -1,85 +1,77 @@
-import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import Palette from 'lucide-react-native/icons/palette';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
 import { Pressable } from '../../components/Pressable/Pressable';
-import { FREE_ROUTE_COLORS, type RouteColor } from '../../domain/routeColors';
-import { getLineColor, getTextColorOn } from '../../theme/contrast';
+import { listColorOptions } from '../../domain/routeThemes';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { ColorSwatch, SWATCH_SIZE } from '../premium/ColorSwatch';
+import { ThemeColorSheet } from '../premium/ThemeColorSheet';
 
 export interface ColorPickerProps {
   color: string;
   onChange(color: string): void;
 }
 
-function isSameColor(first: string, second: string): boolean {
-  return first.toLowerCase() === second.toLowerCase();
-}
-
-/** Returns the palette, after `initialColor` if the palette lacks it. */
-function listColors(initialColor: string): readonly RouteColor[] {
-  return FREE_ROUTE_COLORS.some(({ hex }) => isSameColor(hex, initialColor))
-    ? FREE_ROUTE_COLORS
-    : [{ name: 'Original colour', hex: initialColor }, ...FREE_ROUTE_COLORS];
-}
-
 export function ColorPicker({ color, onChange }: ColorPickerProps): ReactElement {
-  const theme = useTheme();
-  const [options] = useState(() => listColors(color));
+  const { colors } = useTheme();
+  const isPremium = useIsPremium();
+  const [initialColor] = useState(color);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Colour"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.options}
-    >
-      {options.map(({ name, hex }) => {
-        const isSelected = isSameColor(hex, color);
-        return (
-          <Pressable
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Colour"
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.options}
+      >
+        {listColorOptions(color, initialColor, isPremium).map(({ name, hex }) => (
+          <ColorSwatch
             key={hex}
-            role="radio"
             aria-label={name}
-            aria-checked={isSelected}
+            color={hex}
+            isSelected={hex.toLowerCase() === color.toLowerCase()}
             onPress={() => onChange(hex)}
-            style={[styles.option, isSelected && { borderColor: getLineColor(hex, theme) }]}
-          >
-            <View
-              style={[styles.swatch, { backgroundColor: hex, borderColor: theme.colors.border }]}
-            >
-              {isSelected && <Icon icon={Check} customColor={getTextColorOn(hex)} size={18} />}
-            </View>
-          </Pressable>
-        );
-      })}
-    </ScrollView>
+          />
+        ))}
+      </ScrollView>
+      <Pressable
+        aria-label={isPremium ? 'More colours' : 'More colours, needs Premium'}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.moreTarget}
+      >
+        <View style={[styles.moreDisc, { backgroundColor: colors.accentSurface }]}>
+          <Icon icon={isPremium ? Palette : Lock} color="accentText" size={sizes.smallIcon} />
+        </View>
+      </Pressable>
+      {isSheetOpen && (
+        <ThemeColorSheet
+          selectedColor={color}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Extends to the edges of the card, so that a cropped swatch shows that the strip scrolls.
-  strip: { marginHorizontal: -spacing.lg },
-  options: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.md },
-  option: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+  // Extends into the card's padding, so that eight targets fit on a 390-point screen.
+  row: { flexDirection: 'row', marginHorizontal: 3 - spacing.lg },
+  options: { flexGrow: 1, justifyContent: 'space-around' },
+  moreTarget: { padding: (sizes.touchTarget - SWATCH_SIZE) / 2 },
+  moreDisc: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: radii.pill,
-  },
-  swatch: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
     borderRadius: radii.pill,
   },
 });

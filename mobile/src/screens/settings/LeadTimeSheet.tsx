@@ -1,15 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
-import { Chip } from '../../components/Chip/Chip';
-import { ChipRow } from '../../components/ChipRow/ChipRow';
-import { ListRow } from '../../components/ListRow/ListRow';
+import { LeadTimeField } from '../../components/LeadTimeField/LeadTimeField';
 import { Sheet } from '../../components/Sheet/Sheet';
-import { Stepper } from '../../components/Stepper/Stepper';
-import { MAX_LEAD_MINUTES } from '../../domain/limits';
-import { spacing } from '../../theme/tokens';
-
-const PRESET_MINUTES = [5, 10, 15, 20, 30, 60];
 
 interface LeadTimeFormProps {
   initialMinutes: number;
@@ -32,37 +24,8 @@ function LeadTimeForm({ initialMinutes, onSave }: LeadTimeFormProps): ReactEleme
   const [minutes, setMinutes] = useState(initialMinutes);
   return (
     <>
-      <View>
-        <ChipRow>
-          {PRESET_MINUTES.map(preset => (
-            <Chip
-              key={preset}
-              label={`${preset} min`}
-              isSelected={preset === minutes}
-              onPress={() => setMinutes(preset)}
-            />
-          ))}
-        </ChipRow>
-        <ListRow
-          title="Minutes before"
-          subtitle={`1 to ${MAX_LEAD_MINUTES}`}
-          style={styles.row}
-          control={
-            <Stepper
-              aria-label="Lead time in minutes"
-              min={1}
-              max={MAX_LEAD_MINUTES}
-              value={minutes}
-              onChange={setMinutes}
-            />
-          }
-        />
-      </View>
+      <LeadTimeField value={minutes} onChange={setMinutes} />
       <Button label="Save" onPress={() => onSave(minutes)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.md },
-});
