@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import List from 'lucide-react-native/icons/list';
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { Chip } from '../../components/Chip/Chip';
@@ -71,6 +71,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
   const toast = useToast();
+  const [baseUpdatedAt] = useState(route.updatedAt);
   const editor = useScheduleEditor(route, initialDayType);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(editor.hasChanges);
   const { Fields, AboveOffsets, offsetsTitle, BelowOffsets } = MODE_VIEWS[editor.mode];
@@ -79,7 +80,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
 
   function saveSchedules(): void {
     void runSaveAction(
-      () => actions.saveRoute(editor.savePlan.route),
+      () => actions.saveRoute(editor.savePlan.route, [], baseUpdatedAt),
       () => {
         toast.show({ message: 'Schedule changes saved' });
         leaveWithoutPrompt();

@@ -9,6 +9,7 @@ const LISTED_ROUTE = buildRoute({ weekday: ['07:00 07:10', '08:00 08:10'] });
 
 interface OpenEditor {
   actions: Actions;
+  getDeletedEntries(): readonly unknown[];
   getSavedTrips(dayType?: DayType): readonly Trip[];
 }
 
@@ -20,6 +21,7 @@ async function openEditor(route: Route): Promise<OpenEditor> {
   );
   return {
     actions: stores.actions,
+    getDeletedEntries: () => stores.deletedRoutesStore.getState().entries,
     getSavedTrips: (dayType = 'weekday') =>
       getTrips(stores.networkStore.getState().network.routes.get(route.id), dayType),
   };
@@ -218,6 +220,17 @@ test('a draft cannot be saved after the stops have changed', async () => {
 
   expect(screen.getByRole('button', { name: 'Start again' })).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+test('Apply puts a version that arrived meanwhile in Recently deleted', async () => {
+  const { actions, getDeletedEntries } = await openEditor(buildRoute({ id: LISTED_ROUTE.id }));
+  typeInterval('20');
+  await act(async () => actions.saveRoute(LISTED_ROUTE));
+  const previousEntryCount = getDeletedEntries().length;
+
+  await pressButton('Apply');
+
+  expect(getDeletedEntries()).toHaveLength(previousEntryCount + 1);
 });
 
 describe('Paste', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildId, buildRoute, STOP_A, STOP_B } from '../../../test/builders';
 import { pressButton, renderScreen, type RenderResult } from '../../../test/renderApp';
 
@@ -44,6 +44,19 @@ test.each([
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('Save puts a version that arrived meanwhile in Recently deleted', async () => {
+  const { stores } = await renderEditor();
+  const stop = stores.networkStore.getState().network.stops.get(STOP_A.id);
+  changeField('Stop name', 'Gate');
+  await act(async () => stores.actions.saveStop({ ...stop, name: 'Library' }));
+
+  await pressButton('Save');
+
+  expect(stores.deletedRoutesStore.getState().entries).toMatchObject([
+    { reason: 'conflict', stop: { name: 'Library' } },
+  ]);
 });
 
 test('a pasted pair fills both fields', async () => {

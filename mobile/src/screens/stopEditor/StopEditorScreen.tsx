@@ -1,5 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import type { RoutePath } from '../../components/RouteMap/mapFeatures';
 import { Screen } from '../../components/Screen/Screen';
@@ -34,6 +34,7 @@ function StoredStopEditor({ stop }: { stop: Stop }): ReactElement {
   const network = useNetwork();
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
+  const [baseUpdatedAt] = useState(stop.updatedAt);
   const form = useStopForm(stop);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(form.hasChanges);
 
@@ -52,7 +53,7 @@ function StoredStopEditor({ stop }: { stop: Stop }): ReactElement {
 
   function saveStop(fields: StopFields): void {
     void runSaveAction(
-      () => form.hasChanges && actions.saveStop({ ...stop, ...fields }),
+      () => form.hasChanges && actions.saveStop({ ...stop, ...fields, updatedAt: baseUpdatedAt }),
       () => leaveWithoutPrompt(),
     );
   }
