@@ -1,5 +1,6 @@
 import { copyFile, moveFile, readFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
+import { MAX_FILE_BYTES } from '../../domain/limits';
 import { cacheIncomingFile } from './incomingFile';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -25,6 +26,23 @@ test('on Android the content URI is copied without decoding', async () => {
   await cacheIncomingFile('content://documents/raw%3A7', 'routes.json');
 
   expect(copyFile).toHaveBeenCalledWith('content://documents/raw%3A7', '/cache/1/incoming');
+});
+
+test('on Android a file with a reported size above the limit is not copied', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  const file = await cacheIncomingFile('content://documents/7', 'video.bin', MAX_FILE_BYTES + 1);
+
+  expect(file.byteCount).toBe(MAX_FILE_BYTES + 1);
+  expect(copyFile).not.toHaveBeenCalled();
+});
+
+test('on Android a reported size within the limit is replaced by the measured size', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  const file = await cacheIncomingFile('content://documents/7', 'routes.json', MAX_FILE_BYTES);
+
+  expect(file.byteCount).toBe(6_000_000);
 });
 
 test('the size is known before the file is read', async () => {

@@ -12,7 +12,7 @@ jest.mock('./incomingFile', () => ({
 }));
 
 const { takeFiles, onFileQueued } = jest.mocked(NativeOpenedFiles);
-const OPENED_FILE = { uri: 'content://chat/7', name: 'routes.json' };
+const OPENED_FILE = { uri: 'content://chat/7', name: 'routes.json', size: 2 };
 
 function waitForOpenedFile(): Promise<IncomingFile> {
   return new Promise(resolve => subscribeToOpenedFiles(resolve));
@@ -24,7 +24,7 @@ test('the file that launched the app is reported on subscription', async () => {
   takeFiles.mockResolvedValueOnce([OPENED_FILE]);
 
   expect(await waitForOpenedFile()).toEqual({ name: 'routes.json' });
-  expect(cacheIncomingFile).toHaveBeenCalledWith('content://chat/7', 'routes.json');
+  expect(cacheIncomingFile).toHaveBeenCalledWith('content://chat/7', 'routes.json', 2);
 });
 
 test('a file that is opened while the app runs is reported', async () => {

@@ -7,8 +7,8 @@ export function subscribeToOpenedFiles(
   listener: (file: Promise<IncomingFile>) => void,
 ): Unsubscribe {
   async function reportQueuedFiles(): Promise<void> {
-    for (const { uri, name } of await NativeOpenedFiles.takeFiles()) {
-      listener(cacheIncomingFile(uri, name));
+    for (const { uri, name, size } of await NativeOpenedFiles.takeFiles()) {
+      listener(cacheIncomingFile(uri, name, size));
     }
   }
 

@@ -6,7 +6,7 @@ import { pickFile } from './pickFile';
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
-  pick: jest.fn(async () => [{ uri: 'content://documents/7', name: 'routes.json' }]),
+  pick: jest.fn(async () => [{ uri: 'content://documents/7', name: 'routes.json', size: 2 }]),
 }));
 jest.mock('./incomingFile', () => ({ cacheIncomingFile: jest.fn() }));
 
@@ -28,7 +28,7 @@ test.each([
 test('pickFile caches the picked document', async () => {
   await pickFile('json');
 
-  expect(cacheIncomingFile).toHaveBeenLastCalledWith('content://documents/7', 'routes.json');
+  expect(cacheIncomingFile).toHaveBeenLastCalledWith('content://documents/7', 'routes.json', 2);
 });
 
 test('pickFile resolves to null when the user cancels', async () => {

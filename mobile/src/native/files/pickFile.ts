@@ -18,7 +18,7 @@ export async function pickFile(kind: FileKind): Promise<IncomingFile | null> {
   const type = Platform.OS === 'ios' ? IOS_TYPES[kind] : ANDROID_TYPES[kind];
   try {
     const [document] = await pick({ mode: 'import', type });
-    return await cacheIncomingFile(document.uri, document.name);
+    return await cacheIncomingFile(document.uri, document.name, document.size);
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
       return null;

@@ -4,6 +4,8 @@ export type OpenedFile = {
   /** A `file://` URL of the app's own copy on iOS; a `content://` URI on Android. */
   uri: string;
   name: string | null;
+  /** In bytes. Only on Android, and only if the content provider reports it. */
+  size?: number;
 };
 
 /**
