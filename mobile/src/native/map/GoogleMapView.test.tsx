@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
-import type { MapHandle, MapMarker, MapViewProps } from '../../services/mapView';
+import type { MapHandle, MapLine, MapMarker, MapViewProps } from '../../services/mapView';
 import { GoogleMapView } from './GoogleMapView';
 
 const mockAnimateToRegion = jest.fn();
@@ -32,6 +32,13 @@ const MARKER: MapMarker = {
   accessibilityLabel: 'Market Square',
   content: <Text>1</Text>,
   appearanceKey: '1',
+};
+const LINE: MapLine = {
+  id: 'route-1',
+  coordinates: [MARKER.coordinate],
+  color: '#1f5fd6',
+  casingColor: '#ffffff',
+  width: 4,
 };
 const PROPS: MapViewProps = {
   initialRegion: REGION,
@@ -98,15 +105,19 @@ test('a map that is not interactive receives no touches', () => {
 });
 
 test('a line is drawn above its wider casing', () => {
-  const coordinates = [MARKER.coordinate];
-  const line = { id: 'route-1', coordinates, color: '#1f5fd6', casingColor: '#ffffff', width: 4 };
-
-  render(<GoogleMapView {...PROPS} lines={[line]} />);
+  render(<GoogleMapView {...PROPS} lines={[LINE]} />);
 
   expect(screen.UNSAFE_getAllByType(Polyline).map(polyline => polyline.props)).toEqual([
     { coordinates: [NATIVE_COORDINATE], strokeColor: '#ffffff', strokeWidth: 8, zIndex: 0 },
     { coordinates: [NATIVE_COORDINATE], strokeColor: '#1f5fd6', strokeWidth: 4, zIndex: 1 },
   ]);
+});
+
+test('the first marker has a higher zIndex than every line', () => {
+  render(<GoogleMapView {...PROPS} lines={[LINE]} markers={[MARKER]} />);
+
+  const lineZIndexes = screen.UNSAFE_getAllByType(Polyline).map(({ props }) => props.zIndex);
+  expect(getMarker().props.zIndex).toBeGreaterThan(Math.max(...lineZIndexes));
 });
 
 describe('a marker', () => {

@@ -20,6 +20,12 @@ import { RasterizedMarker } from './RasterizedMarker';
 
 const CAMERA_ANIMATION_MS = 300;
 
+/**
+ * Above every line's `zIndex`. React Native sorts the map's children by `zIndex`, so overlapping
+ * ranges would remove and reinsert native lines and markers whenever a marker's index changes.
+ */
+const FIRST_MARKER_Z_INDEX = 100_000;
+
 export function GoogleMapView({
   ref,
   initialRegion,
@@ -115,7 +121,7 @@ export function GoogleMapView({
           <RasterizedMarker
             key={`${marker.id}:${marker.appearanceKey}`}
             marker={marker}
-            zIndex={index}
+            zIndex={FIRST_MARKER_Z_INDEX + index}
             onPress={onMarkerPress}
           />
         ))}
