@@ -2,7 +2,7 @@ import notifee, { AndroidImportance, AndroidVisibility } from '@notifee/react-na
 
 export const CHANNEL_ID = 'reminders';
 
-/** Idempotent, and without effect on iOS. Android keeps the first sound and importance for good. */
+/** Idempotent, and without effect on iOS. On Android the sound and importance are immutable. */
 export async function createReminderChannel(): Promise<void> {
   await notifee.createChannel({
     id: CHANNEL_ID,

@@ -9,7 +9,7 @@ const HAS_REQUESTED_KEY = 'hasRequestedNotificationPermission';
 
 type Restriction = 'notRequested' | 'notifications' | 'channel' | 'exactAlarms';
 
-/** Returns the first thing that prevents a reminder from arriving on time. */
+/** Returns the first restriction that prevents a reminder from arriving on time. */
 async function findRestriction(): Promise<Restriction | undefined> {
   const { authorizationStatus, android } = await notifee.getNotificationSettings();
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
