@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { createControls } from './controls';
 import { mountPanel } from './panel/Panel';
 import { PhoneScreen } from './PhoneScreen';
+import { installFontScale } from './standIns/fontScale';
 import { startNotificationDelivery } from './standIns/notifier';
 import { openBrowserStorage } from './standIns/storage';
 import { subscribeToSwitches } from './switches';
@@ -14,6 +15,7 @@ async function startPreview(rootElement: HTMLElement): Promise<void> {
     ...[...document.fonts].map(font => font.load()),
   ]);
   const controls = createControls({ records, settings });
+  installFontScale();
   createRoot(rootElement).render(<PhoneScreen />);
   mountPanel(controls);
   startNotificationDelivery();

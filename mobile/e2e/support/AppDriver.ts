@@ -190,8 +190,9 @@ export class AppDriver {
     await this.selectPickerOption('Minute', Number(time.slice(3)));
   }
 
+  /** A sheet that is still closing is visible but `aria-hidden`, so the role query skips it. */
   private getPicker(): Locator {
-    return this.page.getByTestId('date-time-picker').filter({ visible: true });
+    return this.page.getByRole('dialog').getByTestId('date-time-picker');
   }
 
   private async selectPickerOption(label: string, value: number): Promise<void> {

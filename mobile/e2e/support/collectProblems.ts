@@ -1,18 +1,25 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, ConsoleMessage } from '@playwright/test';
+
+const ALLOWED_WARNINGS = new Set<string>([]);
+
+function isConsoleProblem(message: ConsoleMessage): boolean {
+  const isWarning = message.type() === 'warning' && !ALLOWED_WARNINGS.has(message.text());
+  return isWarning || message.type() === 'error';
+}
 
 function isExternalUrl(url: URL): boolean {
   return url.protocol.startsWith('http') && url.hostname !== 'localhost';
 }
 
 /**
- * Returns a list that receives each console error, uncaught error and external request of
- * `context`. External requests are blocked before they leave the browser.
+ * Returns a list that receives each console error or warning, uncaught error and external request
+ * of `context`. External requests are blocked before they leave the browser.
  */
 export async function collectProblems(context: BrowserContext): Promise<string[]> {
   const problems: string[] = [];
   context.on('console', message => {
-    if (message.type() === 'error') {
-      problems.push(`Console error: ${message.text()}`);
+    if (isConsoleProblem(message)) {
+      problems.push(`Console ${message.type()}: ${message.text()}`);
     }
   });
   context.on('weberror', webError => {

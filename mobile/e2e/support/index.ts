@@ -3,7 +3,7 @@ import { SERVER_START_TIMEOUT_MS, startGoServer, type GoServer } from '../../dev
 import { AppDriver } from './AppDriver';
 import { collectProblems } from './collectProblems';
 
-const PROBLEMS_MESSAGE = 'The page must report no error and contact only localhost';
+const PROBLEMS_MESSAGE = 'The page must report no error or warning, and contact only localhost';
 
 interface TestFixtures {
   app: AppDriver;

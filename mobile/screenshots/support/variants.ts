@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+import type {} from '../../dev/standIns/fontScale';
+
+export interface Layout {
+  name: string;
+  width: number;
+  height: number;
+  fontScale: number;
+}
+
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
+export const DEFAULT_LAYOUT: Layout = { name: '390', width: 390, height: 844, fontScale: 1 };
+export const LAYOUTS: readonly Layout[] = [
+  DEFAULT_LAYOUT,
+  { name: '320', width: 320, height: 640, fontScale: 1 },
+  { name: 'large-text', width: 390, height: 844, fontScale: 2 },
+  { name: 'tablet', width: 820, height: 1180, fontScale: 1 },
+];
+
+const IDLE_FRAME_COUNT = 10;
+const IDLE_TIMEOUT_MS = 3_000;
+
+/** Resolves once the DOM stops changing, or after `IDLE_TIMEOUT_MS` for an endless animation. */
+export async function waitUntilIdle(page: Page): Promise<void> {
+  await page.evaluate(
+    async ({ frameCount, timeoutMs }) => {
+      const deadline = performance.now() + timeoutMs;
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => (idleFrameCount = 0));
+      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      while (idleFrameCount++ < frameCount && performance.now() < deadline) {
+        await new Promise(requestAnimationFrame);
+      }
+      observer.disconnect();
+    },
+    { frameCount: IDLE_FRAME_COUNT, timeoutMs: IDLE_TIMEOUT_MS },
+  );
+}
+
+export async function applyLayout(page: Page, { width, height, fontScale }: Layout): Promise<void> {
+  await page.setViewportSize({ width, height });
+  await page.evaluate(scale => window.setFontScale(scale), fontScale);
+}
