@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"timepoint/server/api"
 	"timepoint/server/internal/testkit"
 )
 
@@ -93,4 +94,27 @@ func TestEditThatLosesToADeletionIsKept(t *testing.T) {
 	page := client.Push("", phoneEdit.WrittenBy("tablet", 20).AsTombstone())
 
 	assert.Equal(t, records{phoneEdit.AsStored()}, listLosers(t, page))
+}
+
+func TestConflictRecordHoldsTheLosersDataUnchanged(t *testing.T) {
+	_, client := startSignedIn(t)
+	client = client.WithoutContract()
+	const data = `{"name":"<Q&A> \ud83d"}`
+	client.PushText(encodeWithData(phoneEdit, data))
+
+	losers := listLosers(t, client.Push("", tabletEdit))
+
+	require.Len(t, losers, 1)
+	assert.Contains(t, string(losers[0].Data), data)
+}
+
+func TestWinnerIsRejectedWhenTheStoredLoserCannotBeCopied(t *testing.T) {
+	_, client := startSignedIn(t, limitQuota)
+	stops := newLargeStops(1, 2, 12_000)
+	client.Push("", stops...)
+
+	page := client.Push("", stops[0].WrittenBy("tablet", 20).AsTombstone())
+
+	assert.Equal(t, []api.Rejection{{Kind: "stop", ID: stops[0].ID, Code: "quota_exceeded"}}, page.Rejected)
+	assert.Equal(t, stops, client.Pull("").Records)
 }

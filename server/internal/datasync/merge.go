@@ -9,8 +9,8 @@ import (
 const (
 	// maxComparedBytes bounds the stored data that one push reads for its winners' conflict checks.
 	maxComparedBytes = 2 * maxPushBytes
-	// conflictHeadroomDivisor lets conflict records exceed the quota by a tenth, so that an edit
-	// to a full account does not discard the concurrent one.
+	// conflictHeadroomDivisor lets conflict records exceed the quota by a tenth, so that a full
+	// account still accepts concurrent edits.
 	conflictHeadroomDivisor = 10
 )
 
@@ -53,6 +53,28 @@ func (e edit) buildConflict(now time.Time) (*record, error) {
 	return &conflict, err
 }
 
+// getGrowthBytes returns the change in the account's size, without the conflict record.
+func (e edit) getGrowthBytes() int64 {
+	switch {
+	case e.stored == nil:
+		return e.pushed.SizeBytes
+	case e.isWinner():
+		return e.pushed.SizeBytes - e.stored.SizeBytes
+	default:
+		return 0
+	}
+}
+
+// fitsQuota is false also when only the conflict record does not fit. Rejecting that edit keeps both
+// versions: the stored one here, and the pushed one on its device.
+func (e edit) fitsQuota(storedBytes, quotaBytes int64) bool {
+	growthBytes := e.getGrowthBytes()
+	if growthBytes > 0 && storedBytes+growthBytes > quotaBytes {
+		return false
+	}
+	return e.conflict == nil || storedBytes+growthBytes+e.conflict.SizeBytes <= quotaBytes+quotaBytes/conflictHeadroomDivisor
+}
+
 // deferExcessEdits bounds the stored data that a push loads, and so its memory and its response.
 func deferExcessEdits(edits []edit) (accepted []edit, deferred []api.Rejection) {
 	var returnedBytes, comparedBytes int64
@@ -86,49 +108,27 @@ type mergeResult struct {
 func mergeEdits(edits []edit, storedBytes, quotaBytes int64) mergeResult {
 	result := mergeResult{storedBytes: storedBytes}
 	for _, e := range edits {
-		if e.isWinner() {
-			result.addWinner(e, quotaBytes)
+		if e.fitsQuota(result.storedBytes, quotaBytes) {
+			result.addEdit(e)
 		} else {
-			result.addLoser(e, quotaBytes)
+			result.rejected = append(result.rejected, newRejection(e.pushed.record, api.RejectionCodeQuotaExceeded))
 		}
 	}
 	return result
 }
 
-func (result *mergeResult) addWinner(e edit, quotaBytes int64) {
-	addedBytes := e.pushed.SizeBytes
-	if e.stored != nil {
-		addedBytes -= e.stored.SizeBytes
+func (result *mergeResult) addEdit(e edit) {
+	result.storedBytes += e.getGrowthBytes()
+	if e.conflict != nil {
+		result.storedBytes += e.conflict.SizeBytes
+		result.conflicts = append(result.conflicts, *e.conflict)
 	}
-	if addedBytes > 0 && result.storedBytes+addedBytes > quotaBytes {
-		result.rejected = append(result.rejected, newRejection(e.pushed.record, api.RejectionCodeQuotaExceeded))
+	if !e.isWinner() {
+		result.returned = append(result.returned, *e.stored)
 		return
 	}
-	result.storedBytes += addedBytes
 	result.winners = append(result.winners, e.pushed.record)
 	if e.pushed.hasDuplicate {
 		result.returned = append(result.returned, e.pushed.record)
 	}
-	if e.conflict != nil {
-		result.addConflict(*e.conflict, quotaBytes)
-	}
-}
-
-func (result *mergeResult) addLoser(e edit, quotaBytes int64) {
-	// A rejected record stays on its device, so the edit survives without a conflict record.
-	if e.conflict != nil && !result.addConflict(*e.conflict, quotaBytes) {
-		result.rejected = append(result.rejected, newRejection(e.pushed.record, api.RejectionCodeQuotaExceeded))
-		return
-	}
-	result.returned = append(result.returned, *e.stored)
-}
-
-// addConflict adds conflict if the account has space, and reports whether it did.
-func (result *mergeResult) addConflict(conflict record, quotaBytes int64) bool {
-	if result.storedBytes+conflict.SizeBytes > quotaBytes+quotaBytes/conflictHeadroomDivisor {
-		return false
-	}
-	result.storedBytes += conflict.SizeBytes
-	result.conflicts = append(result.conflicts, conflict)
-	return true
 }

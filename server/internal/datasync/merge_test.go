@@ -51,8 +51,8 @@ func TestFullAccountKeepsAConflictRecordWithinTheHeadroom(t *testing.T) {
 	assert.Len(t, result.conflicts, 1)
 }
 
-func TestSameSizeWinnerPassesBeyondTheHeadroom(t *testing.T) {
-	e := buildEdit(t, buildRecord("phone", 1, `{"a":1}`), buildRecord("tablet", 2, `{"a":2}`))
+func TestSameSizeWinnerWithoutAConflictPassesBeyondTheHeadroom(t *testing.T) {
+	e := buildEdit(t, buildRecord("phone", 1, `{"a":1}`), buildRecord("phone", 2, `{"a":2}`))
 
 	result := mergeEdits([]edit{e}, 11_000, 10_000)
 

@@ -34,6 +34,12 @@ func newLargeStops(firstNumber, count, sizeBytes int) records {
 	return testkit.NewStops(firstNumber, count, strings.Repeat("x", sizeBytes))
 }
 
+// encodeWithData returns the JSON of record with data verbatim, which json.Marshal would escape.
+func encodeWithData(record testkit.Record, data string) string {
+	record.Data = json.RawMessage("null")
+	return strings.Replace(string(testkit.EncodeJSON(record)), `"data":null`, `"data":`+data, 1)
+}
+
 func TestEveryKindReachesAnotherDevice(t *testing.T) {
 	server, phone := startSignedIn(t)
 	route, holiday, favorite := library, library, library
@@ -114,11 +120,9 @@ func TestDeletedRecordCanBeRestored(t *testing.T) {
 
 func TestDataComesBackUnchanged(t *testing.T) {
 	_, client := startSignedIn(t)
-	const data = `{"z":"a\u0000b \ud83d 🚌 \\ \" ' ? % $1","futureField":[12345678901234567890.10,{}],"a":null}`
-	stop := library
-	stop.Data = json.RawMessage(data)
+	const data = `{"z":"a\u0000b \ud83d 🚌 \\ \" ' ? % $1 <a&b>","futureField":[12345678901234567890.10,{}],"a":null}`
 
-	client.Push("", stop)
+	client.PushText(encodeWithData(library, data))
 
 	assert.Contains(t, string(client.WithoutContract().SendPull("").Body), data)
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"timepoint/server/api"
+	"timepoint/server/internal/httpserver"
 )
 
 const (
@@ -66,7 +67,7 @@ func (r record) hasSameContent(other record) bool {
 
 // newConflictRecord wraps loser. The id depends only on loser, so a repeated push yields the same record.
 func newConflictRecord(loser record, now time.Time) (record, error) {
-	data, err := json.Marshal(loser)
+	data, err := httpserver.EncodeJSON(loser)
 	if err != nil {
 		return record{}, err
 	}

@@ -29,6 +29,7 @@ func New(trustedProxies []netip.Prefix, log *slog.Logger) *fiber.App {
 		DisableStartupMessage: true,
 		Immutable:             true,
 		ErrorHandler:          sendError,
+		JSONEncoder:           EncodeJSON,
 		ReadTimeout:           readTimeout,
 		WriteTimeout:          writeTimeout,
 		IdleTimeout:           idleTimeout,
