@@ -9,7 +9,12 @@ import (
 	"timepoint/server/internal/apierror"
 )
 
-const maxEmailLength = 254
+const (
+	maxEmailLength = 254
+	// encodedWordPrefix starts an RFC 2047 encoded word. Some mail servers decode one in an address, and so
+	// deliver =?utf-8?q?ada?=@example.com to ada@example.com.
+	encodedWordPrefix = "=?"
+)
 
 const (
 	atomPattern  = "[A-Za-z0-9!#$%&'*+/=?^_`{|}~-]+"
@@ -25,7 +30,7 @@ var errInvalidEmail = apierror.New(http.StatusBadRequest, api.ErrorCodeInvalidEm
 // normalizeEmail trims, validates and lower-cases an address.
 func normalizeEmail(input string) (string, error) {
 	email := strings.TrimSpace(input)
-	if len(email) > maxEmailLength || !bareAddressPattern.MatchString(email) {
+	if len(email) > maxEmailLength || !bareAddressPattern.MatchString(email) || strings.Contains(email, encodedWordPrefix) {
 		return "", errInvalidEmail
 	}
 	return strings.ToLower(email), nil

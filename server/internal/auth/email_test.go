@@ -24,7 +24,7 @@ func TestNormalizeEmailRefusesAllButABareAddress(t *testing.T) {
 		"", "ada", "ada@", "@example.com", "ada@example", "ada@example.com.", "a..b@example.com",
 		"Ada <ada@example.com>", "<ada@example.com>", `"ada"@example.com`, "ada(x)@example.com", "ada@[192.0.2.1]",
 		"ada@example.com,bob@example.com", "ada@example.com\r\nBcc: bob@example.com", "ada\x00@example.com",
-		"äda@example.com", "\u212Aim@example.com", strings.Repeat("a", 243) + "@example.com",
+		"=?utf-8?q?ada?=@example.com", "äda@example.com", "\u212Aim@example.com", strings.Repeat("a", 243) + "@example.com",
 	} {
 		_, err := normalizeEmail(input)
 
