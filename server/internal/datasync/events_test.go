@@ -67,7 +67,9 @@ func TestLostListenConnectionClosesSockets(t *testing.T) {
 
 func TestEventsResumeAfterAnOutage(t *testing.T) {
 	server, client := startSignedIn(t)
+	earlierSocket := client.OpenSocket()
 	server.Database.StartOutage()
+	earlierSocket.ReadCloseCode()
 	server.Database.EndOutage()
 	var socket *testkit.Socket
 	testkit.WaitUntil(t, func() bool {

@@ -17,7 +17,11 @@ import (
 	"timepoint/server/internal/database"
 )
 
-const defaultDatabaseURL = "postgres://localhost:5432/timepoint?sslmode=disable"
+const (
+	defaultDatabaseURL = "postgres://localhost:5432/timepoint?sslmode=disable"
+	// ownBackends excludes autovacuum workers, which only a superuser may terminate.
+	ownBackends = "pg_stat_activity WHERE datname = $1 AND usename = current_user AND backend_type = 'client backend'"
+)
 
 // Database is a database that is dropped when the test ends.
 type Database struct {
@@ -30,7 +34,11 @@ type Database struct {
 func ReserveDatabase(t testing.TB) Database {
 	name := "timepoint_test_" + strings.ToLower(rand.Text())
 	db := Database{URL: getDatabaseURL(t, name), name: name, t: t}
-	t.Cleanup(func() { db.execAsAdmin("DROP DATABASE IF EXISTS " + name + " WITH (FORCE)") })
+	t.Cleanup(func() {
+		// WITH (FORCE) would need a superuser whenever an autovacuum worker is in the database.
+		db.execAsAdmin("SELECT pg_terminate_backend(pid) FROM "+ownBackends, name)
+		db.execAsAdmin("DROP DATABASE IF EXISTS " + name)
+	})
 	return db
 }
 
@@ -52,7 +60,7 @@ func (db Database) Open() *database.Database {
 // StartOutage ends the database's connections and refuses new ones.
 func (db Database) StartOutage() {
 	db.execAsAdmin("ALTER DATABASE " + db.name + " ALLOW_CONNECTIONS false")
-	db.execAsAdmin("SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1", db.name)
+	db.execAsAdmin("SELECT pg_terminate_backend(pid, 10000) FROM "+ownBackends, db.name)
 }
 
 // EndOutage allows connections again.
