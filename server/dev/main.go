@@ -1,4 +1,4 @@
-// Command dev runs the server for development: it prints sign-in codes in place of mailing them, accepts
+// Command dev runs the server for development: it prints sign-in codes instead of mailing them, accepts
 // test logins, loads sample places, and allows requests from the browser preview.
 package main
 

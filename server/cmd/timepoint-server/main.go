@@ -54,11 +54,11 @@ func runCommand(ctx context.Context, args []string, environment map[string]strin
 	case isCommand("serve", 0):
 		return serve(ctx, environment, log)
 	case isCommand("migrate", 0):
-		return useDatabase(ctx, environment, log, func(*database.Database) error { return nil })
+		return runWithDatabase(ctx, environment, log, func(*database.Database) error { return nil })
 	case isCommand("import-places", 1):
-		return useDatabase(ctx, environment, log, func(db *database.Database) error { return importPlaces(ctx, db, args[1]) })
+		return runWithDatabase(ctx, environment, log, func(db *database.Database) error { return importPlaces(ctx, db, args[1]) })
 	case isCommand("finish-restore", 0):
-		return useDatabase(ctx, environment, log, func(db *database.Database) error { return datasync.ResetAfterRestore(ctx, db.ORM) })
+		return runWithDatabase(ctx, environment, log, func(db *database.Database) error { return datasync.ResetAfterRestore(ctx, db.ORM) })
 	case isCommand("help", 0), isCommand("--help", 0), isCommand("-h", 0):
 		fmt.Print(usage)
 		return nil
@@ -76,13 +76,13 @@ func serve(ctx context.Context, environment map[string]string, log *slog.Logger)
 	if err != nil {
 		return err
 	}
-	return useDatabase(ctx, environment, log, func(db *database.Database) error {
+	return runWithDatabase(ctx, environment, log, func(db *database.Database) error {
 		return app.New(app.NewOptions(settings.Server, db, mailer, log)).ListenAndServe(ctx)
 	})
 }
 
-// useDatabase opens and migrates DATABASE_URL, and closes it after action.
-func useDatabase(ctx context.Context, environment map[string]string, log *slog.Logger, action func(*database.Database) error) error {
+// runWithDatabase opens and migrates DATABASE_URL, and closes it after action.
+func runWithDatabase(ctx context.Context, environment map[string]string, log *slog.Logger, action func(*database.Database) error) error {
 	settings, err := config.LoadDatabase(environment)
 	if err != nil {
 		return err

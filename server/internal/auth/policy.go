@@ -10,9 +10,9 @@ import (
 )
 
 const (
-	codeLifetime    = 10 * time.Minute
-	maxCodeAttempts = 5
-	sessionIdleTime = 90 * 24 * time.Hour
+	codeLifetime       = 10 * time.Minute
+	maxCodeAttempts    = 5
+	sessionIdleTimeout = 90 * 24 * time.Hour
 	// sessionTouchInterval keeps most requests from writing to their session's row.
 	sessionTouchInterval = time.Hour
 )

@@ -108,7 +108,7 @@ func (s *Service) DeleteAccountByCode(ctx context.Context, emailInput, code, cli
 // DeleteExpired deletes expired codes, rate counters and sessions.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	now := s.now()
-	return s.repository.deleteExpired(ctx, now, now.Add(-sessionIdleTime))
+	return s.repository.deleteExpired(ctx, now, now.Add(-sessionIdleTimeout))
 }
 
 func (s *Service) createCode(ctx context.Context, email string) (string, error) {

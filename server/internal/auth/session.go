@@ -41,7 +41,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 // UseSession returns the live session with sessionID, and records its use.
 func (s *Service) UseSession(ctx context.Context, sessionID string) (Session, error) {
 	now := s.now()
-	session, isFound, err := s.repository.findSession(ctx, sessionID, now.Add(-sessionIdleTime))
+	session, isFound, err := s.repository.findSession(ctx, sessionID, now.Add(-sessionIdleTimeout))
 	if err != nil {
 		return Session{}, err
 	}

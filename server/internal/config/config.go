@@ -66,25 +66,25 @@ func LoadServer(environment map[string]string) (Server, error) {
 	if err != nil {
 		return Server{}, err
 	}
-	problems := []error{validatePort("PORT", server.Port)}
+	errs := []error{validatePort("PORT", server.Port)}
 	if len(server.JWTSecret) < minSecretBytes {
-		problems = append(problems, fmt.Errorf("JWT_SECRET must have at least %d bytes", minSecretBytes))
+		errs = append(errs, fmt.Errorf("JWT_SECRET must have at least %d bytes", minSecretBytes))
 	}
 	if server.PlacesRateLimit < 1 {
-		problems = append(problems, errors.New("PLACES_RATE_LIMIT must be at least 1"))
+		errs = append(errs, errors.New("PLACES_RATE_LIMIT must be at least 1"))
 	}
-	return server, errors.Join(problems...)
+	return server, errors.Join(errs...)
 }
 
 // LoadRelease reads every production setting from environment. The error names each bad setting.
 func LoadRelease(environment map[string]string) (Release, error) {
 	server, serverErr := LoadServer(environment)
 	smtp, smtpErr := loadSMTP(environment)
-	problems := []error{serverErr, smtpErr}
+	errs := []error{serverErr, smtpErr}
 	if server.JWTSecret == publishedSecret {
-		problems = append(problems, errors.New("JWT_SECRET is the published development value; generate one with `openssl rand -base64 48`"))
+		errs = append(errs, errors.New("JWT_SECRET is the published development value; generate one with `openssl rand -base64 48`"))
 	}
-	return Release{Server: server, SMTP: smtp}, errors.Join(problems...)
+	return Release{Server: server, SMTP: smtp}, errors.Join(errs...)
 }
 
 func loadSMTP(environment map[string]string) (SMTP, error) {
@@ -92,17 +92,17 @@ func loadSMTP(environment map[string]string) (SMTP, error) {
 	if err != nil {
 		return SMTP{}, err
 	}
-	problems := []error{validatePort("SMTP_PORT", smtp.Port)}
+	errs := []error{validatePort("SMTP_PORT", smtp.Port)}
 	if _, err := mail.ParseAddress(smtp.From); err != nil {
-		problems = append(problems, fmt.Errorf("SMTP_FROM must be an email address: %w", err))
+		errs = append(errs, fmt.Errorf("SMTP_FROM must be an email address: %w", err))
 	}
 	if smtp.TLS != TLSStartTLS && smtp.TLS != TLSImplicit && smtp.TLS != TLSNone {
-		problems = append(problems, fmt.Errorf("SMTP_TLS must be starttls, tls or none, got %q", smtp.TLS))
+		errs = append(errs, fmt.Errorf("SMTP_TLS must be starttls, tls or none, got %q", smtp.TLS))
 	}
 	if (smtp.Username == "") != (smtp.Password == "") {
-		problems = append(problems, errors.New("SMTP_USERNAME and SMTP_PASSWORD must be set together"))
+		errs = append(errs, errors.New("SMTP_USERNAME and SMTP_PASSWORD must be set together"))
 	}
-	return smtp, errors.Join(problems...)
+	return smtp, errors.Join(errs...)
 }
 
 func parseSettings[T any](environment map[string]string) (T, error) {

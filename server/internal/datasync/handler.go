@@ -16,7 +16,7 @@ import (
 const (
 	maxConcurrentSyncs = 8
 	bodyBudgetBytes    = 24 << 20
-	// unbudgetedBodyBytes keeps everyday edits from waiting behind slow, large uploads.
+	// unbudgetedBodyBytes keeps small pushes from waiting behind slow, large uploads.
 	unbudgetedBodyBytes = 64 << 10
 )
 

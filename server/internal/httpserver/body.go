@@ -92,7 +92,7 @@ func refuseEncodedBody(c *fiber.Ctx) error {
 }
 
 // drainBody discards the unread part of a refused body. Otherwise a client that is still sending
-// sees a connection reset in place of the error response.
+// sees a connection reset instead of the error response.
 func drainBody(c *fiber.Ctx) error {
 	handlerErr := c.Next()
 	if stream := c.Request().BodyStream(); stream != nil {

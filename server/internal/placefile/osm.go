@@ -70,7 +70,7 @@ func (r *osmReader) collectMembers(element osm.Object) error {
 	if classifyTags(relation.Tags, osm.TypeRelation) == categoryNone {
 		return nil
 	}
-	for _, member := range sortMembers(relation) {
+	for _, member := range selectAnchorMembers(relation) {
 		if member.Type == osm.TypeNode {
 			r.anchorNodes = append(r.anchorNodes, osm.NodeID(member.Ref))
 		} else {
@@ -123,7 +123,7 @@ func (r *osmReader) emitElement(element osm.Object) error {
 }
 
 func (r *osmReader) locateRelation(relation *osm.Relation) (point, bool) {
-	for _, member := range sortMembers(relation) {
+	for _, member := range selectAnchorMembers(relation) {
 		memberAnchor := anchor{osm.NodeID(member.Ref), osm.NodeID(member.Ref)}
 		if member.Type == osm.TypeWay {
 			memberAnchor = r.memberWays[osm.WayID(member.Ref)]

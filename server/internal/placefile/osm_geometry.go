@@ -19,8 +19,8 @@ func getWayAnchor(way *osm.Way) anchor {
 	return anchor{middle, middle}
 }
 
-// sortMembers returns the nodes and ways that can locate relation, best first.
-func sortMembers(relation *osm.Relation) []osm.Member {
+// selectAnchorMembers returns the nodes and ways that can locate relation, best first.
+func selectAnchorMembers(relation *osm.Relation) []osm.Member {
 	var members []osm.Member
 	for _, roles := range [][]string{{"label"}, {"outer", "outline"}, {""}} {
 		for _, member := range relation.Members {

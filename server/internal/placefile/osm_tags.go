@@ -35,7 +35,7 @@ var (
 	alternateNameKeys = []string{"alt_name", "iata", "int_name", "loc_name", "official_name", "old_name", "short_name"}
 )
 
-// classifyTags returns categoryNone for anything unnamed, and for stops: users place their own.
+// classifyTags returns categoryNone for anything unnamed, and for stops: users create their own.
 func classifyTags(tags osm.Tags, elementType osm.Type) category {
 	switch {
 	case tags.Find("name") == "":
