@@ -1,6 +1,7 @@
 import { createApiClient, type ApiClient } from '../src/api/client';
 import { createPlaceSearch } from '../src/api/placeSearch';
 import type { PlaceSearch, Services } from '../src/services/types';
+import { AdSlot } from './standIns/AdSlot';
 import { billing } from './standIns/billing';
 import { clock } from './standIns/clock';
 import { dateTimePicker } from './standIns/dateTimePicker';
@@ -35,6 +36,7 @@ export function createPreviewServices(storage: PreviewStorage): Services {
   const baseUrl = getSwitches().apiBaseUrl ?? `${window.location.origin}/preview/api`;
   const client = createApiClient({ baseUrl, fetch: fetchWithSwitches });
   return {
+    AdSlot,
     billing,
     clock,
     connectivity,

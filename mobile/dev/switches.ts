@@ -20,6 +20,8 @@ export interface Switches extends BillingSwitches, MemoryServerSwitches {
   locationStatus: PositionResult['status'];
   /** Changing it relaunches the app, because a build's map key is constant. */
   hasMapKey: boolean;
+  /** Replaces the bundled banner with the empty fake. */
+  isAdSlotEmpty: boolean;
   failsStorageWrites: boolean;
   notificationPermission: NotificationPermission;
   /** What the user replies when the app requests an `undetermined` permission. */
@@ -39,6 +41,7 @@ const DEFAULT_SWITCHES: Switches = {
   placeSearchSource: 'server',
   locationStatus: 'found',
   hasMapKey: true,
+  isAdSlotEmpty: false,
   failsStorageWrites: false,
   notificationPermission: 'undetermined',
   notificationPromptAnswer: 'granted',

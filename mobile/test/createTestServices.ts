@@ -1,3 +1,4 @@
+import { EmptyAdSlot } from '../dev/EmptyAdSlot';
 import type { Services } from '../src/services/types';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeLifecycle } from './fakeLifecycle';
@@ -15,6 +16,7 @@ export const TEST_NOW = new Date(2027, 0, 12, 8, 6);
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   const clock = overrides.clock ?? createFakeClock(TEST_NOW);
   return {
+    AdSlot: EmptyAdSlot,
     billing: createFakeBilling(clock),
     clock,
     connectivity: { isOnline: () => true, subscribe: () => () => {} },

@@ -17,6 +17,7 @@ export function StoreSection({ controls }: { controls: PreviewControls }): React
       />
       <SwitchCheckbox name="isStoreUnavailable" label="Store unavailable" />
       <SwitchCheckbox name="renewsSubscription" label="Subscription renews" />
+      <SwitchCheckbox name="isAdSlotEmpty" label="Empty ad slot" />
       <div className="buttons">
         <button onClick={controls.approvePendingPurchase}>Approve pending</button>
         <button onClick={controls.expireSubscription}>Expire now</button>

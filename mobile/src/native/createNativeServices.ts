@@ -32,8 +32,11 @@ function readBaseUrl(): string {
   return baseUrl;
 }
 
-/** Call this once per process: the adapters keep their system subscriptions. */
-export function createNativeServices(): Services {
+/**
+ * Call this once per process: the adapters keep their system subscriptions. The entry point adds
+ * `AdSlot`, which is a component of the app and not an adapter.
+ */
+export function createNativeServices(): Omit<Services, 'AdSlot'> {
   const baseUrl = readBaseUrl();
   const client = createApiClient({ baseUrl, fetch });
   const settingsStorage = createSettingsStorage();

@@ -1,4 +1,5 @@
 import type { Coordinate, Place } from '../domain/model';
+import type { AdSlotComponent } from './adSlot';
 import type { Billing } from './billing';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Files } from './files';
@@ -58,6 +59,7 @@ export interface Device {
 
 /** Everything outside the JavaScript runtime. An entry point passes one of these to `App`. */
 export interface Services {
+  AdSlot: AdSlotComponent;
   billing: Billing;
   clock: Clock;
   connectivity: Connectivity;

@@ -10,6 +10,7 @@ import { InputError } from '../domain/InputError';
 import type { Holiday, IsoDate, Route, Stop } from '../domain/model';
 import { invertChanges, type Network, type NetworkChange } from '../domain/network';
 import { planFavorite, planRouteDeletion, planRouteSave } from '../domain/networkEdits';
+import { planRecolor, planRecolorUndo, type ColorByRouteId } from '../domain/recolor';
 import { findRouteLimitError } from '../domain/routeLimits';
 import type { Clock } from '../services/types';
 import {
@@ -43,6 +44,8 @@ export interface Actions {
   saveStop(stop: Stop): void;
   /** Swaps an entry of Recently deleted with the stop's current version. */
   restoreStop(entry: DeletedStop): void;
+  /** Its `Undo` restores only colours, so it also works after other edits. */
+  setRouteColors(colorByRouteId: ColorByRouteId): Undo;
   /** `id` is a route id or a stop id. */
   setFavorite(id: string, isFavorite: boolean): void;
   /** Saves `holidays`, and deletes the other holidays among `replacedDates`. */
@@ -161,6 +164,13 @@ export function createActions(
         deletedRoutesStore.readArchive(entryId),
         false,
       );
+    },
+
+    setRouteColors(colorByRouteId) {
+      const before = getNetwork();
+      networkStore.commitChanges(planRecolor(before, colorByRouteId));
+      return () =>
+        networkStore.commitChanges(planRecolorUndo(getNetwork(), before, colorByRouteId));
     },
 
     setFavorite(id, isFavorite) {

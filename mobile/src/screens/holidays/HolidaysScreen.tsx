@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
+import { AdDock, AdSpacer } from '../../components/AdDock/AdDock';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -105,8 +106,10 @@ export function HolidaysScreen(): ReactElement {
             maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={<Banner title="For all your routes" message={EXPLANATION} />}
             contentContainerStyle={contentStyle}
+            ListFooterComponent={AdSpacer}
           />
         )}
+        {!isEmpty && <AdDock hasFooter />}
       </Screen>
       {sheet && <HolidaySheet {...sheet} today={today} onClose={() => setSheet(null)} />}
     </>

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Star from 'lucide-react-native/icons/star';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AdDock, AdSpacer } from '../../components/AdDock/AdDock';
 import { Banner } from '../../components/Banner/Banner';
 import { DeviceProblemBanner } from '../../components/DeviceProblemBanner/DeviceProblemBanner';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
@@ -37,32 +38,36 @@ export const HomeList = memo(function HomeListView({
   const summary = buildHomeSummary(network, now);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={listHomeItems(summary)}
-      keyExtractor={item => item.key}
-      getItemType={item => item.kind}
-      renderItem={({ item }) => <HomeRow item={item} network={network} now={now} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {banner}
-          <Headline summary={summary} network={network} now={now} onRemind={onRemind} />
-          <DeviceProblemBanner />
-          <ReminderProblemBanner />
-          <AttentionBanner network={network} now={now} />
-          <MovedRemindersBanner network={network} />
-          {summary.favoriteStops.length === 0 && summary.nextDeparture && (
-            <Banner
-              icon={Star}
-              title="Add a favourite stop"
-              message="Open a route, tap your stop, then tap its star. Its next buses will show here."
-            />
-          )}
-        </View>
-      }
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={listHomeItems(summary)}
+        keyExtractor={item => item.key}
+        getItemType={item => item.kind}
+        renderItem={({ item }) => <HomeRow item={item} network={network} now={now} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        ListFooterComponent={AdSpacer}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {banner}
+            <Headline summary={summary} network={network} now={now} onRemind={onRemind} />
+            <DeviceProblemBanner />
+            <ReminderProblemBanner />
+            <AttentionBanner network={network} now={now} />
+            <MovedRemindersBanner network={network} />
+            {summary.favoriteStops.length === 0 && summary.nextDeparture && (
+              <Banner
+                icon={Star}
+                title="Add a favourite stop"
+                message="Open a route, tap your stop, then tap its star. Its next buses will show here."
+              />
+            )}
+          </View>
+        }
+      />
+      <AdDock />
+    </>
   );
 });
 

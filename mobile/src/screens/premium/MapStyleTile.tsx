@@ -14,6 +14,7 @@ import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { buildIllustrationPaths } from './illustration';
 
 const PATHS = buildIllustrationPaths([FREE_ROUTE_COLORS[0].hex]);
+const PADDING = { top: spacing.sm, right: 0, bottom: spacing.sm, left: 0 };
 
 export interface MapStyleTileProps {
   mapStyle: MapStyleId;
@@ -40,7 +41,7 @@ export function MapStyleTile({
     >
       <View style={[styles.frame, { borderColor: isSelected ? colors.accent : colors.border }]}>
         <ThemeContext value={getMapTheme(mapStyle, isDark)}>
-          <NetworkDrawing paths={PATHS} style={styles.drawing} />
+          <NetworkDrawing paths={PATHS} padding={PADDING} style={styles.drawing} />
         </ThemeContext>
       </View>
       <View style={styles.caption}>

@@ -24,5 +24,5 @@ export function PaywallHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, minHeight: 112, maxHeight: 420, borderRadius: radii.sheet },
+  hero: { flexGrow: 1, minHeight: 112, maxHeight: 520, borderRadius: radii.sheet },
 });

@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    justifyContent: 'center',
     gap: spacing.md,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,

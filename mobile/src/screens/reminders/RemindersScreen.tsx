@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AdDock, AdSpacer } from '../../components/AdDock/AdDock';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -90,6 +91,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
         renderItem={renderItem}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
+        ListFooterComponent={AdSpacer}
         ListHeaderComponent={
           <View style={styles.banners}>
             <ReminderProblemBanner />
@@ -98,6 +100,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
           </View>
         }
       />
+      <AdDock />
       {openEntry?.departure && (
         <ReminderSheet
           departure={openEntry.departure}

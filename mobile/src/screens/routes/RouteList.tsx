@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AdDock, AdSpacer } from '../../components/AdDock/AdDock';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { SearchField } from '../../components/SearchField/SearchField';
@@ -11,6 +12,7 @@ import type { Network } from '../../domain/network';
 import { compareByName, filterByName } from '../../domain/text';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { spacing } from '../../theme/tokens';
+import { useIsKeyboardVisible } from '../scheduleEditor/useIsKeyboardVisible';
 import { listRouteItems, type RouteListItem } from './routeItems';
 import { RouteRow } from './RouteRow';
 
@@ -27,6 +29,7 @@ export const RouteList = memo(function RouteListView({
   const listRef = useRef<FlashListRef<RouteListItem>>(null);
   useScrollToTop(listRef);
   const contentStyle = useListContentStyle();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [query, setQuery] = useState('');
   const [swipedRouteId, setSwipedRouteId] = useState<string | null>(null);
 
@@ -74,6 +77,7 @@ export const RouteList = memo(function RouteListView({
         keyboardDismissMode="on-drag"
         onScroll={() => setSwipedRouteId(null)}
         contentContainerStyle={contentStyle}
+        ListFooterComponent={AdSpacer}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
@@ -84,6 +88,7 @@ export const RouteList = memo(function RouteListView({
           </EmptyState>
         }
       />
+      {items.length > 0 && !isKeyboardVisible && <AdDock />}
     </>
   );
 });

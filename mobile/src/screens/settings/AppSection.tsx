@@ -4,7 +4,6 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import about from './about.gen.json';
-import { AppearanceRow } from './AppearanceRow';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
@@ -12,7 +11,6 @@ export function AppSection(): ReactElement {
   const navigation = useNavigation();
   return (
     <SettingsSection title="App">
-      <AppearanceRow />
       <SettingsRow
         icon={ShieldCheck}
         title="Privacy"

@@ -4,14 +4,20 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SyncSection } from '../sync/SyncSection';
 import { AppSection } from './AppSection';
 import { BackupSection } from './BackupSection';
+import { LookSection } from './LookSection';
+import { PremiumCard } from './PremiumCard';
+import { SubscriptionSection } from './SubscriptionSection';
 import { TimetablesSection } from './TimetablesSection';
 
 export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
+      <PremiumCard />
       <SyncSection />
       <TimetablesSection />
+      <LookSection />
       <BackupSection />
+      <SubscriptionSection />
       <AppSection />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Cloud from 'lucide-react-native/icons/cloud';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
@@ -18,7 +19,7 @@ export const PRIVACY_TOPICS: readonly PrivacyTopic[] = [
     icon: ChartNoAxesColumn,
     title: 'No tracking by us',
     paragraphs: [
-      'Timepoint has no analytics of its own and no ad network. Without cloud sync, it goes online only to load the map and to search for places.',
+      'Timepoint has no analytics of its own and no ad network. Without cloud sync, it goes online only to load the map, to search for places and to ask your app store about Premium.',
     ],
   },
   {
@@ -56,6 +57,13 @@ export const PRIVACY_TOPICS: readonly PrivacyTopic[] = [
       'Sync is off unless you turn it on. With sync, Timepoint’s server stores your email address, your routes, stops, timetables, holidays and favourites with the time of each change, a random identifier for each device, and when each sign-in was last used. Reminders and settings stay on the device.',
       'To limit abuse, the server counts sign-in attempts for about a day, under scrambled forms of the email address and the IP address.',
       'Deleted items sync too. The server erases them after 30 days, as it does a version that lost to another device’s change. Deleting your account erases your email address and everything that you synced. Your routes stay on your devices.',
+    ],
+  },
+  {
+    icon: CreditCard,
+    title: 'Premium and ads',
+    paragraphs: [
+      'Your app store takes the payment, and tells this device whether you have Premium. Timepoint never sees your card, and its server keeps no record of your subscription. The only ad is for Premium, and it is part of the app.',
     ],
   },
 ];

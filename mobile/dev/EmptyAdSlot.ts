@@ -1,0 +1,3 @@
+import type { AdSlotComponent } from '../src/services/adSlot';
+
+export const EmptyAdSlot: AdSlotComponent = () => null;

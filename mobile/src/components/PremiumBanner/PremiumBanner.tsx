@@ -1,0 +1,71 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AdSlotProps } from '../../services/adSlot';
+import { radii, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from '../Icon/Icon';
+import { Pressable } from '../Pressable/Pressable';
+import { Text } from '../Text/Text';
+
+/** Keeps two lines inside the slot's fixed height. */
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
+/** The `AdSlot` of phone builds. It is bundled, and makes no request. */
+export function PremiumBanner({ onOpenPaywall }: AdSlotProps): ReactElement {
+  const { colors, shadows } = useTheme();
+  return (
+    <Pressable
+      aria-label="Ad: Timepoint Premium. No ads, more colours"
+      onPress={() => onOpenPaywall()}
+      style={[
+        styles.banner,
+        {
+          backgroundColor: colors.accentSurface,
+          borderColor: colors.accent,
+          boxShadow: shadows.dragged,
+        },
+      ]}
+    >
+      <View style={[styles.tile, { backgroundColor: colors.inverseSurface }]}>
+        <Icon icon={Sparkles} color="inverseAccent" size={18} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="label" {...LINE_PROPS}>
+          Timepoint Premium
+        </Text>
+        <Text variant="caption" color="accentText" {...LINE_PROPS}>
+          No ads, more colours
+        </Text>
+      </View>
+      <View style={styles.trailing}>
+        <Text variant="meta" color="accentText" {...LINE_PROPS}>
+          ad
+        </Text>
+        <Icon icon={ChevronRight} color="accentText" size={16} />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.md + spacing.xs,
+  },
+  tile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+  },
+  texts: { flex: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center' },
+});
