@@ -79,7 +79,7 @@ test('the countdown ticks down to Now, then moves to the next bus', async ({ app
 
 test('Route Detail keeps the next trip in view as the day goes on', async ({ app }) => {
   await app.open({ data: SHUTTLE_FILE });
-  await app.openLink(`route/${deriveId('route', 'Shuttle')}`);
+  await app.openRoute('Shuttle');
   await expect(app.getButton('Trip at 08:09')).toBeInViewport({ ratio: 1 });
 
   await app.setClock('2027-01-12T17:00');
@@ -89,7 +89,7 @@ test('Route Detail keeps the next trip in view as the day goes on', async ({ app
 
 test('the Timetable scrolls to the next trip, and a time opens its trip', async ({ app }) => {
   await app.open({ data: SHUTTLE_FILE });
-  await app.openLink(`route/${deriveId('route', 'Shuttle')}`);
+  await app.openRoute('Shuttle');
 
   await app.getButton('Timetable').tap();
   await expect(app.getButton('Trip 13, Gate, 08:09')).toBeInViewport({ ratio: 1 });
@@ -122,7 +122,7 @@ test("Route Detail's day types and actions each fit one row at 320 points", asyn
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open({ data: SHUTTLE_FILE });
-  await app.openLink(`route/${deriveId('route', 'Shuttle')}`);
+  await app.openRoute('Shuttle');
   await app.getButton('Follow live').tap();
 
   const timetableBox = await app.getButton('Timetable').boundingBox();

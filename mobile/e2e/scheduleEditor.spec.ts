@@ -4,7 +4,7 @@ import { buildExportFile, deriveId, expect, repeatTrips, test, type AppDriver } 
 async function openEditor(app: AppDriver, trips?: RouteInput['trips']): Promise<void> {
   const route = { name: 'Shuttle', stopNames: ['Gate', 'Depot'], trips };
   await app.open({ data: buildExportFile({ routes: [route] }) });
-  await app.openLink(`route/${deriveId('route', 'Shuttle')}`);
+  await app.openRoute('Shuttle');
   await app.getButton(/weekday schedule$/).tap();
 }
 

@@ -1,4 +1,5 @@
-import { buildExportFile, deriveId, expect, test, type AppDriver } from './support';
+import { buildExportFile, expect, test, type AppDriver } from './support';
+import { deleteRoute } from './support/deleteRoute';
 
 const SHUTTLE = {
   name: 'Shuttle',
@@ -22,14 +23,6 @@ async function openTab(app: AppDriver, name: string): Promise<void> {
 async function openFromSettings(app: AppDriver, rowTitle: string): Promise<void> {
   await openTab(app, 'Settings');
   await app.getButton(new RegExp(`^${rowTitle}`)).tap();
-}
-
-async function deleteRoute(app: AppDriver, name: string): Promise<void> {
-  await app.openLink(`route/${deriveId('route', name)}`);
-  await app.getButton('More actions').tap();
-  await app.page.getByRole('dialog').getByText('Delete', { exact: true }).tap();
-  await app.getButton('Delete route').tap();
-  await expect(app.getButton('Undo')).toBeVisible();
 }
 
 /** Returns the content of each live record of `kind`, ordered by id. */

@@ -2,6 +2,7 @@ import type { Switches } from '../dev/switches';
 import type { GoServer } from '../dev/sync/goServer';
 import { createTestEmail } from '../dev/sync/testLogins';
 import { buildExportFile, deriveId, expect, test, type AppDriver } from './support';
+import { deleteRoute } from './support/deleteRoute';
 import { enterTestLogin, signIn } from './support/signIn';
 
 const ROUTES = buildExportFile({
@@ -34,19 +35,11 @@ async function readRouteNames(app: AppDriver): Promise<string[]> {
 }
 
 async function renameRoute(app: AppDriver, name: string, newName: string): Promise<void> {
-  await app.openLink(`route/${deriveId('route', name)}`);
+  await app.openRoute(name);
   await app.getButton(/^Edit( route)?$/).tap();
   await app.page.getByLabel('Route name').fill(newName);
   await app.getButton('Save').tap();
   await expect.poll(() => readRouteNames(app)).toContain(newName);
-}
-
-async function deleteRoute(app: AppDriver, name: string): Promise<void> {
-  await app.openLink(`route/${deriveId('route', name)}`);
-  await app.getButton('More actions').tap();
-  await app.page.getByRole('dialog').getByText('Delete', { exact: true }).tap();
-  await app.getButton('Delete route').tap();
-  await expect(app.getButton('Undo')).toBeVisible();
 }
 
 test('two devices end with the same routes, and keep the edit that lost', async ({

@@ -1,4 +1,4 @@
-import { buildExportFile, deriveId, expect, test, type AppDriver } from './support';
+import { buildExportFile, expect, test, type AppDriver } from './support';
 
 const DATA = buildExportFile({
   stops: [{ name: 'Gate', lat: 52.2, lng: 0.12, isFavorite: true }],
@@ -8,7 +8,7 @@ const DATA = buildExportFile({
 });
 
 async function openRouteDetail(app: AppDriver): Promise<void> {
-  await app.openLink(`route/${deriveId('route', 'Shuttle')}`);
+  await app.openRoute('Shuttle');
 }
 
 /** Changes the 08:10 from Gate in the Schedule Editor, starting on Route Detail. */

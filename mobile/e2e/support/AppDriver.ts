@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
+import { deriveId } from '../../dev/buildExportFile';
 import type {} from '../../dev/controls';
 import { buildSampleNetwork } from '../../dev/sampleNetwork';
 import type { Switches } from '../../dev/switches';
@@ -106,6 +107,11 @@ export class AppDriver {
   /** Relaunches the app as the link `timepoint://<linkPath>` does. */
   async openLink(linkPath: string): Promise<void> {
     await this.page.evaluate(target => window.previewControls.openLink(target), linkPath);
+  }
+
+  /** Relaunches the app on Route Detail of the built or sample route `routeName`. */
+  async openRoute(routeName: string): Promise<void> {
+    await this.openLink(`route/${deriveId('route', routeName)}`);
   }
 
   /** Returns the record storage's values by key, to compare before and after an action. */

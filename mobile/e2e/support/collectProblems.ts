@@ -1,6 +1,10 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
-const ALLOWED_WARNINGS = new Set<string>([]);
+/** The exact texts of warnings that a library emits only in a browser, each with its cause. */
+const ALLOWED_WARNINGS = new Set([
+  // react-native-web, because FlashList's sticky headers use the native driver, as a phone should.
+  'Animated: `useNativeDriver` is not supported because the native animated module is missing. Falling back to JS-based animation. To resolve this, add `RCTAnimation` module to this app, or remove `useNativeDriver`. Make sure to run `bundle exec pod install` first. Read more about autolinking: https://github.com/react-native-community/cli/blob/master/docs/autolinking.md',
+]);
 
 function isConsoleProblem(message: ConsoleMessage): boolean {
   const isWarning = message.type() === 'warning' && !ALLOWED_WARNINGS.has(message.text());
