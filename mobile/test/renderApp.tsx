@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { App } from '../src/App';
@@ -28,10 +29,23 @@ export interface RenderResult {
 
 const TestStack = createNativeStackNavigator();
 
+/** FlashList sets its state in the animation frame after its layout. */
+const FRAME_DELAYS_MS = [0];
+/** The tab view sets its state 32 ms after its first animation, which Jest's mock ends in 16 ms. */
+const LAUNCH_DELAYS_MS = [16, 32];
+
+/** Runs the libraries' pending timers inside `act`. Node runs timers of one delay in order. */
+async function flushTimers(delaysMs: readonly number[]): Promise<void> {
+  for (const delayMs of delaysMs) {
+    await act(() => waitForTimeout(delayMs));
+  }
+}
+
 /** Launches the whole app, as an entry point does. */
 export async function renderApp(overrides?: Partial<Services>): Promise<Services> {
   const services = createTestServices(overrides);
   await renderAsync(<App services={services} />);
+  await flushTimers(LAUNCH_DELAYS_MS);
   return services;
 }
 
@@ -65,6 +79,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await act(async () => {
     fireEvent.press(button);
   });
+  await flushTimers(FRAME_DELAYS_MS);
 }
 
 async function renderNavigator(
@@ -89,5 +104,6 @@ async function renderNavigator(
       </ServicesContext>
     </GestureHandlerRootView>,
   );
+  await flushTimers(LAUNCH_DELAYS_MS);
   return { services, stores, navigation };
 }

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DayType, IsoDate } from '../domain/model';
+import type { RouteDetails } from '../domain/routeDraft';
 
 export type TabParamList = {
   Home: undefined;
@@ -30,8 +31,8 @@ export type StackParamList = {
   Import: { openedFileId?: string; deletedRouteId?: string } | undefined;
   /** `routeIds` are the routes that start selected. */
   Export: { routeIds?: readonly string[] } | undefined;
-  /** Creates a route from a CSV or TSV timetable. */
-  TimetableImport: undefined;
+  /** Creates a route from a CSV or TSV timetable. `details` were typed in the Route Editor. */
+  TimetableImport: { details: RouteDetails } | undefined;
   RecentlyDeleted: undefined;
   Reminders: undefined;
   SignIn: undefined;

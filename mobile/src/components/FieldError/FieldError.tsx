@@ -2,9 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { sizes } from '../../theme/tokens';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { sizes, typography } from '../../theme/tokens';
 import { Icon } from '../Icon/Icon';
-import { Text } from '../Text/Text';
+import { MAX_FONT_SCALE, Text } from '../Text/Text';
 
 export interface FieldErrorProps {
   message: string;
@@ -12,10 +13,12 @@ export interface FieldErrorProps {
 
 /** An inline error. Use it directly under a `FieldRow`, whose fields then set `isInvalid`. */
 export function FieldError({ message }: FieldErrorProps): ReactElement {
+  const { fontScale } = useWindowLayout();
+  const lineHeight = typography.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   useAnnouncement(message);
   return (
     <View role="alert" style={styles.error}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={CircleAlert} color="danger" size={sizes.smallIcon} />
       </View>
       <Text variant="caption" color="danger" style={styles.message}>
@@ -27,6 +30,6 @@ export function FieldError({ message }: FieldErrorProps): ReactElement {
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: 6 },
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });

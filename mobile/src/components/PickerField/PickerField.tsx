@@ -26,7 +26,7 @@ export function PickerField({
   return (
     <Field {...fieldProps} isFocused={isOpen}>
       <Pressable
-        aria-label={`${fieldProps.label}, ${valueText ?? 'not set'}`}
+        aria-label={`${fieldProps.label}, ${valueText ?? placeholder}`}
         feedback="fade"
         onPress={() => setIsOpen(true)}
         style={[fieldInputStyle, styles.input]}

@@ -47,7 +47,8 @@ export function TextField({
         style={[
           fieldInputStyle,
           inputProps.multiline && styles.multiline,
-          inputProps.value === '' && inputProps.variant !== 'mono' && styles.empty,
+          inputProps.value === '' &&
+            (inputProps.variant === 'mono' ? styles.emptyMono : styles.empty),
         ]}
       />
     </Field>
@@ -57,5 +58,6 @@ export function TextField({
 const styles = StyleSheet.create({
   // A lighter weight tells the placeholder from typed text.
   empty: { fontFamily: fonts.regular },
+  emptyMono: { fontFamily: fonts.mono },
   multiline: { minHeight: 76, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top' },
 });

@@ -19,7 +19,7 @@ export function TimeField({
   value,
   onChange,
   defaultMinutes = 8 * 60,
-  placeholder = '--:--',
+  placeholder = 'Choose',
   ...fieldProps
 }: TimeFieldProps): ReactElement {
   const { use24h } = useSettings();

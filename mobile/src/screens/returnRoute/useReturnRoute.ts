@@ -2,12 +2,8 @@ import { useState } from 'react';
 import { createTrip } from '../../domain/generator';
 import type { DayType, Route, StopMinutes } from '../../domain/model';
 import { createReturnRoute, suggestReturnOffsets } from '../../domain/routeCopies';
-import {
-  applyRouteDetails,
-  findDetailErrors,
-  getRouteDetails,
-  type RouteDetails,
-} from '../../domain/routeDraft';
+import { areRouteDetailsValid } from '../../domain/routeDetails';
+import { applyRouteDetails, getRouteDetails, type RouteDetails } from '../../domain/routeDraft';
 import { findTripError, setTrips } from '../../domain/scheduleEdits';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useServices } from '../../services/ServicesContext';
@@ -41,7 +37,6 @@ export function useReturnRoute(outwardRoute: Route): ReturnRouteDraft {
   const offsets = suggestReturnOffsets(network.stops, outwardRoute, dayType);
   const trip = offsets && startMinutes !== null ? createTrip(startMinutes, offsets) : undefined;
   const tripError = trip && findTripError(trip)?.message;
-  const areDetailsValid = Object.values(findDetailErrors(details)).every(error => !error);
 
   return {
     route: setTrips(applyRouteDetails(baseRoute, details), dayType, trip ? [trip] : []),
@@ -51,7 +46,7 @@ export function useReturnRoute(outwardRoute: Route): ReturnRouteDraft {
     startMinutes,
     tripError,
     hasChanges: editedDetails !== undefined || startMinutes !== null,
-    isValid: areDetailsValid && !tripError && (!offsets || trip !== undefined),
+    isValid: areRouteDetailsValid(details) && !tripError && (!offsets || trip !== undefined),
     updateDetails: changes => setEditedDetails({ ...details, ...changes }),
     setDayType,
     setStartMinutes,

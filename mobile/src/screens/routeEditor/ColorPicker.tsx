@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Palette from 'lucide-react-native/icons/palette';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
 import { Pressable } from '../../components/Pressable/Pressable';
@@ -21,23 +21,36 @@ export function ColorPicker({ color, onChange }: ColorPickerProps): ReactElement
   const isPremium = useIsPremium();
   const [initialColor] = useState(color);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const options = listColorOptions(color, initialColor, isPremium);
+  const selectedIndex = options.findIndex(({ hex }) => hex.toLowerCase() === color.toLowerCase());
+
+  /** A narrow phone clips the last swatches. */
+  function revealSelection(): void {
+    if (selectedIndex > options.length / 2) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <View style={styles.row}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="radiogroup"
         aria-label="Colour"
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        onLayout={revealSelection}
         contentContainerStyle={styles.options}
       >
-        {listColorOptions(color, initialColor, isPremium).map(({ name, hex }) => (
+        {options.map(({ name, hex }, index) => (
           <ColorSwatch
             key={hex}
             aria-label={name}
             color={hex}
-            isSelected={hex.toLowerCase() === color.toLowerCase()}
+            isSelected={index === selectedIndex}
             onPress={() => onChange(hex)}
           />
         ))}

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { durations, spacing } from '../../theme/tokens';
 
 export interface EditorLayerProps {
@@ -12,25 +12,12 @@ export interface EditorLayerProps {
 
 /** Covers the Route Editor with a full-screen task that works on its draft. */
 export function EditorLayer({ onRequestClose, children }: EditorLayerProps): ReactElement {
-  const isFocused = useIsFocused();
   const progress = useSharedValue(0);
-  const requestClose = useEffectEvent(onRequestClose);
+  useAndroidBack(true, onRequestClose);
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.normal }));
   }, [progress]);
-
-  // The most recent listener runs first, so subscribing on each render would bypass an open dialog.
-  useEffect(() => {
-    if (!isFocused || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
 
   const enterStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -1,48 +1,31 @@
-import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { useMemo, type ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { getRowPosition } from '../../components/ListRow/rowPosition';
-import { SearchField } from '../../components/SearchField/SearchField';
+import type { RowPosition } from '../../components/ListRow/rowPosition';
+import { SearchableList } from '../../components/SearchableList/SearchableList';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { StopPin } from '../../components/StopPin/StopPin';
 import { formatNameList } from '../../domain/format';
 import type { Stop } from '../../domain/model';
 import { listOtherRouteNames, listReusableStops, type RouteDraft } from '../../domain/routeDraft';
-import { filterByName } from '../../domain/text';
 import { useNetwork } from '../../hooks/useNetwork';
-import { spacing } from '../../theme/tokens';
 
-interface StopPickerProps {
+export interface ExistingStopSheetProps {
   draft: RouteDraft;
   color: string;
   onSelect(stop: Stop): void;
-}
-
-export interface ExistingStopSheetProps extends StopPickerProps {
   onClose(): void;
 }
 
 export function ExistingStopSheet({
+  draft,
+  color,
+  onSelect,
   onClose,
-  ...pickerProps
 }: ExistingStopSheetProps): ReactElement {
-  return (
-    <Sheet title="Existing stops" layout="fixed" onClose={onClose}>
-      <StopPicker {...pickerProps} />
-    </Sheet>
-  );
-}
-
-function StopPicker({ draft, color, onSelect }: StopPickerProps): ReactElement {
   const network = useNetwork();
-  const [query, setQuery] = useState('');
   const stops = useMemo(() => listReusableStops(network, draft), [network, draft]);
-  const matchingStops = useMemo(() => filterByName(stops, query), [stops, query]);
 
-  function renderStop({ item: stop, index }: { item: Stop; index: number }): ReactElement {
+  function renderStop(stop: Stop, position: RowPosition): ReactElement {
     const isOnRoute = draft.route.stopIds.includes(stop.id);
     return (
       <ListRow
@@ -52,7 +35,7 @@ function StopPicker({ draft, color, onSelect }: StopPickerProps): ReactElement {
             ? 'On this route · makes a loop'
             : formatNameList(listOtherRouteNames(network, draft, stop.id), 1)
         }
-        position={getRowPosition(index, matchingStops.length)}
+        position={position}
         leading={<StopPin color={isOnRoute ? color : undefined} />}
         onPress={() => onSelect(stop)}
       />
@@ -60,28 +43,14 @@ function StopPicker({ draft, color, onSelect }: StopPickerProps): ReactElement {
   }
 
   return (
-    <>
-      <SearchField
-        variant="inset"
+    <Sheet title="Existing stops" layout="fixed" onClose={onClose}>
+      <SearchableList
+        items={stops}
         placeholder="Search stops"
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
+        emptyTitle="No stops found"
+        emptyMessage="Try another name."
+        renderRow={renderStop}
       />
-      <FlashList
-        data={matchingStops}
-        keyExtractor={stop => stop.id}
-        renderItem={renderStop}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <EmptyState icon={SearchX} title="No stops found" message="Try another name." />
-        }
-      />
-    </>
+    </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-});

@@ -11,6 +11,9 @@ import { ColorPicker } from './ColorPicker';
 
 /** Stacks the two fields on a narrow phone, where each would show only part of a name. */
 const MIN_FIELD_WIDTH = 140;
+/** Stacks them on any phone, for a text longer than `MAX_SHORT_TEXT_LENGTH`. */
+const MIN_LONG_FIELD_WIDTH = 240;
+const MAX_SHORT_TEXT_LENGTH = 16;
 
 export interface RouteDetailsCardProps {
   details: RouteDetails;
@@ -26,10 +29,14 @@ export function RouteDetailsCard({
 }: RouteDetailsCardProps): ReactElement {
   const [hasInitialDescription] = useState(details.description !== '');
   const [isDescriptionShown, setIsDescriptionShown] = useState(hasInitialDescription);
+  // Read once, so that a field does not move while the user types in it.
+  const [hasLongText] = useState(
+    Math.max(details.name.length, details.direction.length) > MAX_SHORT_TEXT_LENGTH,
+  );
   const errors = showsErrors ? findDetailErrors(details) : undefined;
   return (
     <Card>
-      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
+      <FieldRow minFieldWidth={hasLongText ? MIN_LONG_FIELD_WIDTH : MIN_FIELD_WIDTH}>
         <TextField
           label="Name"
           aria-label="Route name"

@@ -1,10 +1,9 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { RouteDraftEditor } from './useRouteDraft';
 
 export interface RouteEditorFooterProps {
@@ -14,22 +13,15 @@ export interface RouteEditorFooterProps {
   onStartFromSpreadsheet?(): void;
 }
 
-/** Stays on screen, so that its notice and its offer are seen at any scroll position. */
+/** Stays on screen, so that the offer to estimate times is seen at any scroll position. */
 export function RouteEditorFooter({
   editor,
   onAddStop,
   onStartFromSpreadsheet,
 }: RouteEditorFooterProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
   return (
     <>
-      {editor.draft.hasReassignedTimes && (
-        <Banner
-          variant="warning"
-          icon={ArrowUpDown}
-          title="Times follow the new order"
-          message="Each trip keeps its times, earliest first."
-        />
-      )}
       <ButtonRow>
         <Button label="Add stop" icon={Plus} variant="tonal" onPress={onAddStop} />
         {editor.estimableIndexes.length > 0 && (
@@ -39,7 +31,7 @@ export function RouteEditorFooter({
       {onStartFromSpreadsheet && editor.draft.visits.length === 0 && (
         <Button
           label="Start from a spreadsheet"
-          icon={FileSpreadsheet}
+          icon={isLargeText ? undefined : FileSpreadsheet}
           variant="plain"
           size="medium"
           onPress={onStartFromSpreadsheet}

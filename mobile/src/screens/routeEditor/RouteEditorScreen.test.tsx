@@ -41,6 +41,16 @@ test('saving a new route replaces the editor with Route Detail', async () => {
   expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'RouteDetail']);
 });
 
+test('"Start from a spreadsheet" keeps the typed name, without a prompt', async () => {
+  const { navigation } = await renderScreen('RouteEditor', undefined);
+  changeField('Route name', 'Shuttle');
+
+  await pressButton('Start from a spreadsheet');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('TimetableImport');
+  expect(screen.getByLabelText('Route name')).toHaveDisplayValue('Shuttle');
+});
+
 test('a name of 61 characters shows an error and disables Save', async () => {
   await renderEditor();
 
@@ -77,7 +87,7 @@ test('a colour outside the palette stays selectable', async () => {
 test('the accessibility action "Move down" reorders the stops', async () => {
   const editor = await renderEditor();
 
-  fireEvent(screen.getByRole('button', { name: 'A, stop 1 of 3' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('button', { name: /^1, A,/ }), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveDown' },
   });
 
@@ -98,7 +108,7 @@ test('an existing stop closes a loop, and its time can be estimated', async () =
   const editor = await renderEditor();
 
   await pressButton('Add stop');
-  await pressButton('Use an existing stop');
+  await pressButton(/^Use an existing stop/);
   await pressButton('A, On this route · makes a loop');
   await pressButton('Estimate times');
 
@@ -111,7 +121,7 @@ test('a new stop is inserted at its stop number, without times', async () => {
   const editor = await renderEditor();
 
   await pressButton('Add stop');
-  await pressButton('Enter coordinates');
+  await pressButton(/^Enter coordinates/);
   changeField('Latitude', '52.005, 0.1');
   changeField('stop number', '2');
   await pressButton('Save');
@@ -127,7 +137,7 @@ test('a new stop is inserted at its stop number, without times', async () => {
 test('an edited stop is stored only when the route is saved', async () => {
   const editor = await renderEditor();
 
-  await pressButton('B, stop 2 of 3');
+  await pressButton(/^2, B,/);
   changeField('Stop name', 'Gate');
   await pressButton('Save');
   expect(editor.getNetwork().stops.get(STOP_B.id)?.name).toBe('B');
@@ -138,13 +148,13 @@ test('an edited stop is stored only when the route is saved', async () => {
 
 test('closing the Stop Editor with changes asks first', async () => {
   await renderEditor();
-  await pressButton('B, stop 2 of 3');
+  await pressButton(/^2, B,/);
 
   changeField('Stop name', 'Gate');
   await pressButton('Close');
   await pressButton('Discard');
 
-  expect(screen.getByRole('button', { name: 'B, stop 2 of 3' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^2, B,/ })).toBeOnTheScreen();
 });
 
 test('closing with changes asks first', async () => {
@@ -168,7 +178,7 @@ test('a route with 300 stops refuses another', async () => {
 test('a missing stop record can be recreated', async () => {
   const editor = await renderEditor(ROUTE, [STOP_A, STOP_C]);
 
-  await pressButton('Unknown stop, stop 2 of 3');
+  await pressButton(/^2, Unknown stop,/);
   changeField('Stop name', 'Gate');
   changeField('Latitude', '52.01, 0.5');
   await pressButton('Save');

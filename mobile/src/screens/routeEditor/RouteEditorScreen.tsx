@@ -9,10 +9,7 @@ import type { StackScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { RouteForm } from './RouteForm';
 
-export function RouteEditorScreen({
-  navigation,
-  route,
-}: StackScreenProps<'RouteEditor'>): ReactElement {
+export function RouteEditorScreen({ route }: StackScreenProps<'RouteEditor'>): ReactElement {
   const routeId = route.params?.routeId;
   const network = useNetwork();
   const { clock } = useServices();
@@ -32,11 +29,5 @@ export function RouteEditorScreen({
       </Screen>
     );
   }
-  return (
-    <RouteForm
-      initialRoute={initialRoute}
-      isNew={routeId === undefined}
-      onStartFromSpreadsheet={() => navigation.replace('TimetableImport')}
-    />
-  );
+  return <RouteForm initialRoute={initialRoute} isNew={routeId === undefined} />;
 }

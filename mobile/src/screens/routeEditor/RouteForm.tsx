@@ -15,6 +15,7 @@ import { DraftStopEditor, type StopEditorTarget } from './DraftStopEditor';
 import { EmbeddedMap } from './EmbeddedMap';
 import { ExistingStopSheet } from './ExistingStopSheet';
 import { FullScreenMap } from './FullScreenMap';
+import { ReorderNotice } from './ReorderNotice';
 import { RouteDetailsCard } from './RouteDetailsCard';
 import { RouteEditorFooter } from './RouteEditorFooter';
 import { useDraftCamera } from './useDraftCamera';
@@ -24,19 +25,12 @@ import { VisitList } from './VisitList';
 export interface RouteFormProps {
   initialRoute: Route;
   isNew: boolean;
-  onStartFromSpreadsheet(): void;
 }
 
 /** The Route Editor, with the sheets and the full-screen layers that work on its draft. */
-export function RouteForm({
-  initialRoute,
-  isNew,
-  onStartFromSpreadsheet,
-}: RouteFormProps): ReactElement {
-  const { details, editor, hasChanges, isValid, updateDetails, saveRoute } = useRouteForm(
-    initialRoute,
-    isNew,
-  );
+export function RouteForm({ initialRoute, isNew }: RouteFormProps): ReactElement {
+  const { details, editor, hasChanges, isValid, updateDetails, saveRoute, openTimetableImport } =
+    useRouteForm(initialRoute, isNew);
   const { draft } = editor;
   const { color } = details;
   const camera = useDraftCamera(draft);
@@ -85,17 +79,20 @@ export function RouteForm({
   }
 
   const header = (
-    <ScreenHeader
-      title={isNew ? 'New route' : 'Edit route'}
-      leading="close"
-      actions={<Button label="Save" size="medium" isDisabled={!isValid} onPress={saveRoute} />}
-    />
+    <>
+      <ScreenHeader
+        title={isNew ? 'New route' : 'Edit route'}
+        leading="close"
+        actions={<Button label="Save" size="medium" isDisabled={!isValid} onPress={saveRoute} />}
+      />
+      {draft.hasReassignedTimes && <ReorderNotice />}
+    </>
   );
   const footer = (
     <RouteEditorFooter
       editor={editor}
       onAddStop={() => editor.checkStopLimit() && setOpenSheet('addStop')}
-      onStartFromSpreadsheet={isNew ? onStartFromSpreadsheet : undefined}
+      onStartFromSpreadsheet={isNew ? openTimetableImport : undefined}
     />
   );
   const listHeader = (

@@ -79,6 +79,7 @@ export function VisitList({
       animationConfig={DROP_SPRING}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       containerStyle={styles.fill}

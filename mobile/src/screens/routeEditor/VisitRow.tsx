@@ -11,6 +11,7 @@ import { StopPin } from '../../components/StopPin/StopPin';
 import { formatCoordinate } from '../../domain/format';
 import type { Stop } from '../../domain/model';
 import { UNKNOWN_STOP_NAME } from '../../domain/network';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { radii, sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
@@ -47,7 +48,11 @@ export function VisitRow({
   onRemove,
 }: VisitRowProps): ReactElement {
   const { shadows } = useTheme();
+  const isCompact = useIsCompact();
   const name = stop?.name ?? UNKNOWN_STOP_NAME;
+  const coordinateText = stop && !isCompact ? formatCoordinate(stop) : undefined;
+  const subtitle = isUntimed ? 'No times yet' : coordinateText;
+  const stopNumber = stopIndex + 1;
   const moveActions = [
     { name: 'moveUp', label: 'Move up', toIndex: stopIndex - 1 },
     { name: 'moveDown', label: 'Move down', toIndex: stopIndex + 1 },
@@ -63,13 +68,15 @@ export function VisitRow({
   return (
     <ListRow
       title={name}
-      subtitle={isUntimed ? 'No times yet' : stop && formatCoordinate(stop)}
-      aria-label={`${name}, stop ${stopIndex + 1} of ${stopCount}${isUntimed ? ', no times yet' : ''}`}
+      subtitle={subtitle}
+      aria-label={[stopNumber, name, subtitle, `stop ${stopNumber} of ${stopCount}`]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint="Edits the stop"
       accessibilityActions={moveActions.map(action => ({ name: action.name, label: action.label }))}
       onAccessibilityAction={runMoveAction}
       position={getRowPosition(stopIndex, stopCount)}
-      leading={<StopPin variant="numbered" color={color} number={stopIndex + 1} />}
+      leading={<StopPin variant="numbered" color={color} number={stopNumber} />}
       onPress={() => onEdit(stopIndex)}
       action={
         <>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Route } from '../../domain/model';
+import { areRouteDetailsValid, hasDetailChanges } from '../../domain/routeDetails';
 import {
   applyRouteDetails,
-  findDetailErrors,
   getRouteDetails,
   listUnsavedStops,
   type RouteDetails,
@@ -23,6 +23,8 @@ export interface RouteFormState {
   updateDetails(changes: Partial<RouteDetails>): void;
   /** Commits the route, and opens Route Detail. */
   saveRoute(): void;
+  /** Replaces the editor with the timetable import, which continues with `details`. */
+  openTimetableImport(): void;
 }
 
 /** The Route Editor's unsaved state. Leaving the screen with changes asks first. */
@@ -32,10 +34,8 @@ export function useRouteForm(initialRoute: Route, isNew: boolean): RouteFormStat
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
   const editor = useRouteDraft(initialRoute);
-  const initialDetails = getRouteDetails(initialRoute);
-  const [details, setDetails] = useState(initialDetails);
-  const hasChanges =
-    editor.hasChanges || JSON.stringify(details) !== JSON.stringify(initialDetails);
+  const [details, setDetails] = useState(() => getRouteDetails(initialRoute));
+  const hasChanges = editor.hasChanges || hasDetailChanges(initialRoute, details);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(hasChanges);
 
   function openRouteDetail(): void {
@@ -60,8 +60,10 @@ export function useRouteForm(initialRoute: Route, isNew: boolean): RouteFormStat
     details,
     editor,
     hasChanges,
-    isValid: Object.values(findDetailErrors(details)).every(error => error === undefined),
+    isValid: areRouteDetailsValid(details),
     updateDetails: changes => setDetails(current => ({ ...current, ...changes })),
     saveRoute,
+    openTimetableImport: () =>
+      leaveWithoutPrompt(() => navigation.replace('TimetableImport', { details })),
   };
 }

@@ -9,6 +9,7 @@ import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { Stepper } from '../../components/Stepper/Stepper';
 import { Text } from '../../components/Text/Text';
 import { MAX_SERVICE_MINUTES } from '../../domain/limits';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 
 /** The width of a `Stepper`, so that a status is centred over the steppers' numbers. */
 const STATUS_WIDTH = 136;
@@ -34,6 +35,7 @@ export function OffsetRow({
   onChange,
   onToggleSkipped,
 }: OffsetRowProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
   const isSkipped = offset === null;
   return (
     <ListRow
@@ -51,7 +53,12 @@ export function OffsetRow({
       }
       control={
         isSkipped || isStart ? (
-          <Text variant="time" color="textMuted" align="center" style={styles.status}>
+          <Text
+            variant="time"
+            color="textMuted"
+            align={isLargeText ? 'left' : 'center'}
+            style={styles.status}
+          >
             {isSkipped ? 'skipped' : 'start'}
           </Text>
         ) : (

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import type { DayType, Route } from '../../domain/model';
 import type { EditorMode } from '../../domain/scheduleDraft';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -71,6 +72,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
   const toast = useToast();
+  const isCompact = useIsCompact();
   const [baseUpdatedAt] = useState(route.updatedAt);
   const editor = useScheduleEditor(route, initialDayType);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(editor.hasChanges);
@@ -112,7 +114,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
                   <Chip
                     key={mode}
                     label={MODE_VIEWS[mode].label}
-                    icon={MODE_VIEWS[mode].icon}
+                    icon={isCompact ? undefined : MODE_VIEWS[mode].icon}
                     isSelected={mode === editor.mode}
                     onPress={() => editor.setMode(mode)}
                   />

@@ -14,6 +14,7 @@ import { createTrip, findOffsetsError } from '../../domain/generator';
 import type { Trip } from '../../domain/model';
 import { duplicateTrip, suggestStartMinutes, upsertTrip } from '../../domain/scheduleEdits';
 import { toOffsets } from '../../domain/stopOffsets';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import { ScheduleMenu } from './ScheduleMenu';
 import { TimeSheet } from './TimeSheet';
@@ -21,12 +22,16 @@ import { TripMenu } from './TripMenu';
 import { TripSheet } from './TripSheet';
 import type { EditorProps } from './useScheduleEditor';
 
+/** At the default text size. With less width, the buttons move under the title. */
+const MIN_TITLE_WIDTH = 100;
+
 type OpenSheet =
   { kind: 'menu' | 'edit' | 'add'; trip: Trip } | { kind: 'time'; trip: Trip; stopIndex: number };
 
 /** The "List times" mode: the schedule's trips as an editable grid. */
 export function TripList({ editor }: EditorProps): ReactElement {
   const { stopNames, dayType, trips, applyEdit } = editor;
+  const { fontScale } = useWindowLayout();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [lastEditedTripId, setLastEditedTripId] = useState<string>();
   const offsets = toOffsets(editor.form.stopOffsets);
@@ -98,14 +103,16 @@ export function TripList({ editor }: EditorProps): ReactElement {
       ) : (
         <>
           <View style={styles.toolbar}>
-            <View style={styles.titles}>
+            <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
               <SectionLabel>{formatCount(trips.length, 'trip')}</SectionLabel>
               <Text variant="caption" color="textMuted" style={styles.hint}>
                 Tap a time or a trip’s number.
               </Text>
             </View>
-            {addButton}
-            <ScheduleMenu editor={editor} />
+            <View style={styles.actions}>
+              {addButton}
+              <ScheduleMenu editor={editor} />
+            </View>
           </View>
           <TimetableGrid
             key={dayType}
@@ -126,6 +133,7 @@ export function TripList({ editor }: EditorProps): ReactElement {
 const styles = StyleSheet.create({
   empty: { paddingVertical: spacing.xs },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  titles: { flexGrow: 1, flexBasis: 100, gap: spacing.xs },
+  titles: { flexGrow: 1, gap: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   hint: { paddingLeft: 6 },
 });

@@ -42,7 +42,7 @@ export function PeriodSheet({
   return (
     <Sheet
       title={editedRange ? 'Edit period' : 'Add period'}
-      subtitle={joinDetails(route.name, !error && formatCount(countRangeDays(range), 'day'))}
+      subtitle={joinDetails(!error && formatCount(countRangeDays(range), 'day'), route.name)}
       onClose={onClose}
       footer={
         <Button

@@ -4,10 +4,13 @@ import { FieldError } from '../../components/FieldError/FieldError';
 import { FieldRow } from '../../components/FieldRow/FieldRow';
 import { TextField, type TextFieldProps } from '../../components/TextField/TextField';
 import { splitCoordinatePair, type Axis } from '../../domain/coordinateText';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme/tokens';
 
 /** The numeric keypad of iOS has no minus sign. That of Android has one. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+/** Fits the longest value, such as -151.195200. */
+const MIN_FIELD_WIDTH = 136;
 
 export interface CoordinateFieldsProps {
   texts: Record<Axis, string>;
@@ -23,6 +26,8 @@ export function CoordinateFields({
   autoFocus,
   onChange,
 }: CoordinateFieldsProps): ReactElement {
+  // Stacked fields show their own errors. Side by side, an error needs the full width.
+  const isStacked = useIsCompact();
   const longitudeRef = useRef<TextInput>(null);
 
   function getFieldProps(axis: Axis): Omit<TextFieldProps, 'label'> {
@@ -31,6 +36,7 @@ export function CoordinateFields({
       keyboardType: KEYBOARD_TYPE,
       autoCorrect: false,
       value: texts[axis],
+      error: isStacked ? errors[axis] : undefined,
       isInvalid: errors[axis] !== undefined,
       onChangeText(text) {
         // A typed pair is split on blur, because its longitude is incomplete until then.
@@ -49,7 +55,7 @@ export function CoordinateFields({
 
   return (
     <View style={styles.fields}>
-      <FieldRow>
+      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
         <TextField
           {...getFieldProps('lat')}
           label="Latitude"
@@ -64,8 +70,8 @@ export function CoordinateFields({
           enterKeyHint="done"
         />
       </FieldRow>
-      {errors.lat && <FieldError message={errors.lat} />}
-      {errors.lng && <FieldError message={errors.lng} />}
+      {!isStacked && errors.lat && <FieldError message={!isStacked && errors.lat} />}
+      {!isStacked && errors.lng && <FieldError message={!isStacked && errors.lng} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { parseCoordinate, parseDegrees, type Axis } from '../../domain/coordinateText';
-import { findFieldError, toOptionalText } from '../../domain/fields';
+import { findFieldError, toOptionalText, toStoredText } from '../../domain/fields';
 import type { Coordinate, Stop } from '../../domain/model';
 
 export type StopFields = Omit<Stop, 'id' | 'updatedAt'>;
@@ -49,7 +49,7 @@ export function useStopForm(initialFields: Partial<StopFields>): StopFormState {
     coordinate,
     fields:
       coordinate && !nameError && !noteError
-        ? { ...coordinate, name: texts.name.trim(), note: toOptionalText(texts.note) }
+        ? { ...coordinate, name: toStoredText(texts.name), note: toOptionalText(texts.note) }
         : undefined,
     hasChanges: JSON.stringify(texts) !== JSON.stringify(initialTexts),
     updateTexts: changes => setEditedTexts(current => ({ ...current, ...changes })),

@@ -111,6 +111,7 @@ export function StopsStep({ draft, onBack, onSave }: StopsStepProps): ReactEleme
               <ListRow
                 title={item.name}
                 subtitle={describeStop(item)}
+                aria-label={`${index + 1}, ${item.name}, ${describeStop(item)}`}
                 position={getRowPosition(index, stops.length)}
                 leading={
                   <StopPin

@@ -11,10 +11,11 @@ import { useImportedRoute } from './useImportedRoute';
 
 export function TimetableImportScreen({
   navigation,
+  route,
 }: StackScreenProps<'TimetableImport'>): ReactElement {
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
-  const draft = useImportedRoute();
+  const draft = useImportedRoute(route.params?.details);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(draft.hasChanges);
   const [isOnStopsStep, setIsOnStopsStep] = useState(false);
   const closeStopsStep = (): void => setIsOnStopsStep(false);

@@ -2,12 +2,8 @@ import { useMemo, useState } from 'react';
 import { createId } from '../../domain/ids';
 import type { DayType, Route, Stop } from '../../domain/model';
 import { createRoute } from '../../domain/networkEdits';
-import {
-  applyRouteDetails,
-  findDetailErrors,
-  getRouteDetails,
-  type RouteDetails,
-} from '../../domain/routeDraft';
+import { areRouteDetailsValid, hasDetailChanges } from '../../domain/routeDetails';
+import { applyRouteDetails, getRouteDetails, type RouteDetails } from '../../domain/routeDraft';
 import {
   fillRoute,
   indexUniqueStops,
@@ -50,13 +46,13 @@ export interface ImportedRoute {
 }
 
 /** The unsaved state of a route that is being created from a timetable. */
-export function useImportedRoute(): ImportedRoute {
+export function useImportedRoute(initialDetails?: RouteDetails): ImportedRoute {
   const network = useNetwork();
   const { clock } = useServices();
   const input = useTimetableInput();
   const { timetable } = input;
   const [route] = useState(() => createRoute(network, clock.getNow()));
-  const [details, setDetails] = useState(() => getRouteDetails(route));
+  const [details, setDetails] = useState(() => initialDetails ?? getRouteDetails(route));
   const [dayType, setDayType] = useState<DayType>('weekday');
   const [chosenStops, setChosenStops] = useState<ReadonlyMap<string, Stop>>(new Map());
 
@@ -102,10 +98,9 @@ export function useImportedRoute(): ImportedRoute {
     dayType,
     problems,
     stops,
-    hasChanges:
-      input.text !== '' || JSON.stringify(details) !== JSON.stringify(getRouteDetails(route)),
+    hasChanges: input.text !== '' || hasDetailChanges(route, details),
     isTimetableValid: timetable !== undefined && !input.isParsing && problems.length === 0,
-    areDetailsValid: Object.values(findDetailErrors(details)).every(error => error === undefined),
+    areDetailsValid: areRouteDetailsValid(details),
     updateDetails: changes => setDetails(current => ({ ...current, ...changes })),
     setDayType,
     pickFile,
