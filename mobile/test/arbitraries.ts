@@ -31,7 +31,7 @@ function createDateArbitrary(baseDate: IsoDate): fc.Arbitrary<IsoDate> {
 
 /** A route over A, B and C, with loops, skipped stops, weekdays and dates around `baseDate`. */
 export function createRouteArbitrary(baseDate: IsoDate = '2027-01-12'): fc.Arbitrary<Route> {
-  const optional = arbitrary => fc.option(arbitrary, { nil: undefined, freq: 2 });
+  const makeOptional = arbitrary => fc.option(arbitrary, { nil: undefined, freq: 2 });
   const range = fc
     .tuple(createDateArbitrary(baseDate), createDateArbitrary(baseDate))
     .map(dates => dates.sort())
@@ -42,7 +42,7 @@ export function createRouteArbitrary(baseDate: IsoDate = '2027-01-12'): fc.Arbit
       const trip = fc
         .tuple(
           createStopMinutesArbitrary(stops.length),
-          optional(fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 })),
+          makeOptional(fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 })),
         )
         .map(([times, daysOfWeek]) => buildTrip(times, { daysOfWeek }));
       const trips = fc.option(fc.array(trip, { minLength: 1, maxLength: 8 }).map(sortTrips), {
@@ -54,7 +54,7 @@ export function createRouteArbitrary(baseDate: IsoDate = '2027-01-12'): fc.Arbit
         weekday: trips,
         weekend: trips,
         holiday: trips,
-        serviceRanges: optional(fc.array(range, { minLength: 1, maxLength: 2 })),
+        serviceRanges: makeOptional(fc.array(range, { minLength: 1, maxLength: 2 })),
       });
     })
     .map(buildRoute);

@@ -25,7 +25,7 @@ export const STOP_B = buildStop({ id: buildId(2), name: 'B', lat: 52.01 });
 export const STOP_C = buildStop({ id: buildId(3), name: 'C', lat: 52.02 });
 
 /** Converts "07:05" to 425. */
-export function toMinutes(time: string): number {
+function toMinutes(time: string): number {
   const [hour, minute] = time.split(':').map(Number);
   return hour * 60 + minute;
 }

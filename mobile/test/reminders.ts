@@ -2,7 +2,7 @@ import type { Departure } from '../src/domain/departures';
 import type { Route } from '../src/domain/model';
 import { createReminder, type Reminder } from '../src/domain/reminders/reminder';
 import { resolveServiceDay, toInstant } from '../src/domain/serviceDays';
-import { findFirstStopIndex, findLastStopIndex, listAllTrips } from '../src/domain/trips';
+import { findFirstStopIndex, isArrivalIndex, listAllTrips } from '../src/domain/trips';
 
 interface DepartureOptions {
   /** Among the trips of all schedules. */
@@ -16,7 +16,7 @@ export function buildDeparture(route: Route, options: DepartureOptions = {}): De
   const trip = listAllTrips(route)[options.tripIndex ?? 0];
   const { stopIndex = findFirstStopIndex(trip), serviceDate = '2027-01-12' } = options;
   const minutes = trip.stopMinutes[stopIndex];
-  const isArrival = stopIndex === findLastStopIndex(trip) && stopIndex !== findFirstStopIndex(trip);
+  const isArrival = isArrivalIndex(trip, stopIndex);
   const departsAt = toInstant(resolveServiceDay(serviceDate, new Map()), minutes);
   return { route, trip, stopIndex, minutes, isArrival, serviceDate, departsAt };
 }

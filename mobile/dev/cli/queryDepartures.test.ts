@@ -1,32 +1,13 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { buildNetwork, buildRoute, STOP_B } from '../../test/builders';
 import { exportNetwork } from '../../test/exportFiles';
-
-const directory = mkdtempSync(join(tmpdir(), 'query-departures-'));
-afterAll(() => rmSync(directory, { recursive: true }));
-
-function runCommand(fileText, input) {
-  const path = join(directory, 'network.json');
-  writeFileSync(path, fileText);
-  return spawnSync(
-    process.execPath,
-    ['--import', 'tsx', join(__dirname, 'queryDepartures.ts'), path],
-    {
-      input,
-      encoding: 'utf8',
-      env: { ...process.env, TZ: 'Europe/Helsinki' },
-    },
-  );
-}
+import { runCli } from '../../test/runCli';
 
 test('prints the upcoming rows of a query in local time', () => {
   const route = buildRoute({ weekday: ['08:00 08:12'] });
   const query = { stopId: STOP_B.id, now: '2027-01-12T08:06', limit: 1 };
 
-  const { stdout } = runCommand(
+  const { stdout } = runCli(
+    'queryDepartures.ts',
     exportNetwork(buildNetwork({ routes: [route] }))[0],
     JSON.stringify(query),
   );
@@ -45,5 +26,8 @@ test('prints the upcoming rows of a query in local time', () => {
 });
 
 test('a refused file prints the cause and exits with status 1', () => {
-  expect(runCommand('', '')).toMatchObject({ status: 1, stderr: 'This file is empty.\n' });
+  expect(runCli('queryDepartures.ts', '')).toMatchObject({
+    status: 1,
+    stderr: 'This file is empty.\n',
+  });
 });

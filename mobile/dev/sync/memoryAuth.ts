@@ -27,7 +27,7 @@ function parseEmail(value: unknown): string {
   return email;
 }
 
-/** Like the Go dev server, it prints a code in place of mailing it, and has no rate limits. */
+/** Like the Go dev server, it prints a code instead of mailing it, and has no rate limits. */
 export function createMemoryAuth(): MemoryAuth {
   const accountIdByToken = new Map<string, string>();
   const codeByEmail = new Map<string, { code: string; attemptCount: number; expiresAt: number }>();

@@ -4,6 +4,9 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { DateRange, IsoDate } from './model';
 
+export const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+export const REVERSED_RANGE_MESSAGE = 'The last day can’t be before the first.';
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date): IsoDate {
   return formatISO(instant, { representation: 'date' });

@@ -17,7 +17,7 @@ export const FREE_ENTITLEMENT: CachedEntitlement = {
 };
 
 /** Returns the milliseconds for which `cached` still grants Premium; 0 when it does not. */
-export function getRemainingPremiumMs(cached: CachedEntitlement, now: Date): number {
+export function getRemainingPremiumMilliseconds(cached: CachedEntitlement, now: Date): number {
   if (cached.entitlement === 'free') {
     return 0;
   }

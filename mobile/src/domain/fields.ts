@@ -43,7 +43,17 @@ export function findFieldError(field: FieldName, value: string | number): string
   return FIELD_SCHEMAS[field].safeParse(value).error?.issues[0]?.message;
 }
 
-/** Returns the trimmed text of an optional field, or `undefined` when it is blank. */
+/** Returns `text` as an import or a pull reads it, so that a round trip does not change it. */
+export function toStoredText(text: string): string {
+  return text.normalize().trim();
+}
+
+/** Returns the stored text of an optional field, or `undefined` when it is blank. */
 export function toOptionalText(text: string | null | undefined): string | undefined {
-  return text?.trim() || undefined;
+  return toStoredText(text ?? '') || undefined;
+}
+
+/** Cuts `text` to `maxLength` code points, the unit of `FIELD_SCHEMAS`, and trims its end. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('').trimEnd();
 }

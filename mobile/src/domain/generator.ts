@@ -11,7 +11,7 @@ export interface GeneratorError {
 
 const LATEST_TIME_MESSAGE = 'A trip must end by 03:59 the next day.';
 
-export function countGeneratedTrips({ first, last, intervalMin }: GeneratorRule): number {
+function countGeneratedTrips({ first, last, intervalMin }: GeneratorRule): number {
   return Math.floor((last - first) / intervalMin) + 1;
 }
 
@@ -31,7 +31,7 @@ export function findOffsetsError(offsets: StopMinutes): string | undefined {
 }
 
 /** Returns the message for a trip that would run past the end of the service day. */
-export function findOverrunError(startMinutes: number, offsets: StopMinutes): string | undefined {
+function findOverrunError(startMinutes: number, offsets: StopMinutes): string | undefined {
   const endMinutes = startMinutes + Math.max(...listTimes(offsets));
   return endMinutes > MAX_SERVICE_MINUTES ? LATEST_TIME_MESSAGE : undefined;
 }

@@ -1,4 +1,4 @@
-import { countDaysBetween, countRangeDays, listDates } from './dates';
+import { countDaysBetween, countRangeDays, listDates, REVERSED_RANGE_MESSAGE } from './dates';
 import { toOptionalText } from './fields';
 import { MAX_HOLIDAY_RANGE_DAYS } from './limits';
 import type { DateRange, Holiday } from './model';
@@ -8,10 +8,14 @@ export interface HolidayRange extends DateRange {
   label?: string;
 }
 
+export function sortHolidays(holidays: Iterable<Holiday>): Holiday[] {
+  return [...holidays].sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
 /** Returns ranges in date order. None exceeds `MAX_HOLIDAY_RANGE_DAYS`, so each can be edited. */
 export function groupHolidays(holidays: Iterable<Holiday>): HolidayRange[] {
   const ranges: HolidayRange[] = [];
-  for (const { date, label } of [...holidays].sort((a, b) => (a.date < b.date ? -1 : 1))) {
+  for (const { date, label } of sortHolidays(holidays)) {
     const range = ranges.at(-1);
     if (
       range &&
@@ -29,7 +33,7 @@ export function groupHolidays(holidays: Iterable<Holiday>): HolidayRange[] {
 
 export function findHolidayRangeError(range: DateRange): string | undefined {
   if (range.endDate < range.startDate) {
-    return 'The last day can’t be before the first.';
+    return REVERSED_RANGE_MESSAGE;
   }
   return countRangeDays(range) > MAX_HOLIDAY_RANGE_DAYS
     ? `A holiday can last up to ${MAX_HOLIDAY_RANGE_DAYS} days.`

@@ -1,3 +1,4 @@
+import { ISO_DATE_PATTERN } from './dates';
 import { MILLISECONDS_PER_MINUTE, type Departure } from './departures';
 import type { IsoDate } from './model';
 import type { Network } from './network';
@@ -34,7 +35,7 @@ export function isLiveSession(value: unknown): value is LiveSession {
   }
   const { serviceDate, activityId, state } = value as LiveSession;
   return (
-    /^\d{4}-\d{2}-\d{2}$/.test(serviceDate) &&
+    ISO_DATE_PATTERN.test(serviceDate) &&
     typeof activityId === 'string' &&
     ['active', 'ended'].includes(state)
   );

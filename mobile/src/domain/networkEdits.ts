@@ -1,3 +1,4 @@
+import { toStoredText } from './fields';
 import { createId } from './ids';
 import type { Route, Stop } from './model';
 import type { Network, NetworkChange } from './network';
@@ -46,6 +47,10 @@ function planDeletion(network: Network, kind: 'route' | 'stop', id: string): Net
   return [{ kind, id, value: null }, ...planFavorite(network, id, false)];
 }
 
+export function planStopSave(stop: Stop): NetworkChange {
+  return { kind: 'stop', id: stop.id, value: { ...stop, name: toStoredText(stop.name) } };
+}
+
 /** Saves `routes` and those of `stops` that they use, and deletes the stops left unused. */
 export function planRouteSave(
   network: Network,
@@ -55,9 +60,7 @@ export function planRouteSave(
   const stopIdsByRouteId = new Map(routes.map(route => [route.id, route.stopIds]));
   const usedStopIds = new Set(routes.flatMap(route => route.stopIds));
   return [
-    ...stops
-      .filter(stop => usedStopIds.has(stop.id))
-      .map((stop): NetworkChange => ({ kind: 'stop', id: stop.id, value: stop })),
+    ...stops.filter(stop => usedStopIds.has(stop.id)).map(planStopSave),
     ...routes.map((route): NetworkChange => ({ kind: 'route', id: route.id, value: route })),
     ...findOrphanedStops(network, stopIdsByRouteId).flatMap(stop =>
       planDeletion(network, 'stop', stop.id),

@@ -60,13 +60,13 @@ test.each([
 });
 
 test('the longest names give a valid name and direction', () => {
-  const stop = buildStop({ name: '🚌'.repeat(50) });
-  const longRoute = buildRoute({ name: '🚌'.repeat(30), stops: [stop, STOP_B] });
+  const stop = buildStop({ name: '🚌'.repeat(100) });
+  const longRoute = buildRoute({ name: '🚌'.repeat(60), stops: [stop, STOP_B] });
   const longNetwork = buildNetwork({ routes: [longRoute], stops: [stop, STOP_B] });
 
   const { name, direction } = createReturnRoute(longNetwork, longRoute, NOW);
 
-  expect(name).toBe(`${'🚌'.repeat(26)} return`);
+  expect(name).toBe(`${'🚌'.repeat(53)} return`);
   expect(findFieldError('direction', direction)).toBeUndefined();
 });
 

@@ -1,4 +1,5 @@
 import { copyRoute, createUniqueRouteName } from './exportFile/importPlan';
+import { truncateText } from './fields';
 import { createId } from './ids';
 import { MAX_LABEL_LENGTH, MAX_ROUTE_NAME_LENGTH } from './limits';
 import type { DayType, Route, StopMinutes } from './model';
@@ -13,14 +14,6 @@ const TERMINUS_PAIR_PATTERN = /^([A-Za-z]{0,2}\d{1,3}[A-Za-z]?:? )?(.+?)( [-â€“â
 function createUnusedName(network: Network, name: string): string {
   const usedNames = new Set(Array.from(network.routes.values(), route => route.name));
   return createUniqueRouteName(name, usedNames);
-}
-
-/** Cuts `text` to `maxLength` UTF-16 code units, without splitting a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
 }
 
 /** Returns a copy of `route` with new ids and an unused name. It shares the stops. */

@@ -1,4 +1,4 @@
-import { findFieldError, toOptionalText } from './fields';
+import { findFieldError, toOptionalText, toStoredText } from './fields';
 import { formatCount } from './format';
 import { MIN_SCHEDULED_STOP_COUNT } from './limits';
 import type { Route, Stop } from './model';
@@ -57,7 +57,7 @@ export function findDetailErrors(
 export function applyRouteDetails(route: Route, details: RouteDetails): Route {
   return {
     ...route,
-    name: details.name.trim(),
+    name: toStoredText(details.name),
     direction: toOptionalText(details.direction),
     description: toOptionalText(details.description),
     color: details.color,

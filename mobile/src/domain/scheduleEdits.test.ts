@@ -44,6 +44,18 @@ test('replaceTrips keeps the id of a trip whose start is unchanged', () => {
   expect(ids).toEqual([old[0].id, replacements[1].id]);
 });
 
+test('replaceTrips gives an id to the trip with the same days, among those with one start', () => {
+  const old = [buildTrip('07:00 07:10', { daysOfWeek: [3] })];
+  const replacements = [
+    buildTrip('07:00 07:12', { daysOfWeek: [1, 2, 4, 5] }),
+    buildTrip('07:00 07:15', { daysOfWeek: [3] }),
+  ];
+
+  const ids = replaceTrips(old, replacements).map(trip => trip.id);
+
+  expect(ids).toEqual([replacements[0].id, old[0].id]);
+});
+
 test('replaceTrips reuses an id only once', () => {
   const old = [buildTrip('07:00 07:10')];
   const replacements = [buildTrip('07:00 07:12'), buildTrip('07:00 07:20')];

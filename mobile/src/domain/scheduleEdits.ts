@@ -40,7 +40,7 @@ export function setTrips(
 }
 
 /** Returns a key that is equal for trips with the same times on the same days. */
-export function getTripKey(trip: Trip): string {
+function getTripKey(trip: Trip): string {
   return `${trip.stopMinutes.join()} ${trip.daysOfWeek?.join() ?? ''}`;
 }
 
@@ -50,17 +50,30 @@ export function appendTrips(trips: readonly Trip[], newTrips: readonly Trip[]): 
   return sortTrips([...trips, ...newTrips.filter(trip => !existingKeys.has(getTripKey(trip)))]);
 }
 
-/** Returns `newTrips`. One that starts when an old trip did takes its id, which reminders hold. */
+/**
+ * Returns `newTrips`. One that starts when an old trip did takes its id, which reminders hold.
+ * Among trips with the same start, those with the same days match first.
+ */
 export function replaceTrips(trips: readonly Trip[], newTrips: readonly Trip[]): Trip[] {
-  const idsByStart = new Map<number, string[]>();
-  for (const trip of trips) {
-    const start = getStartMinutes(trip);
-    idsByStart.set(start, [...(idsByStart.get(start) ?? []), trip.id]);
+  const getStartKey = (trip: Trip): string => String(getStartMinutes(trip));
+  const getStartAndDaysKey = (trip: Trip): string => `${getStartKey(trip)} ${trip.daysOfWeek}`;
+  const unmatchedTrips = new Set(trips);
+  const idByNewTrip = new Map<Trip, string>();
+
+  for (const getKey of [getStartAndDaysKey, getStartKey]) {
+    const tripsByKey = new Map<string, Trip[]>();
+    for (const trip of unmatchedTrips) {
+      tripsByKey.set(getKey(trip), [...(tripsByKey.get(getKey(trip)) ?? []), trip]);
+    }
+    for (const newTrip of newTrips.filter(trip => !idByNewTrip.has(trip))) {
+      const trip = tripsByKey.get(getKey(newTrip))?.shift();
+      if (trip) {
+        unmatchedTrips.delete(trip);
+        idByNewTrip.set(newTrip, trip.id);
+      }
+    }
   }
-  return sortTrips(newTrips).map(trip => ({
-    ...trip,
-    id: idsByStart.get(getStartMinutes(trip))?.shift() ?? trip.id,
-  }));
+  return sortTrips(newTrips).map(trip => ({ ...trip, id: idByNewTrip.get(trip) ?? trip.id }));
 }
 
 /**

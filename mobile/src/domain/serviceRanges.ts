@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { countDaysBetween, shiftDate, toLocalDate } from './dates';
+import { countDaysBetween, REVERSED_RANGE_MESSAGE, shiftDate, toLocalDate } from './dates';
 import { routeSchema } from './exportFile/schema';
 import { formatNameList } from './format';
 import type { DateRange, IsoDate, Route } from './model';
@@ -44,7 +44,7 @@ export function findServiceRangeError(
   otherRanges: readonly DateRange[],
 ): string | undefined {
   if (range.endDate < range.startDate) {
-    return 'The last day can’t be before the first.';
+    return REVERSED_RANGE_MESSAGE;
   }
   return routeSchema.shape.serviceRanges.safeParse(mergeRanges([...otherRanges, range])).success
     ? undefined
@@ -76,13 +76,17 @@ export function setRangeStart(range: DateRange, startDate: IsoDate): DateRange {
   return { startDate, endDate: shiftDate(range.endDate, dayCount) };
 }
 
-/** Whether copying the dates of `source` would replace different dates of `target`. */
-export function hasOtherServiceRanges(target: Route, source: Route): boolean {
+export function hasSameServiceDates(first: Route, second: Route): boolean {
   const getKey = (route: Route): string =>
     listServiceRanges(route)
       .map(range => `${range.startDate}/${range.endDate}`)
       .join();
-  return target.serviceRanges !== undefined && getKey(target) !== getKey(source);
+  return getKey(first) === getKey(second);
+}
+
+/** Whether copying the dates of `source` would replace different dates of `target`. */
+export function hasOtherServiceRanges(target: Route, source: Route): boolean {
+  return target.serviceRanges !== undefined && !hasSameServiceDates(target, source);
 }
 
 /** Gives `ranges` to each route of `routeIds` that still exists. */

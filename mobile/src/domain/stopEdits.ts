@@ -16,7 +16,7 @@ function transformRule(rule: GeneratorRule, transform: Transform): GeneratorRule
     first: clampMinutes(rule.first + shift),
     last: clampMinutes(rule.last + shift),
     intervalMin: rule.intervalMin,
-    offsets: offsets.map(offset => (offset === null ? null : offset - shift)),
+    offsets: offsets.map(offset => (offset === null ? null : clampMinutes(offset - shift))),
   };
 }
 

@@ -4,7 +4,7 @@ import type { DayType, IsoDate, Route, Trip } from './model';
 import type { Network } from './network';
 import { isTripRunning, resolveServiceDay, toInstant, type ServiceDay } from './serviceDays';
 import type { ScheduledTime } from './timeIndex';
-import { findFirstStopIndex, findLastStopIndex } from './trips';
+import { isArrivalIndex } from './trips';
 
 type Holidays = Network['holidays'];
 
@@ -25,10 +25,8 @@ function getDayResolver(holidays: Holidays, now: Date): (dayIndex: number) => Se
 
 /** Returns the times of `trip` in stop order, without the stops that it skips. */
 function listTripTimes(route: Route, trip: Trip): ScheduledTime[] {
-  const firstStopIndex = findFirstStopIndex(trip);
-  const lastStopIndex = findLastStopIndex(trip);
   return trip.stopMinutes.flatMap((minutes, stopIndex) => {
-    const isArrival = stopIndex === lastStopIndex && stopIndex !== firstStopIndex;
+    const isArrival = isArrivalIndex(trip, stopIndex);
     return minutes === null ? [] : { route, trip, stopIndex, minutes, isArrival };
   });
 }

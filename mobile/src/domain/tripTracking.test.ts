@@ -49,11 +49,30 @@ test.each([
     insertStop(insertStop(LOOP, 0, STOP_C.id), 0, STOP_B.id),
     { stopIndex: 4, minutes: 625 },
   ],
+  [
+    'a shift that gives its time to the first visit',
+    replaceTimes(LOOP, [625, 635, 650]),
+    { stopIndex: 2, minutes: 650 },
+  ],
+  [
+    'insertions and a changed time in one edit',
+    insertStop(insertStop(replaceTimes(LOOP, [605, 615, 630]), 0, STOP_C.id), 0, STOP_B.id),
+    { stopIndex: 4, minutes: 630 },
+  ],
   ['removal of the first visit', removeStop(LOOP, 0), { stopIndex: 1, minutes: 625 }],
   ['its removal', removeStop(LOOP, 2), undefined],
   ['a cleared time', replaceTimes(LOOP, [600, 610, null]), undefined],
 ])('resolveVisit resolves the second visit of a loop after %s', (_, route, expected) => {
   expect(resolveOnRoute(route, createReference(LOOP, 2))).toEqual(expected);
+});
+
+test('resolveVisit does not resolve a removed visit to another visit of its stop', () => {
+  const doubleLoop = buildRoute({
+    stops: [STOP_A, STOP_B, STOP_A, STOP_C, STOP_A],
+    weekday: ['10:00 10:10 10:25 10:40 10:55'],
+  });
+
+  expect(resolveOnRoute(removeStop(doubleLoop, 2), createReference(doubleLoop, 2))).toBeUndefined();
 });
 
 test('resolveDeparture returns undefined on a date of another day type', () => {

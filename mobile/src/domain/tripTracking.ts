@@ -11,7 +11,9 @@ export interface VisitReference {
   tripId: string;
   /** The visit's index in `Route.stopIds`. Set only for a stop that the route repeats. */
   stopIndex?: number;
-  /** The visit's last known time. It identifies the visit after an edit has shifted the indexes. */
+  /** Every index of `stopId` in `Route.stopIds`. Set together with `stopIndex`. */
+  visitIndexes?: readonly number[];
+  /** The visit's last known time. It identifies the visit after its stop gains or loses one. */
   minutes: number;
 }
 
@@ -24,39 +26,50 @@ export function createVisitReference(time: ScheduledTime): VisitReference {
   const { route, trip, stopIndex, minutes } = time;
   const stopId = getDepartureStopId(time);
   const reference = { routeId: route.id, stopId, tripId: trip.id, minutes };
-  return findStopIndexes(route, stopId).length > 1 ? { ...reference, stopIndex } : reference;
+  const visitIndexes = findStopIndexes(route, stopId);
+  return visitIndexes.length > 1 ? { ...reference, stopIndex, visitIndexes } : reference;
 }
 
 export function isVisitReference(value: unknown): value is VisitReference {
-  const { routeId, stopId, tripId, stopIndex, minutes } = (value ?? {}) as Partial<VisitReference>;
+  const { routeId, stopId, tripId, stopIndex, visitIndexes, minutes } = (value ??
+    {}) as Partial<VisitReference>;
   return (
     [routeId, stopId, tripId].every(id => typeof id === 'string') &&
-    [stopIndex ?? 0, minutes].every(Number.isInteger)
+    [stopIndex ?? 0, minutes].every(Number.isInteger) &&
+    Array.isArray(visitIndexes ?? [])
+  );
+}
+
+export function isSameVisit(first: VisitReference, second: VisitReference): boolean {
+  return (
+    first.tripId === second.tripId &&
+    first.routeId === second.routeId &&
+    first.stopId === second.stopId &&
+    first.stopIndex === second.stopIndex
+  );
+}
+
+/** Whether both references hold the same values, so that storing `second` would change nothing. */
+export function isSameReference(first: VisitReference, second: VisitReference): boolean {
+  return (
+    isSameVisit(first, second) &&
+    first.minutes === second.minutes &&
+    first.visitIndexes?.join() === second.visitIndexes?.join()
   );
 }
 
 /** Returns the current index of the referenced visit in `route.stopIds`, if it still exists. */
-export function resolveStopIndex(
-  route: Route,
-  trip: Trip,
-  { stopId, stopIndex, minutes }: VisitReference,
-): number | undefined {
+function resolveStopIndex(route: Route, trip: Trip, reference: VisitReference): number | undefined {
+  const { stopId, stopIndex, minutes } = reference;
   const visitIndexes = findStopIndexes(route, stopId);
-  const hasSameTime = (index: number): boolean => trip.stopMinutes[index] === minutes;
-  if (stopIndex === undefined) {
-    return (
-      visitIndexes.find(hasSameTime) ?? visitIndexes.find(index => trip.stopMinutes[index] !== null)
-    );
+  // Indexes and times can both change, but a stop's second visit of two remains the second.
+  if (stopIndex !== undefined && reference.visitIndexes?.length === visitIndexes.length) {
+    return visitIndexes[reference.visitIndexes.indexOf(stopIndex)];
   }
-  const nearestIndexes = visitIndexes.sort(
-    (first, second) => Math.abs(first - stopIndex) - Math.abs(second - stopIndex),
-  );
-  // A stop that no longer repeats has lost the referenced visit, unless its time or index matches.
-  const isRepeated = nearestIndexes.length > 1;
-  return (
-    nearestIndexes.find(hasSameTime) ??
-    nearestIndexes.find(index => isRepeated || index === stopIndex)
-  );
+  const sameTimeIndex = visitIndexes.find(index => trip.stopMinutes[index] === minutes);
+  return stopIndex === undefined
+    ? (sameTimeIndex ?? visitIndexes.find(index => trip.stopMinutes[index] !== null))
+    : sameTimeIndex;
 }
 
 /** Returns `undefined` when the route, the trip, the visit or the trip's time there is gone. */

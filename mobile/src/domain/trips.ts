@@ -22,6 +22,11 @@ export function findLastStopIndex(trip: Trip): number {
   return stopIndex;
 }
 
+/** Whether the time at `stopIndex` is the last of a trip that has two or more. */
+export function isArrivalIndex(trip: Trip, stopIndex: number): boolean {
+  return stopIndex === findLastStopIndex(trip) && stopIndex !== findFirstStopIndex(trip);
+}
+
 export function getStartMinutes(trip: Trip): number {
   return trip.stopMinutes[findFirstStopIndex(trip)] ?? 0;
 }

@@ -9,7 +9,12 @@ import { compareRoutes } from '../domain/exportFile/routeChanges';
 import { InputError } from '../domain/InputError';
 import type { Holiday, IsoDate, Route, Stop } from '../domain/model';
 import { invertChanges, type Network, type NetworkChange } from '../domain/network';
-import { planFavorite, planRouteDeletion, planRouteSave } from '../domain/networkEdits';
+import {
+  planFavorite,
+  planRouteDeletion,
+  planRouteSave,
+  planStopSave,
+} from '../domain/networkEdits';
 import { planRecolor, planRecolorUndo, type ColorByRouteId } from '../domain/recolor';
 import { findRouteLimitError } from '../domain/routeLimits';
 import type { Clock } from '../services/types';
@@ -148,7 +153,7 @@ export function createActions(
     saveStop(stop) {
       const overwrittenStops = findOverwrittenStops(getNetwork(), [stop]);
       const archive = archiveStops(overwrittenStops, 'conflict', clock.getNow());
-      commitArchives([{ kind: 'stop', id: stop.id, value: stop }], archive, EMPTY_ARCHIVE, false);
+      commitArchives([planStopSave(stop)], archive, EMPTY_ARCHIVE, false);
     },
 
     restoreStop({ id: entryId, stop }) {
@@ -159,7 +164,7 @@ export function createActions(
       const current = stops.get(stop.id);
       const replacedStops = current && !isSameStop(current, stop) ? [current] : [];
       commitArchives(
-        [{ kind: 'stop', id: stop.id, value: stop }],
+        [planStopSave(stop)],
         archiveStops(replacedStops, 'replaced', clock.getNow()),
         deletedRoutesStore.readArchive(entryId),
         false,

@@ -23,7 +23,7 @@ export interface DataStores {
   reminderStore: ReminderStore;
   syncStore: SyncStore;
   actions: Actions;
-  /** How many stored values this launch found unreadable and set aside. */
+  /** How many stored values this launch found unreadable and quarantined. */
   quarantinedCount: number;
 }
 

@@ -1,7 +1,7 @@
 import { writeExportFiles } from '../domain/exportFile/write';
 import { createId } from '../domain/ids';
 import type { Route, Stop } from '../domain/model';
-import { getRouteStops, UNKNOWN_STOP_NAME, type Network } from '../domain/network';
+import type { Network } from '../domain/network';
 import { runSteps } from '../domain/steps';
 import type { Writes } from './journal';
 
@@ -62,13 +62,6 @@ export function createRemovalWrites(entries: readonly DeletedEntry[]): Writes {
   return new Map(keys.map(key => [key, null]));
 }
 
-/** An export that lacks a stop cannot be imported, so a missing one gets a placeholder. */
-function collectStops(stops: Network['stops'], route: Route): Network['stops'] {
-  const { lat, lng } = getRouteStops(stops, route)[0] ?? { lat: 0, lng: 0 };
-  const placeholder = { name: UNKNOWN_STOP_NAME, lat, lng, updatedAt: route.updatedAt };
-  return new Map(route.stopIds.map(id => [id, stops.get(id) ?? { ...placeholder, id }]));
-}
-
 /** Exports each of `routes` with the stops of `network`, for a commit that deletes or overwrites them. */
 export function archiveRoutes(
   network: Network,
@@ -78,7 +71,7 @@ export function archiveRoutes(
 ): Archive {
   return joinArchives(
     routes.map(route => {
-      const source = { ...network, stops: collectStops(network.stops, route), holidays: new Map() };
+      const source = { ...network, holidays: new Map() };
       const [exportText] = runSteps(writeExportFiles(source, [route], now));
       const entry: DeletedRoute = {
         kind: 'route',

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Clock, RecordStorage } from '../services/types';
 import {
   createArchive,
@@ -9,22 +9,19 @@ import {
   type Archive,
   type DeletedEntry,
 } from './archive';
-import { commitWrites, readCommittedValue } from './journal';
+import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
+import { commitWrites, readCommittedState } from './journal';
 import { loadValues } from './quarantine';
 
 export const DELETED_ROUTE_RETENTION_DAYS = 30;
-export const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
-const RETENTION_MILLISECONDS = DELETED_ROUTE_RETENTION_DAYS * MILLISECONDS_PER_DAY;
+const RETENTION_MILLISECONDS = DELETED_ROUTE_RETENTION_DAYS * millisecondsInDay;
 
 export interface DeletedRoutesState {
   /** Newest first. */
   entries: readonly DeletedEntry[];
 }
 
-export interface DeletedRoutesStore extends Pick<
-  StoreApi<DeletedRoutesState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface DeletedRoutesStore extends ReadonlyStore<DeletedRoutesState> {
   /** Updates the list after a commit that stored `added` and removed `removed`. */
   updateEntries(added: readonly DeletedEntry[], removed: readonly DeletedEntry[]): void;
   /** Deletes entries for good. */
@@ -41,7 +38,7 @@ function getExpiryInstant(entry: DeletedEntry): number {
 
 /** Counts a started day as a whole one. The result is 0 or less once the entry has expired. */
 export function countDaysLeft(entry: DeletedEntry, now: Date): number {
-  const dayCount = Math.ceil((getExpiryInstant(entry) - now.getTime()) / MILLISECONDS_PER_DAY);
+  const dayCount = Math.ceil((getExpiryInstant(entry) - now.getTime()) / millisecondsInDay);
   return Math.min(dayCount, DELETED_ROUTE_RETENTION_DAYS);
 }
 
@@ -57,10 +54,12 @@ function sortEntries(entries: readonly DeletedEntry[]): DeletedEntry[] {
 /** Opens Recently deleted, and purges the entries that have expired. */
 export function openDeletedRoutesStore(storage: RecordStorage, clock: Clock): DeletedRoutesStore {
   const now = clock.getNow();
+  const isExpired = (entry: DeletedEntry): boolean => countDaysLeft(entry, now) <= 0;
   const storedEntries = [...loadValues(storage, SUMMARY_PREFIX, isDeletedEntry, now).values()];
-  const { getState, getInitialState, setState, subscribe } = createStore<DeletedRoutesState>(
-    () => ({ entries: sortEntries(storedEntries) }),
-  );
+  const { getState, getInitialState, setState, subscribe } =
+    createIsolatedStore<DeletedRoutesState>({
+      entries: sortEntries(storedEntries.filter(entry => !isExpired(entry))),
+    });
 
   function findEntries(entryIds: readonly string[]): DeletedEntry[] {
     return getState().entries.filter(({ id }) => entryIds.includes(id));
@@ -78,10 +77,14 @@ export function openDeletedRoutesStore(storage: RecordStorage, clock: Clock): De
   }
 
   function readExport(entryId: string): string {
-    return readCommittedValue(storage, EXPORT_PREFIX + entryId) ?? '';
+    return readCommittedState(storage).getString(EXPORT_PREFIX + entryId) ?? '';
   }
 
-  removeEntries(storedEntries.filter(entry => countDaysLeft(entry, now) <= 0).map(({ id }) => id));
+  try {
+    commitWrites(storage, createRemovalWrites(storedEntries.filter(isExpired)));
+  } catch {
+    // A full disk must not block launch. The next launch repeats the purge.
+  }
 
   return {
     getState,

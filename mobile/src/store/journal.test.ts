@@ -1,5 +1,5 @@
 import { createFailingStorage, createMemoryStorage } from '../../test/fakes';
-import { commitWrites, recoverJournal } from './journal';
+import { commitWrites, readCommittedState, recoverJournal } from './journal';
 
 const OLD_STATE = { a: 'old', b: 'old', c: 'old' };
 const NEW_STATE = { a: 'new', b: 'new', d: 'new' };
@@ -9,7 +9,7 @@ const WRITES = new Map(Object.entries({ ...NEW_STATE, c: null }));
 const WRITE_INDEXES = [...Array(12).keys()];
 const MARKER_WRITE_INDEX = 3;
 
-function attempt(action) {
+function tryAction(action) {
   try {
     action();
     return true;
@@ -34,7 +34,7 @@ test('the cases below cover every write of the commit', () => {
 test.each(WRITE_INDEXES)('a kill at write %i leaves the state that the commit reported', index => {
   const { entries, storage } = createOldStorage();
 
-  const isCommitted = attempt(() => commitWrites(createFailingStorage(storage, index), WRITES));
+  const isCommitted = tryAction(() => commitWrites(createFailingStorage(storage, index), WRITES));
   recoverJournal(storage);
 
   expect(isCommitted).toBe(index > MARKER_WRITE_INDEX);
@@ -47,7 +47,7 @@ test.each(WRITE_INDEXES)(
     const { entries, storage } = createOldStorage();
     commitWrites(createFailingStorage(storage, MARKER_WRITE_INDEX + 1), WRITES);
 
-    attempt(() => recoverJournal(createFailingStorage(storage, index)));
+    recoverJournal(createFailingStorage(storage, index));
     recoverJournal(storage);
 
     expect(Object.fromEntries(entries)).toEqual(NEW_STATE);
@@ -57,13 +57,28 @@ test.each(WRITE_INDEXES)(
 test.each(WRITE_INDEXES)('after write %i fails once, a later commit is not overwritten', index => {
   const { entries, storage } = createOldStorage();
   const failingStorage = createFailingStorage(storage, index, 1);
-  attempt(() => commitWrites(failingStorage, WRITES));
+  tryAction(() => commitWrites(failingStorage, WRITES));
 
   commitWrites(failingStorage, new Map([['b', 'later']]));
   recoverJournal(storage);
 
   expect(entries.get('b')).toBe('later');
 });
+
+test.each(WRITE_INDEXES)(
+  'after a full disk at write %i, reads match the commit’s result',
+  index => {
+    const { storage } = createOldStorage();
+    const isCommitted = tryAction(() => commitWrites(createFailingStorage(storage, index), WRITES));
+
+    const { getAllKeys, getString } = readCommittedState(storage);
+
+    const keys = getAllKeys().filter(key => !key.startsWith('journal/'));
+    expect(Object.fromEntries(keys.map(key => [key, getString(key)]))).toEqual(
+      isCommitted ? NEW_STATE : OLD_STATE,
+    );
+  },
+);
 
 test('a commit of one key needs one write', () => {
   const storage = createFailingStorage(createMemoryStorage(), Infinity);

@@ -17,15 +17,19 @@ function removeStagedValues(storage: RecordStorage, keys: readonly string[]): vo
   keys.forEach(key => storage.remove(STAGING_PREFIX + key));
 }
 
+function readMarker(storage: RecordStorage): CommitMarker | undefined {
+  const markerJson = storage.getString(MARKER_KEY);
+  return markerJson === undefined ? undefined : (JSON.parse(markerJson) as CommitMarker);
+}
+
 /** Copies a marked commit's staged values to their keys. Safe to repeat after any failure. */
 function completeMarkedCommit(storage: RecordStorage): void {
-  const markerJson = storage.getString(MARKER_KEY);
-  if (markerJson === undefined) {
+  const marker = readMarker(storage);
+  if (!marker) {
     return;
   }
-  const { setKeys, removedKeys } = JSON.parse(markerJson) as CommitMarker;
-  removedKeys.forEach(key => storage.remove(key));
-  for (const key of setKeys) {
+  marker.removedKeys.forEach(key => storage.remove(key));
+  for (const key of marker.setKeys) {
     const value = storage.getString(STAGING_PREFIX + key);
     if (value !== undefined) {
       storage.set(key, value);
@@ -35,13 +39,17 @@ function completeMarkedCommit(storage: RecordStorage): void {
   storage.remove(MARKER_KEY);
 }
 
-/** Completes a marked commit and discards an unmarked one. Call it before reading at launch. */
+/** Completes a marked commit and discards an unmarked one, if the storage accepts writes. */
 export function recoverJournal(storage: RecordStorage): void {
-  completeMarkedCommit(storage);
-  storage
-    .getAllKeys()
-    .filter(key => key.startsWith(STAGING_PREFIX))
-    .forEach(key => storage.remove(key));
+  try {
+    completeMarkedCommit(storage);
+    storage
+      .getAllKeys()
+      .filter(key => key.startsWith(STAGING_PREFIX))
+      .forEach(key => storage.remove(key));
+  } catch {
+    // A full disk must not block launch: `readCommittedState` needs no recovery.
+  }
 }
 
 function stageCommit(storage: RecordStorage, writes: Writes): void {
@@ -67,8 +75,11 @@ function stageCommit(storage: RecordStorage, writes: Writes): void {
  * are staged first, and writing the marker is the commit point.
  */
 export function commitWrites(storage: RecordStorage, writes: Writes): void {
+  if (writes.size === 0) {
+    return;
+  }
   completeMarkedCommit(storage);
-  if (writes.size <= 1) {
+  if (writes.size === 1) {
     writes.forEach((value, key) =>
       value === null ? storage.remove(key) : storage.set(key, value),
     );
@@ -81,12 +92,26 @@ export function commitWrites(storage: RecordStorage, writes: Writes): void {
       storage.trim();
     }
   } catch {
-    // The commit is durable once it is marked: the next commit, read or launch completes it.
+    // The commit is durable once it is marked: the next commit or launch completes it.
   }
 }
 
-/** Returns the committed value of `key`. */
-export function readCommittedValue(storage: RecordStorage, key: string): string | undefined {
-  completeMarkedCommit(storage);
-  return storage.getString(key);
+/** Returns a view that includes a marked commit without writing. It is valid until the next write. */
+export function readCommittedState(
+  storage: RecordStorage,
+): Pick<RecordStorage, 'getAllKeys' | 'getString'> {
+  const marker = readMarker(storage);
+  if (!marker) {
+    return storage;
+  }
+  const setKeys = new Set(marker.setKeys);
+  const removedKeys = new Set(marker.removedKeys);
+  return {
+    getAllKeys: () =>
+      [...new Set([...storage.getAllKeys(), ...setKeys])].filter(key => !removedKeys.has(key)),
+    getString(key) {
+      const stagedValue = setKeys.has(key) ? storage.getString(STAGING_PREFIX + key) : undefined;
+      return removedKeys.has(key) ? undefined : (stagedValue ?? storage.getString(key));
+    },
+  };
 }

@@ -19,6 +19,6 @@ export function isSameJson(first: unknown, second: unknown): boolean {
   );
 }
 
-export function isObject(value: unknown): value is Record<string, unknown> {
+function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }

@@ -1,6 +1,6 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isLiveSession, type LiveSession } from '../domain/liveSession';
 import type { Clock, RecordStorage } from '../services/types';
+import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { commitWrites } from './journal';
 import { loadValues } from './quarantine';
 
@@ -11,10 +11,7 @@ export interface LiveSessionState {
 }
 
 /** This device's sessions, which are neither synced nor exported. A failed write throws. */
-export interface LiveSessionStore extends Pick<
-  StoreApi<LiveSessionState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface LiveSessionStore extends ReadonlyStore<LiveSessionState> {
   /** Adds `session`, or replaces the one with its `activityId`. */
   saveSession(session: LiveSession): void;
   removeSession(activityId: string): void;
@@ -25,9 +22,9 @@ function isStoredSession(value: unknown, key: string): value is LiveSession {
 }
 
 export function openLiveSessionStore(storage: RecordStorage, clock: Clock): LiveSessionStore {
-  const { getState, getInitialState, setState, subscribe } = createStore<LiveSessionState>(() => ({
+  const { getState, getInitialState, setState, subscribe } = createIsolatedStore<LiveSessionState>({
     sessions: [...loadValues(storage, KEY_PREFIX, isStoredSession, clock.getNow()).values()],
-  }));
+  });
 
   function writeSession(activityId: string, session: LiveSession | null): void {
     commitWrites(storage, new Map([[KEY_PREFIX + activityId, session && JSON.stringify(session)]]));

@@ -1,6 +1,6 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyChanges, EMPTY_NETWORK, type Network, type NetworkChange } from '../domain/network';
 import type { Clock, RecordStorage } from '../services/types';
+import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { commitWrites, type Writes } from './journal';
 import { loadValues } from './quarantine';
 import {
@@ -25,10 +25,7 @@ export interface CommitOptions {
 }
 
 /** The live network. Subscribers run after each commit that changes it. */
-export interface NetworkStore extends Pick<
-  StoreApi<NetworkState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface NetworkStore extends ReadonlyStore<NetworkState> {
   /** Every record by storage key, tombstones included. */
   records: RecordMap;
   /** Commits local edits as dirty records. If the storage fails, it throws and nothing changes. */
@@ -43,9 +40,9 @@ function getLiveData(record: StoredRecord | undefined): StoredRecord['data'] | u
 
 export function openNetworkStore(storage: RecordStorage, clock: Clock): NetworkStore {
   const records = loadValues(storage, RECORD_KEY_PREFIX, isStoredRecord, clock.getNow());
-  const { getState, getInitialState, setState, subscribe } = createStore<NetworkState>(() => ({
+  const { getState, getInitialState, setState, subscribe } = createIsolatedStore<NetworkState>({
     network: applyChanges(EMPTY_NETWORK, Array.from(records.values(), toChange)),
-  }));
+  });
 
   function commitRecords(
     newRecords: readonly StoredRecord[],

@@ -1,10 +1,10 @@
 import type { RecordStorage } from '../services/types';
-import { commitWrites } from './journal';
+import { commitWrites, readCommittedState } from './journal';
 import { parseJson } from './json';
 
 const QUARANTINE_PREFIX = 'quarantine/';
 
-/** Returns the write that sets an unreadable value aside, under a key of its own. */
+/** Returns the write that copies an unreadable value to a quarantine key. */
 export function createQuarantineWrite(
   key: string,
   text: string,
@@ -14,7 +14,9 @@ export function createQuarantineWrite(
 }
 
 export function countQuarantinedValues(storage: RecordStorage): number {
-  return storage.getAllKeys().filter(key => key.startsWith(QUARANTINE_PREFIX)).length;
+  return readCommittedState(storage)
+    .getAllKeys()
+    .filter(key => key.startsWith(QUARANTINE_PREFIX)).length;
 }
 
 /** Returns the JSON values stored under `prefix`, by key. An unreadable one is quarantined. */
@@ -24,10 +26,11 @@ export function loadValues<Value>(
   isValid: (value: unknown, key: string) => value is Value,
   now: Date,
 ): Map<string, Value> {
+  const committed = readCommittedState(storage);
   const values = new Map<string, Value>();
   const writes = new Map<string, string | null>();
-  for (const key of storage.getAllKeys().filter(storedKey => storedKey.startsWith(prefix))) {
-    const text = storage.getString(key) ?? '';
+  for (const key of committed.getAllKeys().filter(storedKey => storedKey.startsWith(prefix))) {
+    const text = committed.getString(key) ?? '';
     const value = parseJson(text);
     if (isValid(value, key)) {
       values.set(key, value);

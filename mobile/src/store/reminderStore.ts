@@ -1,6 +1,6 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isReminder, upsertReminder, type Reminder } from '../domain/reminders/reminder';
 import type { Clock, RecordStorage } from '../services/types';
+import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { commitWrites } from './journal';
 import { loadValues } from './quarantine';
 
@@ -11,10 +11,7 @@ export interface ReminderState {
 }
 
 /** This device's reminders. Each edit is one atomic commit: if it throws, nothing has changed. */
-export interface ReminderStore extends Pick<
-  StoreApi<ReminderState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface ReminderStore extends ReadonlyStore<ReminderState> {
   saveReminder(reminder: Reminder): void;
   deleteReminder(reminderId: string): void;
   /** Writes the reminders that are new objects. With no difference, subscribers are not called. */
@@ -27,9 +24,9 @@ function isStoredReminder(value: unknown, key: string): value is Reminder {
 
 export function openReminderStore(storage: RecordStorage, clock: Clock): ReminderStore {
   const stored = loadValues(storage, KEY_PREFIX, isStoredReminder, clock.getNow());
-  const { getState, getInitialState, setState, subscribe } = createStore<ReminderState>(() => ({
+  const { getState, getInitialState, setState, subscribe } = createIsolatedStore<ReminderState>({
     reminders: [...stored.values()],
-  }));
+  });
 
   function replaceReminders(reminders: readonly Reminder[]): void {
     const previous = new Set(getState().reminders);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CachedEntitlement } from '../domain/entitlement';
 import { MAX_LEAD_MINUTES } from '../domain/limits';
 import type { Device, SettingsStorage } from '../services/types';
+import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { parseJson } from './json';
 
 const SETTINGS_KEY = 'settings';
@@ -23,10 +23,7 @@ export interface Settings extends CachedEntitlement {
   mapStyle: MapStyleId;
 }
 
-export interface SettingsStore extends Pick<
-  StoreApi<Settings>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface SettingsStore extends ReadonlyStore<Settings> {
   /** Applies `changes` at once. If saving them fails, it reverts them and rejects. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
   /** Applies `cached` at once. If saving it fails, it rejects, but `cached` stays in effect. */
@@ -54,7 +51,7 @@ export async function openSettingsStore(
   const schema = createSettingsSchema(device);
   const stored = parseJson((await storage.getItem(SETTINGS_KEY)) ?? '');
   const settings = schema.safeParse(stored).data ?? schema.parse({});
-  const { getState, getInitialState, setState, subscribe } = createStore(() => settings);
+  const { getState, getInitialState, setState, subscribe } = createIsolatedStore(settings);
   const saveSettings = (): Promise<void> =>
     storage.setItem(SETTINGS_KEY, JSON.stringify(getState()));
 

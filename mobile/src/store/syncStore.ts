@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock, RecordStorage } from '../services/types';
 import { EMPTY_ARCHIVE, type Archive } from './archive';
+import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import type { DeletedRoutesStore } from './deletedRoutesStore';
 import type { Writes } from './journal';
 import type { NetworkStore } from './networkStore';
@@ -54,10 +54,7 @@ export interface SyncCommit {
   extraWrites?: Writes;
 }
 
-export interface SyncStore extends Pick<
-  StoreApi<StoredSyncState>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+export interface SyncStore extends ReadonlyStore<StoredSyncState> {
   /** Applies all parts atomically. If the storage fails, it throws and nothing changes. */
   commitSync(commit: SyncCommit): void;
 }
@@ -74,8 +71,8 @@ export function openSyncStore(
   deletedRoutesStore: DeletedRoutesStore,
 ): SyncStore {
   const stored = loadValues(storage, STATE_KEY, isStoredSyncState, clock.getNow()).get(STATE_KEY);
-  const { getState, getInitialState, setState, subscribe } = createStore(
-    () => stored ?? INITIAL_SYNC_STATE,
+  const { getState, getInitialState, setState, subscribe } = createIsolatedStore(
+    stored ?? INITIAL_SYNC_STATE,
   );
   return {
     getState,

@@ -1,4 +1,5 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
+import { createIsolatedStore, type ReadonlyStore } from '../store/createIsolatedStore';
 
 export interface FailureState {
   /** Whether the task's last run left something undone. */
@@ -6,12 +7,12 @@ export interface FailureState {
 }
 
 export function createFailureStore(): StoreApi<FailureState> {
-  return createStore<FailureState>(() => ({ hasFailed: false }));
+  return createIsolatedStore<FailureState>({ hasFailed: false });
 }
 
 /** A task whose failure the user sees, and can retry. */
 export interface RetryableTask {
-  failureStore: Pick<StoreApi<FailureState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  failureStore: ReadonlyStore<FailureState>;
   /** Resolves after the run, whose outcome is in `failureStore`. */
   requestRun(): Promise<void>;
 }

@@ -1,5 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { MILLISECONDS_PER_MINUTE } from '../../../src/domain/departures';
-import { MILLISECONDS_PER_DAY } from '../../../src/store/deletedRoutesStore';
 import { createFailingStorage, createMemoryStorage } from '../../../test/fakes';
 import type { Backend } from '../Backend';
 import { createMemoryServer } from '../memoryServer';
@@ -160,7 +160,7 @@ class Simulation {
     await this.syncUntilSettled(otherDevices);
     this.history.recordAbsence(device);
     this.devices.forEach(item => this.user.discardDraft(item));
-    this.advanceClocks(ABSENCE_DAYS * MILLISECONDS_PER_DAY);
+    this.advanceClocks(ABSENCE_DAYS * millisecondsInDay);
     await this.backend.purgeTombstones(this.accountId);
   }
 

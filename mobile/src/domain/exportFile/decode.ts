@@ -33,7 +33,7 @@ function indexVisits(stopIds: readonly string[]): Visits {
   return { stopCount: stopIds.length, indexesByStopId };
 }
 
-/** Places each entry's value at its visit. Without a `stopIndex`, repeated stops match in order. */
+/** Maps each entry's value to its visit index. Without a `stopIndex`, repeated stops match in order. */
 function alignToVisits<Entry extends StopReference>(
   entries: readonly Entry[],
   getValue: (entry: Entry) => number,

@@ -1,8 +1,10 @@
+import { truncateText } from '../fields';
 import { createId } from '../ids';
 import { MAX_ROUTE_NAME_LENGTH } from '../limits';
 import type { Holiday, Route, Stop } from '../model';
 import type { Network, NetworkChange } from '../network';
 import { planFavorite, planRouteSave } from '../networkEdits';
+import { listAllTrips } from '../trips';
 import type { ImportContent } from './read';
 import { compareRoutes } from './routeChanges';
 
@@ -24,7 +26,7 @@ export function isSameStop(first: Stop, second: Stop): boolean {
 }
 
 /** Returns the file's routes whose id the network has. */
-export function findClashingRoutes(network: Network, content: ImportContent): Route[] {
+function findClashingRoutes(network: Network, content: ImportContent): Route[] {
   return content.routes.filter(route => network.routes.has(route.id));
 }
 
@@ -68,8 +70,7 @@ export function createUniqueRouteName(name: string, usedNames: ReadonlySet<strin
   let candidate = name;
   for (let copyNumber = 2; usedNames.has(candidate); copyNumber += 1) {
     const suffix = ` (${copyNumber})`;
-    const prefix = Array.from(name).slice(0, MAX_ROUTE_NAME_LENGTH - suffix.length);
-    candidate = prefix.join('').trimEnd() + suffix;
+    candidate = truncateText(name, MAX_ROUTE_NAME_LENGTH - suffix.length) + suffix;
   }
   return candidate;
 }
@@ -85,6 +86,25 @@ export function copyRoute(route: Route): Route {
       trips: schedule.trips.map(trip => ({ ...trip, id: createId() })),
     })),
   };
+}
+
+function listScheduleAndTripIds(route: Route): string[] {
+  return [...route.schedules, ...listAllTrips(route)].map(({ id }) => id);
+}
+
+/**
+ * Returns the file's routes, with fresh schedule and trip ids for each one that shares such an id
+ * with a route outside the file. An export of both would otherwise have a duplicate id.
+ */
+function remapSharedIds(network: Network, { routes }: ImportContent): Route[] {
+  const incomingIds = new Set(routes.map(route => route.id));
+  const otherRoutes = [...network.routes.values()].filter(route => !incomingIds.has(route.id));
+  const usedIds = new Set(otherRoutes.flatMap(listScheduleAndTripIds));
+  return routes.map(route =>
+    listScheduleAndTripIds(route).some(id => usedIds.has(id))
+      ? { ...copyRoute(route), id: route.id }
+      : route,
+  );
 }
 
 function planCopies(network: Network, content: ImportContent): NetworkChange[] {
@@ -114,7 +134,9 @@ function planUpserts(network: Network, content: ImportContent): NetworkChange[] 
       .map(route => route.id),
   );
   return [
-    ...planRouteSave(network, content.routes, stops).filter(({ id }) => !identicalRouteIds.has(id)),
+    ...planRouteSave(network, remapSharedIds(network, content), stops).filter(
+      ({ id }) => !identicalRouteIds.has(id),
+    ),
     ...newFavoriteIds.flatMap(id => planFavorite(network, id, true)),
   ];
 }

@@ -53,7 +53,7 @@ export function assertFileSize(byteCount: number): void {
   }
 }
 
-function parseJson(text: string): unknown {
+function parseFileJson(text: string): unknown {
   // `trim` also removes a byte order mark.
   const json = text.trim();
   if (json === '') {
@@ -175,7 +175,7 @@ function readHolidays(values: readonly unknown[]): Holiday[] {
 
 /** Parses and validates an export file. Throws an `InputError` that names the first problem. */
 export function* readExportFile(text: string): Steps<ImportContent> {
-  const json = parseJson(text);
+  const json = parseFileJson(text);
   assertFormatVersion(json);
   const file = parseRecord(fileHeaderSchema, json, 'This file');
   const usedIds = new Set<string>();

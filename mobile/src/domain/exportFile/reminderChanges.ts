@@ -1,6 +1,6 @@
 import type { Route } from '../model';
 import { applyChanges, type Network } from '../network';
-import { followTrip } from '../reminders/followTrips';
+import { followTrip, isStopRemoved } from '../reminders/followTrips';
 import { resolveReminderTime, type Reminder } from '../reminders/reminder';
 import type { RouteChange } from './routeChanges';
 
@@ -19,10 +19,10 @@ export function compareReminders(
     .sort((a, b) => a.minutes - b.minutes)
     .flatMap((reminder): RouteChange[] => {
       const { minutes } = reminder;
-      const followed = followTrip(replaced, reminder);
-      if (!followed) {
+      if (isStopRemoved(network, replaced, reminder)) {
         return [{ kind: 'reminderRemoved', minutes }];
       }
+      const followed = followTrip(replaced, reminder);
       if (!resolveReminderTime(replaced, followed)) {
         return [{ kind: 'reminderUnmatched', minutes }];
       }

@@ -1,6 +1,7 @@
 import { measureDistance } from '../geometry';
 import { DAY_TYPES } from '../model';
 import type { DateRange, DayType, GeneratorRule, Route, Stop, Trip } from '../model';
+import { hasSameServiceDates } from '../serviceRanges';
 import { getSchedule, getTrips } from '../trips';
 
 /** One difference that replacing a route with the file's version would make. */
@@ -109,13 +110,6 @@ function compareTrips(
   return changes.filter(change => change.tripCount > 0);
 }
 
-function getRangesKey({ serviceRanges = [] }: Route): string {
-  return serviceRanges
-    .map(range => `${range.startDate}/${range.endDate}`)
-    .sort()
-    .join();
-}
-
 function getRuleKey(rule: GeneratorRule | undefined): string {
   return rule ? [rule.first, rule.last, rule.intervalMin, ...rule.offsets].join() : '';
 }
@@ -140,7 +134,7 @@ export function compareRoutes(routes: Versions<Route>): RouteChange[] {
     ...compareVisits(routes, visits),
     ...DAY_TYPES.flatMap(dayType => compareTrips(routes, visits, dayType)),
   );
-  if (getRangesKey(local) !== getRangesKey(incoming)) {
+  if (!hasSameServiceDates(local, incoming)) {
     changes.push({ kind: 'serviceRanges', serviceRanges: incoming.serviceRanges });
   }
   // A generator rule does not affect departures, so it is listed only as the sole difference.

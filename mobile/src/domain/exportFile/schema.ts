@@ -114,8 +114,6 @@ export const exportFileSchema = fileHeaderSchema.extend({
 
 export type FileRoute = z.output<typeof routeSchema>;
 export type FileStop = z.output<typeof stopSchema>;
-export type FileTrip = z.output<typeof tripSchema>;
 export type FileScheduleHeader = z.output<typeof scheduleHeaderSchema>;
 export type FileGeneratorRule = z.output<typeof generatorRuleSchema>;
 export type FileHoliday = z.output<typeof holidaySchema>;
-export type ExportFile = z.output<typeof exportFileSchema>;

@@ -1,6 +1,7 @@
+import { sortHolidays } from '../holidays';
 import { MAX_FILE_BYTES } from '../limits';
-import type { Route } from '../model';
-import { getRouteStops, type Network } from '../network';
+import type { Route, Stop } from '../model';
+import { getRouteStops, UNKNOWN_STOP_NAME, type Network } from '../network';
 import type { Steps } from '../steps';
 import { encodeRoute, encodeStop } from './encode';
 import { FORMAT_VERSION } from './schema';
@@ -30,6 +31,13 @@ function countItemBytes(items: Iterable<string>): number {
   return [...items].reduce((byteCount, item) => byteCount + countUtf8Bytes(item) + 1, 0);
 }
 
+/** A file that lacks a stop cannot be imported, so a missing record gets a placeholder. */
+function listExportedStops(stops: Network['stops'], route: Route): Stop[] {
+  const { lat, lng } = getRouteStops(stops, route)[0] ?? { lat: 0, lng: 0 };
+  const placeholder = { name: UNKNOWN_STOP_NAME, lat, lng, updatedAt: route.updatedAt };
+  return route.stopIds.map(id => stops.get(id) ?? { id, ...placeholder });
+}
+
 function serializeRoute(network: Network, route: Route): FileParts {
   const encoded = encodeRoute(route);
   const serializeRecord = (record: { id: string }): string =>
@@ -37,7 +45,10 @@ function serializeRoute(network: Network, route: Route): FileParts {
   return {
     routes: [serializeRecord(encoded.route)],
     stops: new Map(
-      getRouteStops(network.stops, route).map(stop => [stop.id, serializeRecord(encodeStop(stop))]),
+      listExportedStops(network.stops, route).map(stop => [
+        stop.id,
+        serializeRecord(encodeStop(stop)),
+      ]),
     ),
     schedules: encoded.schedules.map(schedule => JSON.stringify(schedule)),
     generatorRules: encoded.generatorRules.map(rule => JSON.stringify(rule)),
@@ -63,8 +74,7 @@ export function* writeExportFiles(
   now: Date,
   maxFileBytes: number = MAX_FILE_BYTES,
 ): Steps<string[]> {
-  const holidays = [...network.holidays.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
-  const holidaysJson = JSON.stringify(holidays);
+  const holidaysJson = JSON.stringify(sortHolidays(network.holidays.values()));
   const emptyFileBytes = countUtf8Bytes(serializeFile(createFileParts(), holidaysJson, now));
 
   const files: string[] = [];

@@ -2,7 +2,7 @@ import { formatDaysOfWeek } from '../daysOfWeek';
 import type { DayType, Route, Trip } from '../model';
 import { getRoutesAtStop, getStopName, type Network } from '../network';
 import { compareByName } from '../text';
-import { findFirstStopIndex, findLastStopIndex, listAllTrips } from '../trips';
+import { findLastStopIndex, isArrivalIndex, listAllTrips } from '../trips';
 
 export interface PosterTime {
   dayType: DayType;
@@ -47,10 +47,8 @@ function buildService(
   isArrival: boolean,
 ): StopService {
   const getName = (index: number): string => getStopName(network.stops, route.stopIds[index]);
-  const endsHere = (trip: Trip): boolean =>
-    findLastStopIndex(trip) === stopIndex && findFirstStopIndex(trip) < stopIndex;
   const isListed = (trip: Trip): boolean =>
-    trip.stopMinutes[stopIndex] !== null && endsHere(trip) === isArrival;
+    trip.stopMinutes[stopIndex] !== null && isArrivalIndex(trip, stopIndex) === isArrival;
   const trips = listAllTrips(route).filter(isListed);
   const lastIndex = Math.max(stopIndex, ...trips.map(findLastStopIndex));
 

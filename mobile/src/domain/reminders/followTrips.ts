@@ -3,6 +3,7 @@ import type { Route } from '../model';
 import type { Network } from '../network';
 import { isTripRunning, resolveServiceDay } from '../serviceDays';
 import { findStopIndexes, getStopTimeIndex, type ScheduledTime } from '../timeIndex';
+import { isSameReference } from '../tripTracking';
 import { createReminderTarget, isExpired, resolveReminderTime, type Reminder } from './reminder';
 
 const MAX_MOVE_MINUTES = 15;
@@ -52,24 +53,26 @@ function findCurrentTime(network: Network, reminder: Reminder): ScheduledTime | 
 }
 
 /**
- * Returns `reminder` as `network` requires: `undefined` when its route no longer has its stop, and
- * the same object when nothing changes, or when no trip can take it ("Needs attention").
+ * Returns `reminder` at its current time in `network`. It is the same object when nothing changes,
+ * or when no trip matches ("Needs attention").
  */
-export function followTrip(network: Network, reminder: Reminder): Reminder | undefined {
-  if (!network.routes.get(reminder.routeId)?.stopIds.includes(reminder.stopId)) {
-    return undefined;
-  }
+export function followTrip(network: Network, reminder: Reminder): Reminder {
   const time = findCurrentTime(network, reminder);
   if (!time) {
     return reminder;
   }
-  const { routeId, stopId, tripId, stopIndex, minutes } = reminder;
-  const origin = reminder.movedFrom ?? { routeId, stopId, tripId, stopIndex, minutes };
+  const { routeId, stopId, tripId, stopIndex, visitIndexes, minutes } = reminder;
+  const origin = reminder.movedFrom ?? {
+    routeId,
+    stopId,
+    tripId,
+    stopIndex,
+    visitIndexes,
+    minutes,
+  };
   const target = createReminderTarget(time);
   const isUnchanged =
-    target.tripId === tripId &&
-    target.stopIndex === stopIndex &&
-    target.minutes === minutes &&
+    isSameReference(target, reminder) &&
     target.dayType === reminder.dayType &&
     target.isArrival === reminder.isArrival &&
     target.daysOfWeek?.join() === reminder.daysOfWeek?.join();
@@ -78,15 +81,23 @@ export function followTrip(network: Network, reminder: Reminder): Reminder | und
     : { ...reminder, ...target, movedFrom: origin.minutes === time.minutes ? undefined : origin };
 }
 
-/** Applies `followTrip` to each of `reminders`, and drops the one-offs whose bus has left. */
+/** Applies `followTrip` to each of `reminders`, and drops those of deleted routes and the expired. */
 export function followTrips(
   network: Network,
   reminders: readonly Reminder[],
   now: Date,
 ): Reminder[] {
   return reminders
-    .flatMap(reminder => followTrip(network, reminder) ?? [])
+    .filter(reminder => network.routes.has(reminder.routeId))
+    .map(reminder => followTrip(network, reminder))
     .filter(reminder => !isExpired(network, reminder, now));
+}
+
+/** Whether the stop of `reminder` is on its route in `before`, but not in `after`. */
+export function isStopRemoved(before: Network, after: Network, reminder: Reminder): boolean {
+  const hasStop = ({ routes }: Network): boolean =>
+    routes.get(reminder.routeId)?.stopIds.includes(reminder.stopId) ?? false;
+  return hasStop(before) && !hasStop(after);
 }
 
 export function acknowledgeMove(reminder: Reminder): Reminder {

@@ -4,7 +4,7 @@ import { proposeReminder } from './leadTime';
 
 const departure = buildDeparture(buildRoute({ weekday: ['08:12 08:30'] }));
 
-function propose(time: string, repeat: boolean) {
+function proposeAtTime(time: string, repeat: boolean) {
   const now = new Date(`2027-01-12T${time}`);
   return proposeReminder(new Map(), departure, { leadMin: 10, repeat }, now);
 }
@@ -17,11 +17,11 @@ test.each([
   ['08:11:00', undefined],
   ['08:20:00', undefined],
 ])('at %s, a one-off of 10 minutes before 08:12 gets a lead of %s', (time, expected) => {
-  expect(propose(time, false)?.leadMin).toBe(expected);
+  expect(proposeAtTime(time, false)?.leadMin).toBe(expected);
 });
 
 test('a repeating reminder whose lead time has passed keeps it, from the next run', () => {
-  expect(propose('08:06', true)).toMatchObject({
+  expect(proposeAtTime('08:06', true)).toMatchObject({
     leadMin: 10,
     firstDeparture: { serviceDate: '2027-01-13' },
   });

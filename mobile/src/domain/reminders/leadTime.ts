@@ -14,7 +14,7 @@ export function getFireInstant({ departsAt }: Departure, leadMin: number): numbe
 }
 
 /** Returns the longest lead time whose notification is due after `now`; 0 when there is none. */
-export function getLongestLeadMinutes({ departsAt }: Departure, now: Date): number {
+function getLongestLeadMinutes({ departsAt }: Departure, now: Date): number {
   const minuteCount = Math.ceil((departsAt - now.getTime()) / MILLISECONDS_PER_MINUTE) - 1;
   return Math.min(Math.max(minuteCount, 0), MAX_LEAD_MINUTES);
 }

@@ -7,13 +7,13 @@ import { findNextDepartures } from '../departures';
 import { listAllTrips } from '../trips';
 import { getNotificationStopId, planNotifications } from './notificationPlan';
 
-function plan(network, reminders, time = '2027-01-12T08:06', maxCount = 60) {
+function buildPlan(network, reminders, time = '2027-01-12T08:06', maxCount = 60) {
   return planNotifications(network, reminders, { now: new Date(time), use24h: true, maxCount });
 }
 
 function listFireTimes(route, reminderOptions, { time = undefined, holidays = [] } = {}) {
   const network = buildNetwork({ routes: [route], holidays });
-  const { notifications } = plan(network, [buildReminder(route, reminderOptions)], time);
+  const { notifications } = buildPlan(network, [buildReminder(route, reminderOptions)], time);
   return notifications.map(({ fireAt }) => format(fireAt, 'MM-dd HH:mm'));
 }
 
@@ -21,7 +21,7 @@ test('a one-off reminder has one notification, with the clock time in its text',
   const route = buildRoute({ weekday: ['08:26 08:40'] });
   const reminder = buildReminder(route, { repeat: false });
 
-  const { notifications } = plan(buildNetwork({ routes: [route] }), [reminder]);
+  const { notifications } = buildPlan(buildNetwork({ routes: [route] }), [reminder]);
 
   expect(notifications).toEqual([
     {
@@ -33,11 +33,18 @@ test('a one-off reminder has one notification, with the clock time in its text',
   ]);
 });
 
+test('two reminders that moved to one trip give one notification per date', () => {
+  const route = buildRoute({ weekday: ['08:26 08:40'] });
+  const reminders = [buildReminder(route), buildReminder(route)];
+
+  expect(buildPlan(buildNetwork({ routes: [route] }), reminders).notifications).toHaveLength(10);
+});
+
 test('the text of an arrival says so', () => {
   const route = buildRoute({ weekday: ['08:26 08:40'] });
   const reminder = buildReminder(route, { stopIndex: 1 });
 
-  const [notification] = plan(buildNetwork({ routes: [route] }), [reminder]).notifications;
+  const [notification] = buildPlan(buildNetwork({ routes: [route] }), [reminder]).notifications;
 
   expect(notification).toMatchObject({ body: 'Arrives in 10 min at B' });
 });
@@ -79,7 +86,7 @@ test('over the limit, the plan keeps the nearest and says how far it reaches', (
   const route = buildRoute({ weekday: [9, 10, 11, 12, 13, 14, 15].map(h => `${h}:00 ${h}:20`) });
   const reminders = listAllTrips(route).map((_, tripIndex) => buildReminder(route, { tripIndex }));
 
-  const { notifications, coveredUntil } = plan(buildNetwork({ routes: [route] }), reminders);
+  const { notifications, coveredUntil } = buildPlan(buildNetwork({ routes: [route] }), reminders);
 
   expect(notifications).toHaveLength(60);
   expect(new Date(notifications[0].fireAt)).toEqual(new Date('2027-01-12T08:50'));
@@ -101,9 +108,9 @@ describe('for any network', () => {
     fc.assert(
       fc.property(createNetworkArbitrary(), fc.integer({ min: 1, max: 60 }), (network, limit) => {
         const reminders = listReminders(network);
-        const all = plan(network, reminders, NOW, Infinity).notifications;
+        const all = buildPlan(network, reminders, NOW, Infinity).notifications;
 
-        const limited = plan(network, [...reminders].reverse(), NOW, limit);
+        const limited = buildPlan(network, [...reminders].reverse(), NOW, limit);
 
         expect(limited.notifications).toEqual(all.slice(0, limit));
         expect(limited.coveredUntil !== undefined).toBe(all.length > limit);
@@ -127,7 +134,7 @@ describe('for any network', () => {
             .map(({ departsAt }) => [reminder.stopId, departsAt - 600_000])
             .filter(([, fireAt]) => isInRange(fireAt));
 
-          const actual = plan(network, [reminder], NOW)
+          const actual = buildPlan(network, [reminder], NOW)
             .notifications.filter(({ fireAt }) => isInRange(fireAt))
             .map(({ id, fireAt }) => [getNotificationStopId(id), fireAt]);
 

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import type { Departure } from '../departures';
+import { getDepartureKey, type Departure } from '../departures';
 import type { Network } from '../network';
 import { getFireInstant } from './leadTime';
 import { iterateReminderDepartures, type Reminder } from './reminder';
@@ -61,15 +61,24 @@ function listOccurrences(network: Network, reminder: Reminder, now: Date): Occur
   return occurrences;
 }
 
+/** Keeps one occurrence per departure and lead time: two reminders can move to the same trip. */
+function removeDuplicates(occurrences: readonly Occurrence[]): Occurrence[] {
+  const getKey = ({ departure, fireAt }: Occurrence): string =>
+    `${getDepartureKey(departure)}/${fireAt}`;
+  return [...new Map(occurrences.map(occurrence => [getKey(occurrence), occurrence])).values()];
+}
+
 /** Returns the notifications that should be pending. The order of `reminders` does not matter. */
 export function planNotifications(
   network: Network,
   reminders: readonly Reminder[],
   { now, use24h, maxCount }: PlanOptions,
 ): NotificationPlan {
-  const occurrences = reminders
-    .flatMap(reminder => listOccurrences(network, reminder, now))
-    .sort((a, b) => a.fireAt - b.fireAt || (a.reminder.id < b.reminder.id ? -1 : 1));
+  const occurrences = removeDuplicates(
+    reminders
+      .flatMap(reminder => listOccurrences(network, reminder, now))
+      .sort((a, b) => a.fireAt - b.fireAt || (a.reminder.id < b.reminder.id ? -1 : 1)),
+  );
   const notifications = occurrences.slice(0, maxCount).map(occurrence => ({
     id: createNotificationId(occurrence),
     fireAt: occurrence.fireAt,

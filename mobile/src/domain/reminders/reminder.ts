@@ -1,3 +1,4 @@
+import { ISO_DATE_PATTERN } from '../dates';
 import type { DaysOfWeek } from '../daysOfWeek';
 import { floorToMinute, type Departure } from '../departures';
 import { createId } from '../ids';
@@ -9,14 +10,13 @@ import type { ScheduledTime } from '../timeIndex';
 import { getTripDayType, iterateRuns } from '../tripRuns';
 import {
   createVisitReference,
+  isSameVisit,
   isVisitReference,
   resolveDeparture,
   resolveVisit,
   type VisitReference,
 } from '../tripTracking';
 import type { ReminderOptions } from './leadTime';
-
-const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** A visit, with what is needed to find a similar one once its trip is gone. */
 export interface ReminderTarget extends VisitReference {
@@ -34,8 +34,9 @@ export type Reminder = ReminderTarget & {
 
 export function createReminderTarget(time: ScheduledTime): ReminderTarget {
   return {
-    // Spread over an earlier target, this clears a `stopIndex` that the reference omits.
+    // Spread over an earlier target, these clear the fields that the reference omits.
     stopIndex: undefined,
+    visitIndexes: undefined,
     ...createVisitReference(time),
     dayType: getTripDayType(time),
     daysOfWeek: time.trip.daysOfWeek,
@@ -70,15 +71,6 @@ export function isReminder(value: unknown): value is Reminder {
   );
 }
 
-function isSameVisit(first: VisitReference, second: VisitReference): boolean {
-  return (
-    first.tripId === second.tripId &&
-    first.routeId === second.routeId &&
-    first.stopId === second.stopId &&
-    first.stopIndex === second.stopIndex
-  );
-}
-
 /** Returns the reminder that covers `departure`: a repeating one, or a one-off for its date. */
 export function findReminder(
   reminders: readonly Reminder[],
@@ -92,7 +84,7 @@ export function findReminder(
   );
 }
 
-/** Adds `saved` in place of its earlier version, and of the reminders that it would duplicate. */
+/** Adds `saved` and removes its earlier version and the reminders that it would duplicate. */
 export function upsertReminder(reminders: readonly Reminder[], saved: Reminder): Reminder[] {
   const isDuplicate = (other: Reminder): boolean =>
     isSameVisit(other, saved) &&

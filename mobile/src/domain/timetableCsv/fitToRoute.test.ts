@@ -1,3 +1,4 @@
+import { appendTrips, replaceTrips } from '../scheduleEdits';
 import { runSteps } from '../steps';
 import { fitTimetableToRoute, type FitTarget, type TimetableFit } from './fitToRoute';
 import { parseTimetable } from './parse';
@@ -21,6 +22,15 @@ function listTimes({ trips }: TimetableFit): string[] | undefined {
 test('names match in spite of case, accents, spaces and punctuation', () => {
   expect(fitText('HOTEL, cafe  st marys ,hotel\n7:00,7:10,7:25').matches).toEqual([0, 1, 2]);
 });
+
+test.each([appendTrips, replaceTrips])(
+  'three trips pasted into an empty schedule are three trips with %p',
+  mergeTrips => {
+    const { trips } = fitText('7:00,7:10,7:25\n8:00,8:10,8:25\n9:00,9:10,9:25');
+
+    expect(mergeTrips([], trips).map(trip => trip.stopMinutes[0])).toEqual([420, 480, 540]);
+  },
+);
 
 test('a repeated stop matches its first visit after the previous match', () => {
   expect(listTimes(fitText('Café St. Mary’s,Hotel\n7:10,7:27'))).toEqual([',430,447']);

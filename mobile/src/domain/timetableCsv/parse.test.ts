@@ -2,12 +2,12 @@ import { runSteps } from '../steps';
 import { ENCODING_MESSAGE, parseTimetable, SIZE_MESSAGE, type ParseOptions } from './parse';
 import { formatProblem, type Timetable } from './timetable';
 
-function parse(text: string, options?: ParseOptions): Timetable {
+function parseText(text: string, options?: ParseOptions): Timetable {
   return runSteps(parseTimetable(text, options));
 }
 
-function summarize(text: string, options?: ParseOptions): object {
-  const { stopNames, trips, problems } = parse(text, options);
+function summarizeTimetable(text: string, options?: ParseOptions): object {
+  const { stopNames, trips, problems } = parseText(text, options);
   return { stopNames, times: trips.map(trip => trip.stopMinutes), problems };
 }
 
@@ -37,7 +37,7 @@ test.each([
   ['a column of days', 'Days,Gate,Depot\nWed,7:05,7:15\n,8:05,8:15'],
   ['a repeated header', 'Gate,Depot\n7:05,7:15\nGate,Depot\n8:05,8:15'],
 ])('%s gives the clean result', (_, text) => {
-  expect(summarize(text)).toEqual({
+  expect(summarizeTimetable(text)).toEqual({
     stopNames: ['Gate', 'Depot'],
     times: [
       [425, 435],
@@ -61,7 +61,7 @@ test.each([
   ['1:10 +1', 1510],
   ['01/01/1900 01:10:00', 1510],
 ])('%s is minute %i', (text, minutes) => {
-  expect(summarize(text)).toEqual({ stopNames: [], times: [[minutes]], problems: [] });
+  expect(summarizeTimetable(text)).toEqual({ stopNames: [], times: [[minutes]], problems: [] });
 });
 
 test.each([
@@ -79,7 +79,7 @@ test.each([
   ['pm on one trip', 'A,B\n7:05,7:15\n3:05 pm,3:15\n4:05,4:15', '425,435 905,915 965,975'],
   ['AM and PM as trip names', 'Stop,AM,PM\nA,7:30,3:30\nB,7:45,3:45', '450,465 930,945'],
 ])('%s', (_, text, expectedTimes) => {
-  const { trips, problems } = parse(text);
+  const { trips, problems } = parseText(text);
 
   expect(problems).toEqual([]);
   expect(trips.map(trip => trip.stopMinutes.join()).join(' ')).toBe(expectedTimes);
@@ -118,19 +118,19 @@ test.each([
   ['Gate,Depot', 'No times found.'],
   ['Caf\ufffd,Depot\n7:05,7:15', ENCODING_MESSAGE],
 ])('%j is refused with "%s"', (text, expectedMessage) => {
-  expect(parse(text).problems.map(formatProblem)[0]).toContain(expectedMessage);
+  expect(parseText(text).problems.map(formatProblem)[0]).toContain(expectedMessage);
 });
 
 test('the size limit counts bytes', () => {
-  expect(parse('é'.repeat(600_000)).problems).toMatchObject([{ message: SIZE_MESSAGE }]);
+  expect(parseText('é'.repeat(600_000)).problems).toMatchObject([{ message: SIZE_MESSAGE }]);
 });
 
 test('more than 2,000 trips are refused', () => {
-  expect(parse('7:05\n'.repeat(2_001)).problems[0].message).toContain('2,000 trips');
+  expect(parseText('7:05\n'.repeat(2_001)).problems[0].message).toContain('2,000 trips');
 });
 
 test('trip labels give the days of the week', () => {
-  const { trips } = parse('Stop,1,2 (Wed only),Not Fri\nA,7:05,8:05,9:05\nB,7:15,8:15,9:15');
+  const { trips } = parseText('Stop,1,2 (Wed only),Not Fri\nA,7:05,8:05,9:05\nB,7:15,8:15,9:15');
 
   expect(trips.map(trip => trip.daysOfWeek)).toEqual([undefined, [3], [1, 2, 3, 4, 6, 7]]);
 });
@@ -138,15 +138,18 @@ test('trip labels give the days of the week', () => {
 test('the route’s stop names decide an ambiguous orientation', () => {
   const text = ',Red,Blue\nGate,7:05,8:05\nDepot,7:15,8:15';
 
-  expect(parse(text, { routeStopNames: ['gate', 'depot'] }).stopNames).toEqual(['Gate', 'Depot']);
+  expect(parseText(text, { routeStopNames: ['gate', 'depot'] }).stopNames).toEqual([
+    'Gate',
+    'Depot',
+  ]);
 });
 
 test('a cell edit replaces the text of that cell', () => {
-  const { trips } = parse('\nA,,B\n7:05,,abc', { cellEdits: new Map([['C3', '7:15']]) });
+  const { trips } = parseText('\nA,,B\n7:05,,abc', { cellEdits: new Map([['C3', '7:15']]) });
 
   expect(trips).toMatchObject([{ stopMinutes: [425, 435] }]);
 });
 
 test('title and note rows are reported by number', () => {
-  expect(parse('Title\n\nA,B\n7:05,7:15\n\nNo dogs').ignoredRowNumbers).toEqual([1, 6]);
+  expect(parseText('Title\n\nA,B\n7:05,7:15\n\nNo dogs').ignoredRowNumbers).toEqual([1, 6]);
 });

@@ -3,7 +3,7 @@ import { createFakeLifecycle } from '../../../test/fakeLifecycle';
 import { createBillingServices, createDeferred } from '../../../test/premium';
 import { flushTasks, startTask } from '../../../test/startTask';
 import type { EntitlementStatus } from '../../services/billing';
-import { createEntitlementTask, STORE_TIMEOUT_MS } from './entitlementTask';
+import { createEntitlementTask, STORE_TIMEOUT_MILLISECONDS } from './entitlementTask';
 
 const EXPIRY = new Date(2027, 1, 12, 8, 6);
 
@@ -15,7 +15,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-async function launch({ isSubscribed = false } = {}) {
+async function launchApp({ isSubscribed = false } = {}) {
   const { billing, clock } = createBillingServices();
   const lifecycle = createFakeLifecycle();
   const services = createTestServices({ billing, clock, lifecycle });
@@ -28,7 +28,7 @@ async function launch({ isSubscribed = false } = {}) {
 }
 
 test('launch caches the entitlement and its expiry', async () => {
-  const { stores } = await launch({ isSubscribed: true });
+  const { stores } = await launchApp({ isSubscribed: true });
 
   expect(stores.settingsStore.getState()).toMatchObject({
     entitlement: 'premium',
@@ -38,7 +38,7 @@ test('launch caches the entitlement and its expiry', async () => {
 });
 
 test('a launch without the store trusts the cached expiry', async () => {
-  const { billing, services, stopTask } = await launch({ isSubscribed: true });
+  const { billing, services, stopTask } = await launchApp({ isSubscribed: true });
   stopTask();
   billing.switches.isStoreUnavailable = true;
 
@@ -48,7 +48,7 @@ test('a launch without the store trusts the cached expiry', async () => {
 });
 
 test('a launch without the store ends Premium after the cached expiry', async () => {
-  const { billing, clock, services, stopTask } = await launch({ isSubscribed: true });
+  const { billing, clock, services, stopTask } = await launchApp({ isSubscribed: true });
   stopTask();
   billing.switches.isStoreUnavailable = true;
   clock.setNow(EXPIRY);
@@ -59,7 +59,7 @@ test('a launch without the store ends Premium after the cached expiry', async ()
 });
 
 test('the foreground check notices a refund', async () => {
-  const { billing, lifecycle, getEntitlement } = await launch({ isSubscribed: true });
+  const { billing, lifecycle, getEntitlement } = await launchApp({ isSubscribed: true });
   await billing.expireSubscription();
 
   lifecycle.bringToForeground();
@@ -69,7 +69,7 @@ test('the foreground check notices a refund', async () => {
 });
 
 test('a store event completes a pending purchase', async () => {
-  const { billing, task, getEntitlement } = await launch();
+  const { billing, task, getEntitlement } = await launchApp();
   billing.switches.purchaseOutcome = 'pending';
   await task.purchasePlan('yearly');
 
@@ -80,7 +80,7 @@ test('a store event completes a pending purchase', async () => {
 });
 
 test('Premium ends at the expiry while the app stays open offline', async () => {
-  const { billing, clock, getEntitlement } = await launch({ isSubscribed: true });
+  const { billing, clock, getEntitlement } = await launchApp({ isSubscribed: true });
   billing.switches.isStoreUnavailable = true;
   clock.getNow = () => new Date();
   jest.setSystemTime(new Date(2027, 0, 12, 8, 6));
@@ -93,7 +93,7 @@ test('Premium ends at the expiry while the app stays open offline', async () => 
 });
 
 test('a renewal never passes through the free state', async () => {
-  const { clock, stores } = await launch({ isSubscribed: true });
+  const { clock, stores } = await launchApp({ isSubscribed: true });
   const entitlements: string[] = [];
   stores.settingsStore.subscribe(({ entitlement }) => entitlements.push(entitlement));
 
@@ -104,17 +104,17 @@ test('a renewal never passes through the free state', async () => {
 });
 
 test('a store that never answers does not extend Premium', async () => {
-  const { billing, clock, getEntitlement } = await launch({ isSubscribed: true });
+  const { billing, clock, getEntitlement } = await launchApp({ isSubscribed: true });
   billing.entitlement = () => createDeferred<EntitlementStatus>().promise;
 
   clock.setNow(EXPIRY);
-  await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MILLISECONDS);
 
   expect(getEntitlement()).toBe('free');
 });
 
 test('a slow check that started during the payment does not overwrite the purchase', async () => {
-  const { billing, lifecycle, task, getEntitlement } = await launch();
+  const { billing, lifecycle, task, getEntitlement } = await launchApp();
   const slowAnswer = createDeferred<EntitlementStatus>();
   billing.entitlement = () => slowAnswer.promise;
   const purchase = task.purchasePlan('monthly');
@@ -128,7 +128,7 @@ test('a slow check that started during the payment does not overwrite the purcha
 });
 
 test('a slow, empty restore does not overwrite a newer purchase', async () => {
-  const { billing, task, getEntitlement } = await launch();
+  const { billing, task, getEntitlement } = await launchApp();
   const slowAnswer = createDeferred<EntitlementStatus>();
   billing.restore = () => slowAnswer.promise;
   const restore = task.restorePurchases();
@@ -141,7 +141,7 @@ test('a slow, empty restore does not overwrite a newer purchase', async () => {
 });
 
 test('a purchase takes effect when the settings cannot be written', async () => {
-  const { services, task, getEntitlement } = await launch();
+  const { services, task, getEntitlement } = await launchApp();
   services.settingsStorage.setItem = () => Promise.reject(new Error('Disk full'));
 
   await task.purchasePlan('monthly');
@@ -151,7 +151,7 @@ test('a purchase takes effect when the settings cannot be written', async () => 
 });
 
 test('checks never call restore, which may prompt for a password', async () => {
-  const { billing, lifecycle } = await launch();
+  const { billing, lifecycle } = await launchApp();
 
   lifecycle.bringToForeground();
 
@@ -159,7 +159,7 @@ test('checks never call restore, which may prompt for a password', async () => {
 });
 
 test('a stopped task leaves no timer', async () => {
-  const { stopTask } = await launch({ isSubscribed: true });
+  const { stopTask } = await launchApp({ isSubscribed: true });
 
   stopTask();
 

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import {
   FREE_ENTITLEMENT,
-  getRemainingPremiumMs,
+  getRemainingPremiumMilliseconds,
   type CachedEntitlement,
 } from '../../domain/entitlement';
 import type { EntitlementStatus, PlanId, PurchaseResult } from '../../services/billing';
@@ -10,10 +10,10 @@ import type { AppStores } from '../../store/appStores';
 import type { Task } from '../Task';
 
 /** How long a passed expiry waits for the store, so that a renewal shows no ad in between. */
-export const STORE_TIMEOUT_MS = 3000;
+export const STORE_TIMEOUT_MILLISECONDS = 3000;
 
 /** `setTimeout` overflows above 24 days, so a later expiry is reached in steps. */
-const MAX_CHECK_DELAY_MS = millisecondsInDay;
+const MAX_CHECK_DELAY_MILLISECONDS = millisecondsInDay;
 
 export type PurchaseOutcome = PurchaseResult['outcome'] | 'purchaseFailed';
 export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'restoreFailed';
@@ -30,7 +30,7 @@ function toCachedEntitlement(status: EntitlementStatus, now: Date): CachedEntitl
     entitlementExpiry: status.expiry,
     isEntitlementExpiryExact: status.isExpiryExact ?? false,
   };
-  return getRemainingPremiumMs(cached, now) > 0 ? cached : FREE_ENTITLEMENT;
+  return getRemainingPremiumMilliseconds(cached, now) > 0 ? cached : FREE_ENTITLEMENT;
 }
 
 export function createEntitlementTask(
@@ -47,9 +47,9 @@ export function createEntitlementTask(
     return lastSequenceNumber;
   }
 
-  function replaceTimer(callback: () => void, delayMs: number): void {
+  function replaceTimer(callback: () => void, delayMilliseconds: number): void {
     clearTimeout(timer);
-    timer = isRunning ? setTimeout(callback, delayMs) : undefined;
+    timer = isRunning ? setTimeout(callback, delayMilliseconds) : undefined;
   }
 
   function saveEntitlement(cached: CachedEntitlement): void {
@@ -62,9 +62,12 @@ export function createEntitlementTask(
 
   /** Ends Premium if its expiry has passed, and otherwise schedules the next check. */
   function enforceExpiry(): void {
-    const remainingMs = getRemainingPremiumMs(settingsStore.getState(), clock.getNow());
-    if (remainingMs > 0) {
-      replaceTimer(checkEntitlement, Math.min(remainingMs, MAX_CHECK_DELAY_MS));
+    const remainingMilliseconds = getRemainingPremiumMilliseconds(
+      settingsStore.getState(),
+      clock.getNow(),
+    );
+    if (remainingMilliseconds > 0) {
+      replaceTimer(checkEntitlement, Math.min(remainingMilliseconds, MAX_CHECK_DELAY_MILLISECONDS));
     } else {
       clearTimeout(timer);
       saveEntitlement(FREE_ENTITLEMENT);
@@ -82,7 +85,7 @@ export function createEntitlementTask(
 
   function checkEntitlement(): void {
     const sequenceNumber = takeSequenceNumber();
-    replaceTimer(enforceExpiry, STORE_TIMEOUT_MS);
+    replaceTimer(enforceExpiry, STORE_TIMEOUT_MILLISECONDS);
     billing.entitlement().then(status => applyStatus(status, sequenceNumber), enforceExpiry);
   }
 

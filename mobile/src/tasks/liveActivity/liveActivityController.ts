@@ -11,6 +11,7 @@ import {
   type LiveStartResult,
 } from '../../domain/liveSession';
 import { getStopName, type Network } from '../../domain/network';
+import { isSameReference } from '../../domain/tripTracking';
 import type { LiveActivityContent } from '../../services/liveActivities';
 import type { Services } from '../../services/types';
 import type { AppStores } from '../../store/appStores';
@@ -120,7 +121,7 @@ export function createLiveActivityController(
         sentContents.set(activityId, contentJson);
       }
       const target = createLiveTarget(departure);
-      if (target.minutes !== session.minutes || target.stopIndex !== session.stopIndex) {
+      if (!isSameReference(target, session)) {
         liveSessionStore.saveSession({ ...target, activityId, state });
       }
     },

@@ -8,6 +8,7 @@ import {
 import type { Services } from '../../services/types';
 import type { AppStores } from '../../store/appStores';
 import { createCoalescedRunner } from '../createCoalescedRunner';
+import { createSerialQueue } from '../createSerialQueue';
 import { subscribeToDepartureInputs } from '../subscribeToDepartureInputs';
 import type { Task } from '../Task';
 import { createFailureStore, runAllSteps, type RetryableTask } from '../taskFailures';
@@ -27,18 +28,12 @@ export function createLiveActivityTask(services: Services, stores: AppStores): L
   const controller = createLiveActivityController(services, stores);
   const failureStore = createFailureStore();
   const recordFailure = (): void => failureStore.setState({ hasFailed: true });
+  // A concurrent run would treat a starting activity as an orphan.
+  const enqueue = createSerialQueue();
   const runner = createCoalescedRunner(() => enqueue(refreshSessions), recordFailure);
-  let lastOperation: Promise<unknown> = Promise.resolve();
   let needsReconciliation = true;
   let isStarted = false;
   let endTimer: ReturnType<typeof setTimeout> | undefined;
-
-  /** Serialises operations: a concurrent run would take a starting activity for an orphan. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
 
   function getSessions(): readonly LiveSession[] {
     return stores.liveSessionStore.getState().sessions;

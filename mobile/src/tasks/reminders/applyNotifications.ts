@@ -10,7 +10,7 @@ export type NotificationServices = Pick<Services, 'clock' | 'notifier'>;
 
 export interface ApplyResult {
   hasFailure: boolean;
-  /** False when a notification was left out, to keep room for those awaiting delivery. */
+  /** False when a notification was omitted, because those awaiting delivery use the capacity. */
   isComplete: boolean;
 }
 

@@ -19,7 +19,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Launches with one stored reminder, and clears the calls that the launch made. */
-async function launch(reminder = buildReminder(route)) {
+async function launchApp(reminder = buildReminder(route)) {
   const clock = createFakeClock(TEST_NOW);
   const notifier = createFakeNotifier(clock);
   const lifecycle = createFakeLifecycle();
@@ -40,13 +40,13 @@ async function launch(reminder = buildReminder(route)) {
 }
 
 test('launch schedules 14 days of a stored reminder', async () => {
-  const { notifier } = await launch();
+  const { notifier } = await launchApp();
 
   expect(notifier.getPending()).toHaveLength(10);
 });
 
 test('an edit that changes no notification makes no native call', async () => {
-  const { actions, notifier } = await launch();
+  const { actions, notifier } = await launchApp();
 
   actions.saveRoute({ ...route, color: '#0a7f58' });
   await flushTask();
@@ -55,7 +55,7 @@ test('an edit that changes no notification makes no native call', async () => {
 });
 
 test('a new holiday cancels only the notification of its date', async () => {
-  const { actions, countCalls } = await launch();
+  const { actions, countCalls } = await launchApp();
 
   actions.saveHolidays([{ date: '2027-01-13' }]);
   await flushTask();
@@ -64,7 +64,7 @@ test('a new holiday cancels only the notification of its date', async () => {
 });
 
 test('the time format applies to pending notifications', async () => {
-  const { settingsStore, notifier } = await launch();
+  const { settingsStore, notifier } = await launchApp();
 
   await settingsStore.updateSettings({ use24h: false });
   await flushTask();
@@ -73,7 +73,7 @@ test('the time format applies to pending notifications', async () => {
 });
 
 test('a return to the foreground re-creates every trigger and reads the permission', async () => {
-  const { lifecycle, notifier, countCalls, task } = await launch();
+  const { lifecycle, notifier, countCalls, task } = await launchApp();
   notifier.setPermission('denied');
 
   lifecycle.bringToForeground();
@@ -84,7 +84,7 @@ test('a return to the foreground re-creates every trigger and reads the permissi
 });
 
 test('after a time zone change, notifications keep their wall-clock time', async () => {
-  const { clock, notifier } = await launch();
+  const { clock, notifier } = await launchApp();
 
   setTimeZone('America/New_York');
   clock.setNow(new Date('2027-01-12T12:00Z'));
@@ -94,7 +94,7 @@ test('after a time zone change, notifications keep their wall-clock time', async
 });
 
 test('one failed notification blocks no other, and is reported until a retry succeeds', async () => {
-  const { actions, notifier, task } = await launch();
+  const { actions, notifier, task } = await launchApp();
   notifier.fail('schedule', ([id]) => String(id).endsWith('2027-01-12'));
 
   actions.saveRoute({ ...route, name: 'Express' });
@@ -111,7 +111,9 @@ test('one failed notification blocks no other, and is reported until a retry suc
 });
 
 test('a one-off is delivered once, and deleted after its bus has left', async () => {
-  const { clock, notifier, getReminders } = await launch(buildReminder(route, { repeat: false }));
+  const { clock, notifier, getReminders } = await launchApp(
+    buildReminder(route, { repeat: false }),
+  );
 
   clock.setNow(new Date('2027-01-12T08:27'));
   await flushTask();
@@ -121,7 +123,7 @@ test('a one-off is delivered once, and deleted after its bus has left', async ()
 });
 
 test('deleting a route removes its reminders and notifications', async () => {
-  const { actions, notifier, getReminders } = await launch();
+  const { actions, notifier, getReminders } = await launchApp();
 
   actions.deleteRoute(route.id);
   await flushTask();
@@ -143,7 +145,7 @@ test.each([
     },
   ],
 ])('Undo of %s restores the reminder', async (_, runEdit) => {
-  const { actions, notifier, getReminders, reminder } = await launch();
+  const { actions, notifier, getReminders, reminder } = await launchApp();
   const undo = runEdit(actions);
   await flushTask();
   expect(getReminders()).not.toEqual([reminder]);
@@ -156,7 +158,7 @@ test.each([
 });
 
 test('importing a deleted route does not restore its reminders', async () => {
-  const { actions, getReminders } = await launch();
+  const { actions, getReminders } = await launchApp();
   actions.deleteRoute(route.id);
 
   actions.importContent(toContent(route), REPLACE_OPTIONS);
@@ -165,7 +167,7 @@ test('importing a deleted route does not restore its reminders', async () => {
 });
 
 test('a failed reminder write does not fail the edit, and notifications still follow it', async () => {
-  const { actions, notifier, reminderStore } = await launch();
+  const { actions, notifier, reminderStore } = await launchApp();
   jest.spyOn(reminderStore, 'replaceReminders').mockImplementation(() => {
     throw new Error('The disk is full.');
   });
@@ -180,7 +182,7 @@ describe('topUpReminders', () => {
   const DELIVERY_TIME = new Date('2027-01-12T08:16');
 
   test('with no app running, it opens the stores and adds the next date', async () => {
-    const { stopTask, clock, services, notifier, countCalls } = await launch();
+    const { stopTask, clock, services, notifier, countCalls } = await launchApp();
     stopTask();
     clock.setNow(DELIVERY_TIME);
 
@@ -191,7 +193,7 @@ describe('topUpReminders', () => {
   });
 
   test('beside the running app, it does not open the storage again', async () => {
-    const { services } = await launch();
+    const { services } = await launchApp();
     const getAllKeys = jest.spyOn(services.recordStorage, 'getAllKeys');
 
     await topUpReminders(services);
@@ -200,7 +202,7 @@ describe('topUpReminders', () => {
   });
 
   test('two at once schedule each notification once', async () => {
-    const { stopTask, clock, services, countCalls } = await launch();
+    const { stopTask, clock, services, countCalls } = await launchApp();
     stopTask();
     clock.setNow(DELIVERY_TIME);
 
@@ -210,7 +212,7 @@ describe('topUpReminders', () => {
   });
 
   test('it does not cancel a due notification that the system has yet to deliver', async () => {
-    const { stopTask, services, countCalls } = await launch();
+    const { stopTask, services, countCalls } = await launchApp();
     stopTask();
 
     await topUpReminders({ ...services, clock: createFakeClock(DELIVERY_TIME) });

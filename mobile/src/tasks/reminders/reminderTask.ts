@@ -1,4 +1,3 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import { followTrips } from '../../domain/reminders/followTrips';
 import { planNotifications, type NotificationPlan } from '../../domain/reminders/notificationPlan';
 import {
@@ -8,7 +7,9 @@ import {
 } from '../../services/notifier';
 import type { Services } from '../../services/types';
 import { openAppStores, type AppStores } from '../../store/appStores';
+import { createIsolatedStore, type ReadonlyStore } from '../../store/createIsolatedStore';
 import { createCoalescedRunner } from '../createCoalescedRunner';
+import { createSerialQueue, type Enqueue } from '../createSerialQueue';
 import { subscribeToDepartureInputs } from '../subscribeToDepartureInputs';
 import type { Task } from '../Task';
 import { applyNotifications } from './applyNotifications';
@@ -25,7 +26,7 @@ export interface ReminderStatus {
 
 /** No method rejects. */
 export interface ReminderTask extends Task {
-  statusStore: Pick<StoreApi<ReminderStatus>, 'getState' | 'getInitialState' | 'subscribe'>;
+  statusStore: ReadonlyStore<ReminderStatus>;
   /** Shows the system's prompt if the user has not answered it. Resolves to whether it is granted. */
   requestPermission(): Promise<boolean>;
   openPermissionSettings(): Promise<void>;
@@ -35,13 +36,13 @@ export interface ReminderTask extends Task {
 
 /** The stores of the app that is running with a notifier, if any. */
 const runningStores = new WeakMap<Notifier, AppStores>();
-const lastJobs = new WeakMap<Notifier, Promise<unknown>>();
+const queues = new WeakMap<Notifier, Enqueue>();
 
 /** Keeps the task and a background top-up from changing notifications at the same time. */
 function runExclusively(notifier: Notifier, job: () => Promise<void>): Promise<void> {
-  const result = (lastJobs.get(notifier) ?? Promise.resolve()).then(job, job);
-  lastJobs.set(notifier, result);
-  return result;
+  const enqueue = queues.get(notifier) ?? createSerialQueue();
+  queues.set(notifier, enqueue);
+  return enqueue(job);
 }
 
 function planFromStores(stores: AppStores, now: Date): NotificationPlan {
@@ -71,7 +72,7 @@ export function topUpReminders(services: Services): Promise<void> {
 export function createReminderTask(services: Services, stores: AppStores): ReminderTask {
   const { clock, notifier } = services;
   const { networkStore, reminderStore } = stores;
-  const statusStore = createStore<ReminderStatus>(() => ({ hasFailure: false }));
+  const statusStore = createIsolatedStore<ReminderStatus>({ hasFailure: false });
   let needsRecreation = true;
   /** The last plan that was applied in full, as JSON. */
   let appliedPlanJson: string | undefined;

@@ -1,9 +1,10 @@
 import type { Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
-import { followTrips } from '../../domain/reminders/followTrips';
+import { followTrips, isStopRemoved } from '../../domain/reminders/followTrips';
 import type { Reminder } from '../../domain/reminders/reminder';
 import type { Clock, Unsubscribe } from '../../services/types';
 import type { DataStores } from '../../store/appStores';
+import { getRecordKey } from '../../store/records';
 
 export type ReminderStores = Pick<DataStores, 'networkStore' | 'reminderStore'>;
 
@@ -35,11 +36,21 @@ export function subscribeToRouteEdits(stores: ReminderStores, clock: Clock): Uns
     });
   }
 
+  function isEditedLocally(routeId: string): boolean {
+    const key = getRecordKey({ kind: 'route', id: routeId });
+    return stores.networkStore.records.get(key)?.isDirty ?? false;
+  }
+
   return stores.networkStore.subscribe(({ network }, { network: previousNetwork }) => {
     const { reminders } = stores.reminderStore.getState();
     const storedIds = new Set(reminders.map(({ id }) => id));
     const restored = takeRemovedReminders(network).filter(({ id }) => !storedIds.has(id));
-    const followed = followTrips(network, [...reminders, ...restored], clock.getNow());
+    // A local edit warns before it removes a stop. After a pull, the reminder needs attention.
+    const kept = reminders.filter(
+      reminder =>
+        !(isEditedLocally(reminder.routeId) && isStopRemoved(previousNetwork, network, reminder)),
+    );
+    const followed = followTrips(network, [...kept, ...restored], clock.getNow());
 
     const followedIds = new Set(followed.map(({ id }) => id));
     for (const removed of reminders.filter(({ id }) => !followedIds.has(id))) {

@@ -4,7 +4,7 @@ const RECONNECT_DELAYS_SECONDS = [1, 5, 30];
 const MAX_RECONNECT_DELAY_SECONDS = 60;
 
 /**
- * Keeps a connection to the change events, and calls `onChange` whenever the server may hold news.
+ * Keeps a connection to the change events, and calls `onChange` whenever the server may have changes.
  * Returns a function that disconnects.
  */
 export function listenForChanges(

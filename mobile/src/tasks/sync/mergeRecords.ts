@@ -1,6 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ApiSchemas } from '../../api/client';
 import type { Rejection } from '../../api/sync';
-import { MILLISECONDS_PER_DAY } from '../../store/deletedRoutesStore';
 import { isSameJson } from '../../store/json';
 import {
   createEditedRecord,
@@ -10,7 +10,7 @@ import {
 } from '../../store/records';
 import { getSyncedUpdatedAt, type ReceivedRecords } from './recordCodec';
 
-export const TOMBSTONE_RETENTION_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
+export const TOMBSTONE_RETENTION_MILLISECONDS = 30 * millisecondsInDay;
 export const RETRY_CODE: ApiSchemas['RejectionCode'] = 'retry';
 
 /** One push or pull, with all pages of its response. */
@@ -110,7 +110,7 @@ export function mergeRecords(previousRecords: RecordMap, exchange: Exchange, now
   return records;
 }
 
-export function mapRecords(
+function mapRecords(
   records: RecordMap,
   transform: (record: StoredRecord) => StoredRecord,
 ): RecordMap {

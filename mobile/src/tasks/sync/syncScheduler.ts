@@ -47,7 +47,7 @@ export function startScheduler(options: SchedulerOptions): SyncScheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let timerDueAt = Infinity;
   let stopListening: (() => void) | undefined;
-  // This launch may be of a newer release, or may have set a damaged record aside.
+  // This launch may be of a newer release, or may have quarantined a corrupt record.
   let needsFullPull =
     stores.syncStore.getState().hasUnreadableRecords || stores.quarantinedCount > 0;
 
@@ -101,7 +101,7 @@ export function startScheduler(options: SchedulerOptions): SyncScheduler {
   function handleFailure(error: unknown): void {
     const cause = getFailureCause(error, connectivity.isOnline());
     if (cause === 'sessionExpired') {
-      stop();
+      stopScheduler();
       options.onSessionExpired();
       return;
     }
@@ -172,7 +172,7 @@ export function startScheduler(options: SchedulerOptions): SyncScheduler {
     }),
   ];
 
-  function stop(): void {
+  function stopScheduler(): void {
     controller.abort();
     cancelTimer();
     updateListener();
@@ -181,5 +181,5 @@ export function startScheduler(options: SchedulerOptions): SyncScheduler {
 
   reportStatus({ syncState: 'syncing' });
   void requestSync();
-  return { requestSync, stop };
+  return { requestSync, stop: stopScheduler };
 }

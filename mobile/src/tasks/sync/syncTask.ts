@@ -1,5 +1,5 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DataStores } from '../../store/appStores';
+import { createIsolatedStore, type ReadonlyStore } from '../../store/createIsolatedStore';
 import type { SyncCommit, SyncNotice } from '../../store/syncStore';
 import type { Task } from '../Task';
 import { createAccountActions, removeUnusedToken, type AccountActions } from './accountActions';
@@ -8,7 +8,7 @@ import { startScheduler, type SyncScheduler, type SyncServices } from './syncSch
 import type { SyncStatus } from './syncStatus';
 
 export interface SyncTask extends Task, AccountActions {
-  statusStore: Pick<StoreApi<SyncStatus>, 'getState' | 'getInitialState' | 'subscribe'>;
+  statusStore: ReadonlyStore<SyncStatus>;
   /** Pauses or resumes sync, and keeps the session. Throws if the storage fails. */
   setEnabled(syncEnabled: boolean): void;
   /** Syncs at once, rejected records included. Never rejects: the status has the outcome. */
@@ -20,9 +20,9 @@ const SESSION_EXPIRED_STATUS: SyncStatus = { syncState: 'error', cause: 'session
 
 export function createSyncTask(services: SyncServices, stores: DataStores): SyncTask {
   const { networkStore, syncStore } = stores;
-  const statusStore = createStore<SyncStatus>(() => ({
+  const statusStore = createIsolatedStore<SyncStatus>({
     syncState: syncStore.getState().syncEnabled ? 'syncing' : 'off',
-  }));
+  });
   let scheduler: SyncScheduler | undefined;
   let isStarted = false;
   let isPaused = false;
