@@ -11,6 +11,7 @@ import { writeScheduleCsv } from '../domain/timetableCsv/write';
 import { getTrips } from '../domain/trips';
 import type { OutgoingFile } from '../services/files';
 import { useServices } from '../services/ServicesContext';
+import { SHARING_FAILURE } from './sharingFailure';
 import { useAppStores } from './useAppStores';
 import { useDialog } from './useDialog';
 import { useSettings } from './useSettings';
@@ -37,9 +38,8 @@ export function useTimetableSharing(): TimetableSharing {
   const { use24h } = useSettings();
   const dialog = useDialog();
 
-  /** "North Campus 2027-01-12 weekday.csv" */
-  const createFileName = (route: Route, suffix: string): string =>
-    createExportFileName([route], clock.getNow(), 0, 1).replace(/\.json$/, ` ${suffix}`);
+  const createFileName = (title: string, suffix: string, extension: 'csv' | 'html'): string =>
+    createExportFileName({ title, date: clock.getNow(), suffix, extension });
 
   async function shareFile(
     createFile: (network: Network, options: PrintOptions) => OutgoingFile,
@@ -51,10 +51,7 @@ export function useTimetableSharing(): TimetableSharing {
       void dialog.inform(
         error instanceof InputError
           ? { title: 'Nothing to share', message: error.message }
-          : {
-              title: 'The file couldn’t be shared',
-              message: 'Free up some space on this device, then try again.',
-            },
+          : SHARING_FAILURE,
       );
     }
   }
@@ -67,17 +64,20 @@ export function useTimetableSharing(): TimetableSharing {
           throw new InputError('This route has no times yet. Add a schedule first.');
         }
         const text = buildRouteTimetable(network, route, options);
-        return { name: createFileName(route, 'timetable.html'), mimeType: 'text/html', text };
+        return {
+          name: createFileName(route.name, 'timetable', 'html'),
+          mimeType: 'text/html',
+          text,
+        };
       }),
 
     printStopPoster: stopId =>
       shareFile((network, options) => {
         const stop = network.stops.get(stopId);
-        const [service] = listStopServices(network, stopId);
-        if (!stop || !service) {
+        if (!stop || listStopServices(network, stopId).length === 0) {
           throw new InputError('No trip calls at this stop yet. Add a schedule first.');
         }
-        const name = createFileName({ ...service.route, name: stop.name }, 'poster.html');
+        const name = createFileName(stop.name, 'poster', 'html');
         return { name, mimeType: 'text/html', text: buildStopPoster(network, stop, options) };
       }),
 
@@ -90,7 +90,7 @@ export function useTimetableSharing(): TimetableSharing {
         }
         const stopNames = route.stopIds.map(id => getStopName(network.stops, id));
         const text = writeScheduleCsv(stopNames, trips, dayType);
-        return { name: createFileName(route, `${dayType}.csv`), mimeType: 'text/csv', text };
+        return { name: createFileName(route.name, dayType, 'csv'), mimeType: 'text/csv', text };
       }),
   };
 }

@@ -19,10 +19,13 @@ export interface RouteSharing {
   shareRoutes(network: Network, routes: readonly Route[]): Promise<void>;
 }
 
-export const SHARING_FAILURE = {
-  title: 'The file couldn’t be shared',
-  message: 'Your routes are unchanged. Free up some space on this device, then try again.',
-};
+/** The text for the `failed` state. */
+export { SHARING_FAILURE } from '../../hooks/sharingFailure';
+
+function getFileTitle(routes: readonly Route[]): string {
+  const [route] = routes;
+  return route && routes.length === 1 ? route.name : `Timepoint ${routes.length} routes`;
+}
 
 export function useRouteSharing(): RouteSharing {
   const { clock, files } = useServices();
@@ -37,7 +40,12 @@ export function useRouteSharing(): RouteSharing {
       reportProgress(1);
       await files.shareFiles(
         texts.map((text, index) => ({
-          name: createExportFileName(routes, now, index, texts.length),
+          name: createExportFileName({
+            title: getFileTitle(routes),
+            date: now,
+            suffix: texts.length > 1 ? `(${index + 1} of ${texts.length})` : undefined,
+            extension: 'json',
+          }),
           mimeType: 'application/json',
           text,
         })),
