@@ -20,6 +20,14 @@ test('the card reads aloud as stop, route, countdown and time', async () => {
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
+test('the card names the days of a trip that runs on certain days only', async () => {
+  const [schedule] = route.schedules;
+  const trips = schedule.trips.map(trip => ({ ...trip, daysOfWeek: [2] }));
+  await renderHome({ routes: [{ ...route, schedules: [{ ...schedule, trips }] }] });
+
+  expect(screen.getByText('North Campus · to B · Tue only')).toBeOnTheScreen();
+});
+
 test('without favourite stops, Home says how to add one', async () => {
   await renderHome({ routes: [route] });
 

@@ -6,6 +6,7 @@ import { Countdown } from '../../components/Countdown/Countdown';
 import { Pressable } from '../../components/Pressable/Pressable';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { Text } from '../../components/Text/Text';
+import { formatDaysOfWeek } from '../../domain/daysOfWeek';
 import { getDepartureStopId } from '../../domain/departures';
 import {
   formatClockTime,
@@ -15,6 +16,7 @@ import {
   joinDetails,
 } from '../../domain/format';
 import { getStopName, type Network } from '../../domain/network';
+import { getTripDayType } from '../../domain/tripRuns';
 import { useSettings } from '../../hooks/useSettings';
 import { getTextColorOn } from '../../theme/contrast';
 import { radii, spacing } from '../../theme/tokens';
@@ -38,6 +40,7 @@ export function NextDepartureCard({
   const stopName = getStopName(stops, stopId);
   const label = isArrival ? 'Next arrival' : 'Next departure';
   const direction = formatDirection(stops, route, trip);
+  const daysLabel = formatDaysOfWeek(trip.daysOfWeek, getTripDayType(departure));
   const spokenTime = formatSpokenTime(departsAt, now, use24h);
   const countdown = getCountdown(departsAt, now, use24h);
   const textStyle = { color: getTextColorOn(route.color) };
@@ -45,7 +48,9 @@ export function NextDepartureCard({
   return (
     <Card style={[styles.card, { backgroundColor: route.color }]}>
       <Pressable
-        aria-label={`${label}: ${stopName}, ${route.name} ${direction}, ${spokenTime}`}
+        aria-label={[`${label}: ${stopName}`, `${route.name} ${direction}`, spokenTime, daysLabel]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => navigation.navigate('StopDetail', { stopId })}
       >
         <View style={styles.heading}>
@@ -66,7 +71,7 @@ export function NextDepartureCard({
           {stopName}
         </Text>
         <Text numberOfLines={3} style={textStyle}>
-          {joinDetails(route.name, direction)}
+          {joinDetails(route.name, direction, daysLabel)}
         </Text>
       </Pressable>
       <CardActions departure={departure} onRemind={onRemind} />
