@@ -3,6 +3,8 @@ import type { RecordStorage } from '../services/types';
 /** New values by storage key; `null` removes the key. */
 export type Writes = ReadonlyMap<string, string | null>;
 
+export type StorageView = Pick<RecordStorage, 'getAllKeys' | 'getString'>;
+
 const MARKER_KEY = 'journal/commit';
 const STAGING_PREFIX = 'journal/staged/';
 /** After a commit of this many keys, the space that staging used is worth returning. */
@@ -97,9 +99,7 @@ export function commitWrites(storage: RecordStorage, writes: Writes): void {
 }
 
 /** Returns a view that includes a marked commit without writing. It is valid until the next write. */
-export function readCommittedState(
-  storage: RecordStorage,
-): Pick<RecordStorage, 'getAllKeys' | 'getString'> {
+export function readCommittedState(storage: RecordStorage): StorageView {
   const marker = readMarker(storage);
   if (!marker) {
     return storage;

@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '../../test/fakes';
+import { createFailingStorage, createMemoryStorage } from '../../test/fakes';
 import { migrateStorage } from './storageVersion';
 
 test('a new storage gets the current version', () => {
@@ -18,4 +18,15 @@ test('only the outstanding migrations run, in order', () => {
   migrateStorage(createMemoryStorage(entries), migrations);
 
   expect(Object.fromEntries(entries)).toEqual({ storageVersion: '3', value: 'bc' });
+});
+
+test('a migration whose commit is marked but incomplete does not run again', () => {
+  const storage = createMemoryStorage(new Map([['value', '']]));
+  const migration = jest.fn(() => new Map([['value', 'a']]));
+  const firstCompletionWriteIndex = 3;
+  migrateStorage(createFailingStorage(storage, firstCompletionWriteIndex), [migration]);
+
+  migrateStorage(storage, [migration]);
+
+  expect(migration).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,10 @@
 import type { RecordStorage } from '../services/types';
-import { commitWrites, type Writes } from './journal';
+import { commitWrites, readCommittedState, type StorageView, type Writes } from './journal';
 
 const VERSION_KEY = 'storageVersion';
 
 /** Returns the writes that upgrade the storage by one version. */
-export type Migration = (storage: RecordStorage) => Writes;
+export type Migration = (storage: StorageView) => Writes;
 
 /** The item at index `n` upgrades version `n` to `n + 1`. Version 0 is an empty storage. */
 const MIGRATIONS: readonly Migration[] = [() => new Map()];
@@ -15,7 +15,7 @@ export class NewerStorageVersionError extends Error {
 
 /** Throws for data from a newer release, which this one must not overwrite. */
 export function readStorageVersion(
-  storage: RecordStorage,
+  storage: StorageView,
   migrations: readonly Migration[] = MIGRATIONS,
 ): number {
   const version = Number(storage.getString(VERSION_KEY) ?? 0);
@@ -32,9 +32,10 @@ export function migrateStorage(
   storage: RecordStorage,
   migrations: readonly Migration[] = MIGRATIONS,
 ): void {
-  const storedVersion = readStorageVersion(storage, migrations);
+  const storedVersion = readStorageVersion(readCommittedState(storage), migrations);
   migrations.slice(storedVersion).forEach((migrate, index) => {
     const version = String(storedVersion + index + 1);
-    commitWrites(storage, new Map([...migrate(storage), [VERSION_KEY, version]]));
+    const writes = migrate(readCommittedState(storage));
+    commitWrites(storage, new Map([...writes, [VERSION_KEY, version]]));
   });
 }
