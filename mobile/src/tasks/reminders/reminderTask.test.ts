@@ -93,15 +93,29 @@ test('after a time zone change, notifications keep their wall-clock time', async
   expect(notifier.getPending()[0].fireAt).toEqual(new Date('2027-01-12T13:16Z'));
 });
 
-test('one failed notification blocks no other, and is reported until a retry succeeds', async () => {
+async function renameRouteWithOneFailure() {
   const { actions, notifier, task } = await launchApp();
   notifier.fail('schedule', ([id]) => String(id).endsWith('2027-01-12'));
 
   actions.saveRoute({ ...route, name: 'Express' });
   await flushTask();
+  return { notifier, task };
+}
+
+test('one failed notification blocks no other', async () => {
+  const { notifier } = await renameRouteWithOneFailure();
 
   expect(notifier.getPending().filter(({ title }) => title.endsWith('Express'))).toHaveLength(9);
+});
+
+test('a failed notification is reported', async () => {
+  const { task } = await renameRouteWithOneFailure();
+
   expect(task.statusStore.getState().hasFailure).toBe(true);
+});
+
+test('a successful retry clears the failure', async () => {
+  const { notifier, task } = await renameRouteWithOneFailure();
 
   notifier.stopFailing();
   void task.recreateNotifications();

@@ -16,16 +16,26 @@ import {
 
 const OTHER_EMAIL = 'other@example.test';
 
-test('a 401 keeps every edit, and signing in again sends it', async () => {
+async function pushEditWithExpiredSession() {
   const switches = { ...DEFAULT_SERVER_SWITCHES };
   const { phone, tablet } = await openSyncedDevices({ getSwitches: () => switches });
   renameRoute(phone, 'Renamed');
   switches.rejectsSessions = true;
   await syncInOrder(phone, phone);
+  switches.rejectsSessions = false;
+  return { phone, tablet };
+}
+
+test('a 401 asks for sign-in once', async () => {
+  const { phone } = await pushEditWithExpiredSession();
+
   expect(phone.status).toEqual({ syncState: 'error', cause: 'sessionExpired' });
   expect(getNotices(phone)).toEqual([{ kind: 'sessionExpired' }]);
+});
 
-  switches.rejectsSessions = false;
+test('signing in after a 401 sends the edit', async () => {
+  const { phone, tablet } = await pushEditWithExpiredSession();
+
   await phone.signIn(EMAIL);
   await syncInOrder(tablet);
 

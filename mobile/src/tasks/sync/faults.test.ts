@@ -49,25 +49,32 @@ describe.each([
   ['the push', 1],
   ['the second page', 2],
 ])('at %s', (_, requestNumber) => {
-  test.each(FAULTS)(
-    '%s is the error "%s", and the next sync completes',
-    async (__, cause, fault) => {
-      const { phone, tablet } = await openDivergedDevices();
-      const expectedEntries = new Map(phone.entries);
-      phone.interceptor = (request, forward) =>
-        phone.requestLog.length === requestNumber ? fault(request, forward) : forward(request);
+  async function syncWithFault(fault: Interceptor) {
+    const { phone, tablet } = await openDivergedDevices();
+    const previousEntries = new Map(phone.entries);
+    phone.interceptor = (request, forward) =>
+      phone.requestLog.length === requestNumber ? fault(request, forward) : forward(request);
+    await syncInOrder(phone);
+    return { phone, tablet, previousEntries };
+  }
 
-      await syncInOrder(phone);
-      expect(phone.status).toMatchObject({ syncState: 'error', cause });
-      expect(phone.entries).toEqual(expectedEntries);
+  test.each(FAULTS)('%s is the error "%s", and writes nothing', async (__, cause, fault) => {
+    const { phone, previousEntries } = await syncWithFault(fault);
 
-      await syncInOrder(phone, tablet);
-      expect(phone.status).toEqual({ syncState: 'ok' });
-      expect(listRouteNames(phone)).toEqual(['Renamed', 'South']);
-      expect(tablet.network).toEqual(phone.network);
-      expect(listDeletedEntries(phone)).toEqual([]);
-    },
-  );
+    expect(phone.status).toMatchObject({ syncState: 'error', cause });
+    expect(phone.entries).toEqual(previousEntries);
+  });
+
+  test.each(FAULTS)('after %s, the next sync completes', async (__, ___, fault) => {
+    const { phone, tablet } = await syncWithFault(fault);
+
+    await syncInOrder(phone, tablet);
+
+    expect(phone.status).toEqual({ syncState: 'ok' });
+    expect(listRouteNames(phone)).toEqual(['Renamed', 'South']);
+    expect(tablet.network).toEqual(phone.network);
+    expect(listDeletedEntries(phone)).toEqual([]);
+  });
 });
 
 test('a kill at any write of a sync leaves the old state or the new', async () => {

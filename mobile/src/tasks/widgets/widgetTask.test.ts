@@ -56,17 +56,32 @@ test('the settings storage holds the next 5 departures of each favourite stop', 
   });
 });
 
-test('an edit rewrites only the stop that it changes, and the summary', async () => {
+test('an edit writes nothing within its commit', async () => {
   const app = await launchApp();
 
   app.actions.saveRoute(EDITED_ROUTE);
+
   expect(app.listWrites()).toEqual([]);
+});
+
+test('an edit rewrites only the stop that it changes', async () => {
+  const app = await launchApp();
+
+  app.actions.saveRoute(EDITED_ROUTE);
   await flushTasks();
 
-  const departsAt = Date.parse('2027-01-12T08:14');
   expect(app.listWrites()).toEqual(['A']);
-  expect(app.getFirstInstant()).toBe(departsAt);
-  expect((await app.readSummary()).stops[0].departures[0].departsAt).toBe(departsAt);
+  expect(app.getFirstInstant()).toBe(Date.parse('2027-01-12T08:14'));
+});
+
+test('an edit rewrites the summary', async () => {
+  const app = await launchApp();
+
+  app.actions.saveRoute(EDITED_ROUTE);
+  await flushTasks();
+
+  const { stops } = await app.readSummary();
+  expect(stops[0].departures[0].departsAt).toBe(Date.parse('2027-01-12T08:14'));
 });
 
 test.each([
