@@ -1,8 +1,8 @@
 import { BLACK, WHITE, type Theme } from './tokens';
 
 /** WCAG's minimum contrast ratios for text and for graphics. */
-export const MIN_TEXT_CONTRAST = 4.5;
-export const MIN_GRAPHIC_CONTRAST = 3;
+const MIN_TEXT_CONTRAST = 4.5;
+const MIN_GRAPHIC_CONTRAST = 3;
 
 const MIX_STEP_COUNT = 20;
 
@@ -50,7 +50,7 @@ export function getTextColorOn(backgroundColor: string): string {
 }
 
 /** Lightens or darkens `color` until it reaches `minRatio` against `backgroundColor`. */
-export function ensureContrast(color: string, backgroundColor: string, minRatio: number): string {
+function ensureContrast(color: string, backgroundColor: string, minRatio: number): string {
   const targetColor = getTextColorOn(backgroundColor);
   for (let step = 0; step < MIX_STEP_COUNT; step += 1) {
     const candidate = mixColors(color, targetColor, step / MIX_STEP_COUNT);

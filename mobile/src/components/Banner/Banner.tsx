@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { TONE_COLORS, type Tone } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
@@ -39,12 +40,20 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useWindowLayout();
   const { background, content } = TONE_COLORS[VARIANTS[variant].tone];
   useAnnouncement(variant === 'info' ? undefined : title);
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View
+      style={[
+        styles.banner,
+        isLargeText && styles.stacked,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
       <Icon icon={icon} color={content} />
-      <View style={styles.texts}>
+      <View style={!isLargeText && styles.texts}>
         <Text variant="bodyStrong" color={content}>
           {title}
         </Text>
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   texts: { flex: 1 },
   action: {
     alignSelf: 'flex-start',

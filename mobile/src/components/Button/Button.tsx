@@ -1,5 +1,6 @@
 import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, sizes, spacing, type Colors } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { ButtonDensityContext } from '../ButtonRow/ButtonDensityContext';
@@ -20,6 +21,7 @@ export interface ButtonProps {
   onPress(): void;
   variant?: ButtonVariant;
   size?: 'medium' | 'large';
+  /** Omitted at large text sizes, to leave the label the whole width. */
   icon?: IconComponent;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -62,6 +64,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const density = useContext(ButtonDensityContext);
+  const { isLargeText } = useWindowLayout();
+  const showsIcon = !isLoading && !isLargeText && density !== 'textOnly';
   const { background, content, border } = customColors ?? getVariantColors(variant, colors);
   return (
     <Pressable
@@ -79,9 +83,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} />}
-      {!isLoading && density !== 'textOnly' && icon && (
-        <Icon icon={icon} customColor={content} size={18} />
-      )}
+      {showsIcon && icon && <Icon icon={icon} customColor={content} size={18} />}
       <Text
         variant={size === 'large' ? 'bodyStrong' : 'label'}
         align="center"

@@ -39,7 +39,9 @@ export function Chip({
   return (
     <Pressable
       aria-label={ariaLabel}
-      aria-selected={isSelected}
+      // ARIA allows a button `aria-pressed` but not `aria-selected`; phones read only `selected`.
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       isDisabled={isDisabled}
       onPress={() => onPress()}
       style={styles.target}

@@ -18,9 +18,10 @@ export function CollapsibleText({ text }: CollapsibleTextProps): ReactElement {
   if (text.length <= MAX_UNCOLLAPSED_LENGTH) {
     return <Text color="textSecondary">{text}</Text>;
   }
+  const actionLabel = isExpanded ? 'Show less' : 'Show more';
   return (
     <Pressable
-      aria-label={text}
+      aria-label={`${text}, ${actionLabel}`}
       aria-expanded={isExpanded}
       feedback="fade"
       onPress={() => setIsExpanded(!isExpanded)}
@@ -30,7 +31,7 @@ export function CollapsibleText({ text }: CollapsibleTextProps): ReactElement {
         {text}
       </Text>
       <Text variant="label" color="accentText">
-        {isExpanded ? 'Show less' : 'Show more'}
+        {actionLabel}
       </Text>
     </Pressable>
   );

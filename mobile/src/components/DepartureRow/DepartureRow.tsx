@@ -5,6 +5,7 @@ import type { Departure } from '../../domain/departures';
 import type { Ride } from '../../domain/directTrips';
 import {
   formatClockTime,
+  formatCount,
   formatDirection,
   formatDuration,
   formatSpokenTime,
@@ -54,30 +55,35 @@ export function DepartureRow({
     ? `from ${getStopName(stops, route.stopIds[findFirstStopIndex(trip)])}`
     : formatDirection(stops, route, trip);
   const arrivalText = ride && `Arrive ${formatClockTime(ride.arrivesAt, use24h)}`;
-  const details = [
-    ride && `${formatDuration(ride.durationMinutes)} ride`,
-    trip.daysOfWeek && formatDaysOfWeek(trip.daysOfWeek, getTripDayType(departure)),
-    detail,
-  ];
   const subtitle = joinDetails(
     isArrival && 'Arrives',
     !isClock && formatClockTime(departsAt, use24h),
-    ...details,
+    ride && `${formatDuration(ride.durationMinutes)} ride`,
+    trip.daysOfWeek && formatDaysOfWeek(trip.daysOfWeek, getTripDayType(departure)),
+    detail,
   );
-  const spokenTime = `${isArrival ? 'arrives ' : ''}${formatSpokenTime(departsAt, now, use24h)}`;
+  const rowTitle = title ?? arrivalText ?? direction;
+  const badgeLabel = rowTitle === direction ? route.name : `${route.name} ${direction}`;
+  // The subtitle has already given the clock time of a bus that is minutes away.
+  const countdownLabel =
+    countdown.kind === 'minutes'
+      ? `in ${formatCount(countdown.minuteCount, 'minute')}`
+      : formatSpokenTime(departsAt, now, use24h);
 
   return (
     <ListRow
       {...rowProps}
-      aria-label={[`${route.name} ${direction}`, spokenTime, arrivalText, ...details]
-        .filter(Boolean)
-        .join(', ')}
-      title={title ?? arrivalText ?? direction}
+      isNamedByContent
+      title={rowTitle}
       titleColor={isArrival ? 'textSecondary' : 'text'}
       subtitle={subtitle || route.name}
-      leading={<RouteBadge route={route} />}
+      leading={
+        <View role="img" aria-label={badgeLabel}>
+          <RouteBadge route={route} />
+        </View>
+      }
       trailing={
-        <View style={styles.time}>
+        <View role="img" aria-label={countdownLabel} style={styles.time}>
           <Countdown value={countdown} color={isArrival ? colors.textSecondary : colors.text} />
           {showsDay && isClock && countdown.dayLabel !== undefined && (
             <Text variant="meta" color="textMuted">

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -29,6 +30,7 @@ export interface ListRowProps extends AccessibilityProps {
   /** Static content inside the pressable area: a countdown, a tag. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  hasCheckMark?: boolean;
   /** A separate small target beside the pressable area: a star, a switch, a drag handle. */
   action?: ReactNode;
   /** A wide input (stepper, segmented control). At large text sizes it moves under the title. */
@@ -38,8 +40,10 @@ export interface ListRowProps extends AccessibilityProps {
   onPress?(): void;
   onLongPress?(): void;
   isDisabled?: boolean;
-  /** Defaults to the row's texts. */
+  /** Defaults to the title, the description and the subtitle. */
   'aria-label'?: string;
+  /** Omits the default label. Set it when `leading` or `trailing` shows text, as a badge does. */
+  isNamedByContent?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -53,13 +57,17 @@ export function ListRow({
   leading,
   trailing,
   hasChevron = false,
+  hasCheckMark = false,
   action,
   control,
   children,
   onPress,
   onLongPress,
   isDisabled,
-  'aria-label': ariaLabel = [title, description, subtitle].filter(Boolean).join(', '),
+  isNamedByContent = false,
+  'aria-label': ariaLabel = isNamedByContent
+    ? undefined
+    : [title, description, subtitle].filter(Boolean).join(', '),
   style,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
@@ -89,6 +97,7 @@ export function ListRow({
         {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {!isLargeText && trailing}
+      {hasCheckMark && <Icon icon={Check} color="accentText" />}
       {hasChevron && !isLargeText && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </>
   );

@@ -1,13 +1,17 @@
 import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../theme/tokens';
+import { Easing } from 'react-native-reanimated';
+import { durations, radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Pressable } from '../Pressable/Pressable';
 
 // The drag starts only on a vertical movement, so that taps and rows of chips keep their touches.
 const ACTIVE_OFFSET_Y: [number, number] = [-6, 6];
 const FAIL_OFFSET_X: [number, number] = [-18, 18];
+// The library animates to the first position even without `animateOnMount`. This duration ends
+// within the screen's own transition, which the default spring does not.
+const ANIMATION_CONFIG = { duration: durations.slow, easing: Easing.out(Easing.cubic) };
 
 export interface DrawerSheetProps {
   collapsedHeight: number;
@@ -32,6 +36,7 @@ export function DrawerSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       animateOnMount={false}
+      animationConfigs={ANIMATION_CONFIG}
       enableDynamicSizing={false}
       snapPoints={snapPoints}
       activeOffsetY={ACTIVE_OFFSET_Y}

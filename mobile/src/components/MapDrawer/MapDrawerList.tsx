@@ -4,6 +4,9 @@ import { FlatList, type FlatListProps } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { MapDrawerContext } from './MapDrawerContext';
 
+/** In viewport heights. The default of 21 mounts every route or stop after the first frame. */
+const WINDOW_SIZE = 3;
+
 export type MapDrawerListProps<Item> = Pick<
   FlatListProps<Item>,
   | 'data'
@@ -21,6 +24,7 @@ export function MapDrawerList<Item>(props: MapDrawerListProps<Item>): ReactEleme
   const { isInBottomSheet, bottomInset } = useContext(MapDrawerContext);
   const listProps = {
     ...props,
+    windowSize: WINDOW_SIZE,
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: { paddingBottom: bottomInset + spacing.lg },
   };

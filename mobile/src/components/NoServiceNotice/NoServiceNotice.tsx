@@ -1,6 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../Card/Card';
 import { IconTile } from '../IconTile/IconTile';
@@ -19,9 +20,10 @@ export function NoServiceNotice({
   message,
   variant = 'padded',
 }: NoServiceNoticeProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
   return (
     <Card accessible variant={variant} style={styles.card}>
-      <IconTile icon={CalendarOff} tone="warning" />
+      {!isLargeText && <IconTile icon={CalendarOff} tone="warning" />}
       <View style={styles.texts}>
         <Text variant="cardTitle">{title}</Text>
         <Text color="textSecondary">{message}</Text>

@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { Icon, type IconComponent } from '../Icon/Icon';
+import type { IconComponent } from '../Icon/Icon';
 import { IconTile } from '../IconTile/IconTile';
 import { ListRow } from '../ListRow/ListRow';
 import { getRowPosition } from '../ListRow/rowPosition';
@@ -43,17 +42,13 @@ export function OptionSheet<Value>({
           <ListRow
             key={index}
             role={isRadioGroup ? 'radio' : 'button'}
-            aria-label={label}
             aria-checked={isRadioGroup ? value === selectedValue : undefined}
-            accessibilityHint={description}
             title={label}
             titleColor={isDestructive ? 'danger' : 'text'}
             subtitle={description}
             position={getRowPosition(index, options.length)}
             leading={icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
-            trailing={
-              isRadioGroup && value === selectedValue && <Icon icon={Check} color="accentText" />
-            }
+            hasCheckMark={isRadioGroup && value === selectedValue}
             isDisabled={isDisabled}
             onPress={() => {
               sheetProps.onClose();

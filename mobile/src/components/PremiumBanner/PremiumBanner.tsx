@@ -33,18 +33,13 @@ export function PremiumBanner({ onOpenPaywall }: AdSlotProps): ReactElement {
       </View>
       <View style={styles.texts}>
         <Text variant="label" {...LINE_PROPS}>
-          Timepoint Premium
+          Ad · Timepoint Premium
         </Text>
         <Text variant="caption" color="accentText" {...LINE_PROPS}>
           No ads, more colours
         </Text>
       </View>
-      <View style={styles.trailing}>
-        <Text variant="meta" color="accentText" {...LINE_PROPS}>
-          ad
-        </Text>
-        <Icon icon={ChevronRight} color="accentText" size={16} />
-      </View>
+      <Icon icon={ChevronRight} color="accentText" size={16} />
     </Pressable>
   );
 }
@@ -67,5 +62,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   texts: { flex: 1 },
-  trailing: { flexDirection: 'row', alignItems: 'center' },
 });

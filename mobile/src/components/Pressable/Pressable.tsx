@@ -12,8 +12,11 @@ export interface PressableProps extends Omit<
   NativePressableProps,
   'children' | 'style' | 'disabled'
 > {
-  /** What a screen reader says in place of the children. */
-  'aria-label': string;
+  /**
+   * What a screen reader says in place of the children. It must contain their text, in order, for
+   * voice control. With `undefined`, the children are read.
+   */
+  'aria-label': string | undefined;
   /** `scale` suits buttons and cards; `fade` suits rows and bare icons. */
   feedback?: 'scale' | 'fade';
   isDisabled?: boolean;

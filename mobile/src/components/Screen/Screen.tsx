@@ -50,6 +50,8 @@ export function Screen({
         {layout === 'scroll' ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a keyboard scroll a page that has only text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.scrollContent, contentStyle]}
           >

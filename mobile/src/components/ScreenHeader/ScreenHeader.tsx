@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { BackButton } from '../BackButton/BackButton';
-import { Text } from '../Text/Text';
+import { Subtitle } from '../Subtitle/Subtitle';
 import { Title } from '../Title/Title';
 
 /** A longer title uses the smaller heading, so that a stop's name fits between the buttons. */
-const MAX_LARGE_TITLE_LENGTH = 17;
+const MAX_LARGE_TITLE_LENGTHS = { regular: 17, narrow: 12 };
+/** In points at the default text size. */
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -25,21 +27,17 @@ export function ScreenHeader({
   onLeadingPress,
   actions,
 }: ScreenHeaderProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WINDOW_WIDTH;
+  const maxLength = MAX_LARGE_TITLE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
   return (
     <View style={styles.header}>
       {leading && <BackButton variant={leading} onPress={onLeadingPress} />}
       <View style={styles.titles}>
-        <Title
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'screenTitle'}
-          numberOfLines={2}
-        >
+        <Title variant={title.length > maxLength ? 'sheetTitle' : 'screenTitle'} numberOfLines={2}>
           {title}
         </Title>
-        {subtitle ? (
-          <Text variant="meta" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle numberOfLines={2}>{subtitle}</Subtitle>
       </View>
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>

@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton/IconButton';
 import { Overlay } from '../Overlay/Overlay';
-import { Text } from '../Text/Text';
+import { Subtitle } from '../Subtitle/Subtitle';
 import { Title } from '../Title/Title';
 
 const FIXED_HEIGHT_FRACTION = 0.7;
@@ -44,16 +44,14 @@ export function Sheet({
             <Title variant="sheetTitle" numberOfLines={2}>
               {title}
             </Title>
-            {subtitle ? (
-              <Text variant="meta" color="textMuted" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            ) : null}
+            <Subtitle numberOfLines={2}>{subtitle}</Subtitle>
           </View>
           <IconButton icon={X} aria-label="Close" variant="muted" onPress={onClose} />
         </View>
         {layout === 'scroll' ? (
           <ScrollView
+            // Lets a keyboard scroll a sheet that has only text.
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

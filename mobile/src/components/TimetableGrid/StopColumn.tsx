@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text/Text';
+import { GridCell } from './GridCell';
 import type { GridLayout } from './gridLayout';
 
 interface StopColumnProps {
@@ -13,18 +14,23 @@ interface StopColumnProps {
   layout: GridLayout;
   /** Keeps the header at the top of the viewport. */
   stickyStyle: ComponentProps<typeof Animated.View>['style'];
+  onPressStop?(stopIndex: number): void;
 }
 
-/** Hidden from screen readers, because the label of each cell names its stop. */
+/** Without `onPressStop`, screen readers skip it, because each cell's label names its stop. */
 export const StopColumn = memo(function StopColumnContent({
   stopNames,
   stopIndexes,
   layout: { stopColumnWidth, headerHeight, rowHeight },
   stickyStyle,
+  onPressStop,
 }: StopColumnProps): ReactElement {
   const { border: borderColor, surface: backgroundColor } = useTheme().colors;
   return (
-    <View aria-hidden style={[styles.column, { width: stopColumnWidth, borderColor }]}>
+    <View
+      aria-hidden={!onPressStop}
+      style={[styles.column, { width: stopColumnWidth, borderColor }]}
+    >
       <Animated.View
         style={[
           styles.row,
@@ -39,8 +45,10 @@ export const StopColumn = memo(function StopColumnContent({
         </Text>
       </Animated.View>
       {stopIndexes.map(stopIndex => (
-        <View
+        <GridCell
           key={stopIndex}
+          aria-label={stopNames[stopIndex] ?? ''}
+          onPress={onPressStop && (() => onPressStop(stopIndex))}
           style={[
             styles.row,
             stopIndex < stopNames.length - 1 && styles.divider,
@@ -50,7 +58,7 @@ export const StopColumn = memo(function StopColumnContent({
           <Text variant="label" numberOfLines={2}>
             {stopNames[stopIndex]}
           </Text>
-        </View>
+        </GridCell>
       ))}
     </View>
   );
@@ -62,6 +70,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
+    alignItems: 'stretch',
     justifyContent: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,

@@ -53,7 +53,7 @@ test('screen readers get the times trip by trip', async () => {
     'Trip 1, Depot, does not stop',
     'Trip 2',
     'Trip 2, Gate, 23:50',
-    'Trip 2, Depot, 00:05 next day',
+    'Trip 2, Depot, 00:05 +1 day',
   ]);
 });
 

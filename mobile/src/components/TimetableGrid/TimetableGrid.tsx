@@ -31,6 +31,7 @@ export interface TimetableGridProps {
   highlightedTripId?: string;
   /** Above this height the rows scroll. Defaults to half of the window. */
   maxHeight?: number;
+  onPressStop?(stopIndex: number): void;
   onPressTrip?(trip: Trip): void;
   onPressCell?(trip: Trip, stopIndex: number): void;
 }
@@ -46,6 +47,7 @@ export function TimetableGrid({
   getInvalidText,
   highlightedTripId,
   maxHeight,
+  onPressStop,
   onPressTrip,
   onPressCell,
 }: TimetableGridProps): ReactElement {
@@ -105,9 +107,11 @@ export function TimetableGrid({
     const isInView =
       left >= scrollX.current && left + columnWidth <= scrollX.current + viewportWidth;
     if (isMeasured && highlightedIndex !== -1 && !isInView) {
-      const x = Math.max(0, left - (viewportWidth - columnWidth) / 2);
-      setFirstTripIndex(Math.floor(x / columnWidth));
-      horizontalRef.current?.scrollTo({ x, animated: false });
+      // The viewport starts on a column boundary, so that the stop names hide no part of a time.
+      const precedingColumnCount = Math.floor(Math.max(0, viewportWidth / columnWidth - 1) / 2);
+      const tripIndex = Math.max(0, highlightedIndex - precedingColumnCount);
+      setFirstTripIndex(tripIndex);
+      horizontalRef.current?.scrollTo({ x: tripIndex * columnWidth, animated: false });
     }
   }, [isMeasured, highlightedIndex, columnWidth, viewportWidth]);
 
@@ -133,10 +137,13 @@ export function TimetableGrid({
             stopIndexes={stopIndexes}
             layout={layout}
             stickyStyle={stickyStyle}
+            onPressStop={onPressStop}
           />
           <ScrollView
             ref={horizontalRef}
             testID="timetable-columns"
+            // Without a pressable cell, a keyboard needs the scroll view itself to take the focus.
+            tabIndex={onPressCell ? undefined : 0}
             horizontal
             bounces={false}
             keyboardShouldPersistTaps="handled"

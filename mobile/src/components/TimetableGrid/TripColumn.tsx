@@ -48,7 +48,7 @@ export const TripColumn = memo(function TripColumnContent({
   function renderCell(stopIndex: number): ReactElement {
     const minutes = trip.stopMinutes[stopIndex] ?? null;
     const timeText = minutes === null ? undefined : formatMinutes(minutes, use24h);
-    const dayText = minutes !== null && isNextDay(minutes) ? ' next day' : '';
+    const dayText = minutes !== null && isNextDay(minutes) ? ' +1 day' : '';
     const invalidText = getInvalidText?.(tripIndex, stopIndex);
     const spokenText = invalidText ? `error, ${invalidText}` : (timeText ?? 'does not stop');
     return (

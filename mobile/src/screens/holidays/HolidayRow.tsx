@@ -42,11 +42,12 @@ export function HolidayRow({
   const labelledSubtitle = dayCount > 1 ? `${dateText} · ${lengthText}` : dateText;
   return (
     <ListRow
+      isNamedByContent
       title={range.label ?? dateText}
       subtitle={range.label ? labelledSubtitle : lengthText}
       position={position}
       leading={
-        <View style={[styles.dateTile, { backgroundColor: colors[background] }]}>
+        <View aria-hidden style={[styles.dateTile, { backgroundColor: colors[background] }]}>
           <Text variant="badgeLarge" color={content}>
             {format(startDate, 'd')}
           </Text>

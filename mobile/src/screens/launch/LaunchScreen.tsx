@@ -11,7 +11,7 @@ const MARK_SIZE = 192;
 /** Continues the native launch screen while the stores open. */
 export function LaunchScreen(): ReactElement {
   return (
-    <View accessible aria-label="Opening Timepoint" style={styles.screen}>
+    <View accessible role="img" aria-label="Opening Timepoint" style={styles.screen}>
       <Svg
         width={MARK_SIZE}
         height={MARK_SIZE}

@@ -2,9 +2,10 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
+import { SHARING_FAILURE } from '../../hooks/sharingFailure';
 import { useLaunch } from '../../hooks/useLaunch';
 import { useServices } from '../../services/ServicesContext';
-import { SHARING_FAILURE, useRouteSharing } from '../sharing/useRouteSharing';
+import { useRouteSharing } from '../sharing/useRouteSharing';
 
 /** Offers an export of every route after a crash. It opens the stores anew, from the storage. */
 export function RescueExport(): ReactElement | null {

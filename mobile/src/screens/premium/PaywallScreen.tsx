@@ -20,10 +20,10 @@ export function PaywallScreen({ navigation }: StackScreenProps<'Paywall'>): Reac
   const bottomInset = useBottomInset();
   return (
     <Screen layout="fixed">
-      <View style={styles.close}>
-        <BackButton variant="close" />
-      </View>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}>
+        <View style={styles.close}>
+          <BackButton variant="close" />
+        </View>
         <PaywallHero />
         <Title style={styles.title}>Timepoint Premium</Title>
         <BenefitList />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RadioCard } from '../../components/RadioCard/RadioCard';
 import { Text } from '../../components/Text/Text';
 import { joinDetails } from '../../domain/format';
 import { formatPricePerMonth, getYearlySavingPercent } from '../../domain/planPrices';
 import type { PlanId, Product } from '../../services/billing';
 import { radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { RadioCard } from './RadioCard';
 
 const PLAN_TEXTS: Record<PlanId, { name: string; period: string }> = {
   monthly: { name: 'Monthly', period: 'a month' },

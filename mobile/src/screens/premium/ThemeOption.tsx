@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RadioCard } from '../../components/RadioCard/RadioCard';
 import type { RouteTheme } from '../../domain/routeThemes';
 import { radii, spacing } from '../../theme/tokens';
-import { RadioCard } from './RadioCard';
 import { ThemeHeading } from './ThemeHeading';
 
 export interface ThemeOptionProps {

@@ -51,6 +51,7 @@ export function ReminderFields({
   return (
     <>
       <ListRow
+        isNamedByContent
         title={getStopName(stops, getDepartureStopId(departure))}
         subtitle={`${departure.isArrival ? 'arrives' : 'leaves'} ${time}`}
         leading={<RouteBadge route={departure.route} />}

@@ -5,14 +5,17 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { formatDate, formatDirection, formatMinutes, joinDetails } from '../../domain/format';
+import type { IsoDate } from '../../domain/model';
 import { getStopName, type Network } from '../../domain/network';
 import type { ReminderEntry } from '../../domain/reminders/reminderList';
 import { formatRepeatDays } from '../../domain/reminders/reminderText';
+import { describeServiceRanges } from '../../domain/serviceRanges';
 import { useSettings } from '../../hooks/useSettings';
 
 export interface ReminderRowProps {
   entry: ReminderEntry;
   stops: Network['stops'];
+  today: IsoDate;
   position: RowPosition;
   onPress(): void;
   onDelete(): void;
@@ -21,6 +24,7 @@ export interface ReminderRowProps {
 export function ReminderRow({
   entry,
   stops,
+  today,
   onDelete,
   ...rowProps
 }: ReminderRowProps): ReactElement {
@@ -31,11 +35,13 @@ export function ReminderRow({
   return (
     <ListRow
       {...rowProps}
+      isNamedByContent
       title={joinDetails(clockTime, stopName)}
       description={joinDetails(route.name, formatDirection(stops, route, departure?.trip))}
       subtitle={joinDetails(
         `${reminder.leadMin} min before`,
         reminder.repeat ? formatRepeatDays(reminder.dayType, reminder.daysOfWeek) : 'once',
+        reminder.repeat && describeServiceRanges(route, today),
         !reminder.repeat && !departure && formatDate(reminder.serviceDate),
       )}
       leading={<RouteBadge route={route} />}

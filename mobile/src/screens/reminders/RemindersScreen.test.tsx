@@ -60,6 +60,19 @@ test('a deleted reminder comes back with Undo', async () => {
   expect(screen.getByText('10 min before · weekdays')).toBeOnTheScreen();
 });
 
+test("a repeating reminder shows its route's service dates", async () => {
+  const serviceRanges = [{ startDate: '2027-01-04', endDate: '2027-02-12' }];
+
+  await renderScreen('Reminders', undefined, {
+    seedStores({ actions, reminderStore }) {
+      actions.saveRoute({ ...route, serviceRanges }, [STOP_A, STOP_B, STOP_C]);
+      reminderStore.replaceReminders([buildReminder(route, { tripIndex: 1 })]);
+    },
+  });
+
+  expect(screen.getByText('10 min before · weekdays · Runs 4 Jan – 12 Feb')).toBeOnTheScreen();
+});
+
 test('over 60 notifications, a banner names the date that they cover', async () => {
   await renderList(listAllTrips(route).map((_, tripIndex) => buildReminder(route, { tripIndex })));
 

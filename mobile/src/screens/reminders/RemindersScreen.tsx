@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Tag } from '../../components/Tag/Tag';
+import { toIsoDate } from '../../domain/dates';
 import { listReminderEntries, type ReminderEntry } from '../../domain/reminders/reminderList';
 import { formatDayAndTime } from '../../domain/reminders/reminderText';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
@@ -70,6 +71,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
           <ReminderRow
             entry={item.entry}
             stops={network.stops}
+            today={toIsoDate(now)}
             position={item.position}
             onPress={() => setOpenEntry(item.entry)}
             onDelete={() => deleteReminder(item.entry.reminder)}

@@ -26,19 +26,19 @@ export interface LineStopRowProps {
   option: TripOption | undefined;
 }
 
-function describeStopTime(
+function formatStopTime(
   { trip, isFromLastNight }: TripOption,
   stopIndex: number,
   use24h: boolean,
 ): { text: string; spokenText: string } {
   const minutes = trip.stopMinutes[stopIndex] ?? null;
   if (minutes === null) {
-    return { text: 'no stop', spokenText: 'this trip does not stop' };
+    return { text: 'no stop', spokenText: 'no stop on this trip' };
   }
-  const clockTime = formatMinutes(minutes, use24h);
-  return isNextDay(minutes) && !isFromLastNight
-    ? { text: formatServiceTime(minutes, use24h), spokenText: `${clockTime} next day` }
-    : { text: clockTime, spokenText: clockTime };
+  const text = isFromLastNight
+    ? formatMinutes(minutes, use24h)
+    : formatServiceTime(minutes, use24h);
+  return { text, spokenText: isNextDay(minutes) && !isFromLastNight ? `${text} day` : text };
 }
 
 /** One stop of the line diagram. */
@@ -54,14 +54,14 @@ export function LineStopRow({ network, route, stopIndex, option }: LineStopRowPr
   const isLast = stopIndex === route.stopIds.length - 1;
   const isSkipped = option?.trip.stopMinutes[stopIndex] === null;
   const isTerminus = (isFirst || isLast) && !isSkipped;
-  const time = option && describeStopTime(option, stopIndex, use24h);
+  const time = option && formatStopTime(option, stopIndex, use24h);
   const lineColor = getLineColor(route.color, theme);
   const lineStyle = { backgroundColor: lineColor };
   const textColor = isSkipped ? 'textMuted' : 'text';
 
   return (
     <Pressable
-      aria-label={[name, isFavorite && 'favourite', time?.spokenText].filter(Boolean).join(', ')}
+      aria-label={[name, time?.spokenText, isFavorite && 'favourite'].filter(Boolean).join(', ')}
       feedback="fade"
       onPress={() => navigation.navigate('StopDetail', { stopId })}
       style={styles.row}

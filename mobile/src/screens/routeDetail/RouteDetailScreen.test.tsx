@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { buildNetwork, buildRoute, STOP_A, STOP_B, STOP_C } from '../../../test/builders';
 import { pressButton, renderScreen } from '../../../test/renderApp';
 import { seedNetwork } from '../../../test/seedNetwork';
@@ -24,6 +24,10 @@ async function renderRoute(shownRoute = route, stops = undefined, params = {}) {
   return result;
 }
 
+function getStopRow(timeText) {
+  return within(screen.getByRole('button', { name: timeText }));
+}
+
 test('the diagram starts with the times of the next trip', async () => {
   await renderRoute();
 
@@ -35,7 +39,7 @@ test('a chosen trip shows its skipped stop and its time on the next day', async 
 
   await pressButton('Trip at 23:50');
 
-  expect(screen.getByRole('button', { name: 'B, this trip does not stop' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'B, no stop on this trip' })).toBeOnTheScreen();
   expect(screen.getByText('00:10 +1')).toBeOnTheScreen();
 });
 
@@ -88,17 +92,17 @@ test('a departure opens its trip, and Remind applies to its stop and date', asyn
 
   await pressButton('Remind');
 
-  expect(screen.getByRole('button', { name: 'B, leaves Thu 14 Jan at 08:00' })).toBeOnTheScreen();
+  expect(getStopRow('leaves Thu 14 Jan at 08:00').getByText('B')).toBeOnTheScreen();
 });
 
 test('the reminder sheet can change to another stop of the trip', async () => {
   await renderRoute();
   await pressButton('Remind');
 
-  await pressButton('A, leaves today at 08:09');
+  await pressButton('leaves today at 08:09');
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'C' })));
 
-  expect(screen.getByRole('button', { name: 'C, arrives today at 08:27' })).toBeOnTheScreen();
+  expect(getStopRow('arrives today at 08:27').getByText('C')).toBeOnTheScreen();
 });
 
 test('the Timetable opens on the next date of the selected day type', async () => {

@@ -24,8 +24,8 @@ import { useTripSelection, type InitialTrip } from './useTripSelection';
 
 /** The collapsed drawer fits the header and the first stops; the map takes the rest. */
 const HEADER_HEIGHT = 232;
-const MAX_PEEK_ROW_COUNT = 5;
-const INITIAL_ROW_COUNT = 16;
+const MAX_PEEK_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 8;
 
 export function RouteDetailScreen({
   route: { params },

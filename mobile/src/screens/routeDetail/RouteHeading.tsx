@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
-import { Text } from '../../components/Text/Text';
+import { Subtitle } from '../../components/Subtitle/Subtitle';
 import { Title } from '../../components/Title/Title';
 import { formatDirection, formatDistance, formatDuration, joinDetails } from '../../domain/format';
 import { measureCumulativeDistances } from '../../domain/geometry';
@@ -17,30 +17,30 @@ export interface RouteHeadingProps {
   trip: Trip | undefined;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function RouteHeading({ route, stops, trip }: RouteHeadingProps): ReactElement {
   const distanceMeters = measureCumulativeDistances(getRouteStops(stops, route)).pop() ?? 0;
   const durationMinutes = trip ? getDurationMinutes(trip) : 0;
   const details = joinDetails(
     route.stopIds.length > 1 ? formatDirection(stops, route, trip) : route.direction,
-    distanceMeters > 0 && formatDistance(distanceMeters),
-    durationMinutes > 0 && formatDuration(durationMinutes),
+    distanceMeters > 0 && preventLineBreaks(formatDistance(distanceMeters)),
+    durationMinutes > 0 && preventLineBreaks(formatDuration(durationMinutes)),
   );
   return (
     <View style={styles.heading}>
       <RouteBadge route={route} size="large" />
       <View style={styles.texts}>
         <Title variant="sheetTitle">{route.name}</Title>
-        {details !== '' && (
-          <Text variant="meta" color="textMuted">
-            {details}
-          </Text>
-        )}
+        <Subtitle>{details}</Subtitle>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  texts: { flex: 1, alignSelf: 'center', gap: 2 },
 });

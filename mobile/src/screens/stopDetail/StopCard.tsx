@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon/Icon';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { RouteMap } from '../../components/RouteMap/RouteMap';
+import { Text } from '../../components/Text/Text';
 import { fitRegion } from '../../domain/geometry';
 import type { IsoDate, Route, Stop } from '../../domain/model';
 import { getRouteStops, type Network } from '../../domain/network';
@@ -16,8 +17,10 @@ import { useTimetableSharing } from '../../hooks/useTimetableSharing';
 import { spacing } from '../../theme/tokens';
 import { StopRoutesRow } from './StopRoutesRow';
 
-/** Below this window height, the map shrinks to keep the first departure in view. */
+/** Below this window height, at the default text size, the map shrinks to keep the first departure in view. */
 const MIN_TALL_MAP_WINDOW_HEIGHT = 700;
+/** The header can truncate a longer name, so the card shows it in full. */
+const MAX_HEADER_NAME_LENGTH = 32;
 
 export interface StopCardProps {
   stop: Stop;
@@ -36,7 +39,8 @@ export const StopCard = memo(function StopCardView({
 }: StopCardProps): ReactElement {
   const navigation = useNavigation();
   const { printStopPoster } = useTimetableSharing();
-  const isMapTall = useWindowDimensions().height >= MIN_TALL_MAP_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isMapTall = height / fontScale >= MIN_TALL_MAP_WINDOW_HEIGHT;
   const features = useMemo(
     () => ({
       region: fitRegion([stop]),
@@ -71,6 +75,11 @@ export const StopCard = memo(function StopCardView({
           />
         </View>
       </View>
+      {stop.name.length > MAX_HEADER_NAME_LENGTH && (
+        <Text variant="label" style={styles.name}>
+          {stop.name}
+        </Text>
+      )}
       {stop.note ? (
         <View style={styles.note}>
           <Icon icon={Info} color="textMuted" size={18} />
@@ -94,6 +103,7 @@ const styles = StyleSheet.create({
     right: spacing.sm,
     bottom: spacing.sm,
   },
+  name: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

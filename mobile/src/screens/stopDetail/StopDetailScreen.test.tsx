@@ -34,7 +34,7 @@ test('the list of routes leads to each route', async () => {
   const { navigation } = await renderStop();
   await pressButton('Routes at this stop');
 
-  await pressButton('Festival, to C · 2 stops');
+  await pressButton('to C · 2 stops');
 
   expect(navigation.getCurrentRoute().params).toEqual({ routeId: festival.id });
 });
@@ -60,7 +60,7 @@ test('"Where to?" keeps only the trips to the destination, until it is cleared',
   await renderStop();
   await pressButton('Where to?');
 
-  await pressButton('C, 15 min, Festival');
+  await pressButton('15 min');
   expect(screen.getAllByText('Arrive 11:15')).toHaveLength(2);
   expect(screen.queryByText('Arrives · 08:12')).toBeNull();
 

@@ -33,6 +33,7 @@ export function StopRoutesRow({ routes, stops, today }: StopRoutesRowProps): Rea
   if (onlyRoute) {
     return (
       <ListRow
+        isNamedByContent
         title={onlyRoute.name}
         description={describeServiceRanges(onlyRoute, today)}
         leading={<RouteBadge route={onlyRoute} />}
@@ -55,6 +56,7 @@ export function StopRoutesRow({ routes, stops, today }: StopRoutesRowProps): Rea
             {routes.map((route, index) => (
               <ListRow
                 key={route.id}
+                isNamedByContent
                 title={route.name}
                 description={describeServiceRanges(route, today)}
                 subtitle={joinDetails(

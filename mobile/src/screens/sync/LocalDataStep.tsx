@@ -1,11 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
-import { Icon } from '../../components/Icon/Icon';
-import { Pressable } from '../../components/Pressable/Pressable';
+import { RadioCard } from '../../components/RadioCard/RadioCard';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { Text } from '../../components/Text/Text';
@@ -13,8 +10,7 @@ import { formatCount } from '../../domain/format';
 import { useNetwork } from '../../hooks/useNetwork';
 import { DELETED_ROUTE_RETENTION_DAYS } from '../../store/deletedRoutesStore';
 import type { LocalDataChoice } from '../../tasks/sync/planAccountChange';
-import { radii, spacing } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { spacing } from '../../theme/tokens';
 import { useRequest } from './useRequest';
 
 const OPTIONS: readonly { value: LocalDataChoice; title: string; description: string }[] = [
@@ -43,7 +39,6 @@ export function LocalDataStep({
   previousEmail,
   onChoose,
 }: LocalDataStepProps): ReactElement {
-  const { colors } = useTheme();
   const { routes } = useNetwork();
   const { isRunning, failure, runRequest } = useRequest();
   const [choice, setChoice] = useState<LocalDataChoice>('merge');
@@ -67,30 +62,17 @@ export function LocalDataStep({
         This device has {contents} from <Text variant="bodyStrong">{origin}</Text>.
       </Text>
       <View role="radiogroup" style={styles.options}>
-        {OPTIONS.map(({ value, title, description }) => {
-          const isSelected = value === choice;
-          const borderColor = isSelected ? colors.accent : colors.surface;
-          return (
-            <Pressable
-              key={value}
-              role="radio"
-              aria-label={`${title}. ${description}`}
-              aria-checked={isSelected}
-              onPress={() => setChoice(value)}
-              style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
-            >
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                color={isSelected ? 'accentText' : 'textMuted'}
-                size={24}
-              />
-              <View style={styles.texts}>
-                <Text variant="cardTitle">{title}</Text>
-                <Text color="textSecondary">{description}</Text>
-              </View>
-            </Pressable>
-          );
-        })}
+        {OPTIONS.map(({ value, title, description }) => (
+          <RadioCard
+            key={value}
+            aria-label={`${title}. ${description}`}
+            isSelected={value === choice}
+            onSelect={() => setChoice(value)}
+          >
+            <Text variant="cardTitle">{title}</Text>
+            <Text color="textSecondary">{description}</Text>
+          </RadioCard>
+        ))}
       </View>
     </Screen>
   );
@@ -99,12 +81,4 @@ export function LocalDataStep({
 const styles = StyleSheet.create({
   question: { paddingHorizontal: spacing.xs },
   options: { gap: spacing.md },
-  option: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    borderWidth: 2,
-  },
-  texts: { flex: 1, gap: spacing.xs },
 });

@@ -23,7 +23,7 @@ export interface DayGridProps {
   timetable: TimetableDay;
 }
 
-/** The grid, in the height that is left. A trip's number opens the trip, and a time its menu. */
+/** The grid, in the remaining height. A header opens its stop or trip, and a time its menu. */
 export function DayGrid({ route, stops, timetable }: DayGridProps): ReactElement {
   const navigation = useNavigation();
   const { use24h } = useSettings();
@@ -40,12 +40,15 @@ export function DayGrid({ route, stops, timetable }: DayGridProps): ReactElement
     navigation.navigate('RouteDetail', params);
   }
 
+  function openStop(stopIndex: number): void {
+    navigation.navigate('StopDetail', { stopId: route.stopIds[stopIndex] ?? '', date: day.date });
+  }
+
   function renderMenu({ trip, stopIndex }: Cell): ReactElement {
-    const stopId = route.stopIds[stopIndex] ?? '';
     const minutes = trip.stopMinutes[stopIndex] ?? null;
     return (
       <OptionSheet<() => void>
-        title={getStopName(stops, stopId)}
+        title={getStopName(stops, route.stopIds[stopIndex])}
         subtitle={joinDetails(
           formatDate(day.date),
           minutes === null ? 'this trip does not stop' : formatServiceTime(minutes, use24h),
@@ -61,7 +64,7 @@ export function DayGrid({ route, stops, timetable }: DayGridProps): ReactElement
             label: 'Show this stop',
             description: 'Departures on every route',
             icon: MapPin,
-            value: () => navigation.navigate('StopDetail', { stopId, date: day.date }),
+            value: () => openStop(stopIndex),
           },
         ]}
         onSelect={runAction => runAction()}
@@ -83,6 +86,7 @@ export function DayGrid({ route, stops, timetable }: DayGridProps): ReactElement
         highlightedTripId={nextTrip?.id}
         maxHeight={maxHeight}
         getCaption={trip => formatDaysOfWeek(trip.daysOfWeek, day.dayType)}
+        onPressStop={openStop}
         onPressTrip={openTrip}
         onPressCell={(trip, stopIndex) => setMenuCell({ trip, stopIndex })}
       />

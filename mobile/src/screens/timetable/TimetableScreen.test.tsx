@@ -43,6 +43,14 @@ test.each([
   expect(navigation.getCurrentRoute().params).toEqual(expectedParams);
 });
 
+test('a stop name opens the stop on the same date', async () => {
+  const { navigation } = await renderTimetable('2027-01-13');
+
+  await pressButton('B');
+
+  expect(navigation.getCurrentRoute().params).toEqual({ stopId: STOP_B.id, date: '2027-01-13' });
+});
+
 test.each([
   ['Print timetable', 'North Campus 2027-01-12 timetable.html'],
   ['Export as CSV', 'North Campus 2027-01-12 weekday.csv'],

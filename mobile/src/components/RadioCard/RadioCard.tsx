@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pressable } from '../../components/Pressable/Pressable';
+import { Pressable } from '../Pressable/Pressable';
 import { radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
