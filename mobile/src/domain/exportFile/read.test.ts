@@ -81,6 +81,7 @@ test.each([
 test.each([
   ['empty', ' \n', 'This file is empty.'],
   ['truncated', CLEAN_TEXT.slice(0, 200), 'This file is damaged or incomplete'],
+  ['not UTF-8', CLEAN_TEXT.replace('North', 'N\uFFFDrth'), 'Save it again as UTF-8 text.'],
   ['binary', 'PK\u0003\u0004\uFFFD', 'This file isn’t JSON'],
   ['deeply nested', '['.repeat(100_000) + ']'.repeat(100_000), 'Unsupported file'],
   ['other JSON', '{"name":"x"}', 'Unsupported file. It isn’t a Timepoint export.'],

@@ -177,6 +177,10 @@ function readHolidays(values: readonly unknown[]): Holiday[] {
 export function* readExportFile(text: string): Steps<ImportContent> {
   const json = parseFileJson(text);
   assertFormatVersion(json);
+  // Decoding replaces each invalid byte with U+FFFD. The app's own exports escape that character.
+  if (text.includes('\uFFFD')) {
+    throw new InputError('Some letters in this file are damaged. Save it again as UTF-8 text.');
+  }
   const file = parseRecord(fileHeaderSchema, json, 'This file');
   const usedIds = new Set<string>();
   const fileStops = yield* readStops(file.stops, usedIds);

@@ -50,6 +50,12 @@ test('a generator rule survives the round trip', () => {
   expect(routes[0].schedules[0].generatorRule).toEqual(rule);
 });
 
+test('a name that holds U+FFFD survives the round trip', () => {
+  const network = buildNetwork({ routes: [buildRoute({ name: 'N\uFFFDrth' })] });
+
+  expect(toImportContent(network).routes[0].name).toBe('N\uFFFDrth');
+});
+
 test('stopIndex is written only for a stop that repeats', () => {
   const loop = buildRoute({ stops: [STOP_A, STOP_B, STOP_A], weekday: ['07:00 07:10 07:27'] });
 

@@ -26,6 +26,11 @@ export function countUtf8Bytes(text: string): number {
   );
 }
 
+/** Escapes U+FFFD, which the reader would take for a sign of another encoding. */
+function stringifyEscaped(value: unknown): string {
+  return JSON.stringify(value).replaceAll('\uFFFD', '\\ufffd');
+}
+
 /** Counts the bytes that `items` add to a JSON array, one comma each included. */
 function countItemBytes(items: Iterable<string>): number {
   return [...items].reduce((byteCount, item) => byteCount + countUtf8Bytes(item) + 1, 0);
@@ -41,7 +46,7 @@ function listExportedStops(stops: Network['stops'], route: Route): Stop[] {
 function serializeRoute(network: Network, route: Route): FileParts {
   const encoded = encodeRoute(route);
   const serializeRecord = (record: { id: string }): string =>
-    JSON.stringify({ ...record, isFavorite: network.favorites.has(record.id) });
+    stringifyEscaped({ ...record, isFavorite: network.favorites.has(record.id) });
   return {
     routes: [serializeRecord(encoded.route)],
     stops: new Map(
@@ -74,7 +79,7 @@ export function* writeExportFiles(
   now: Date,
   maxFileBytes: number = MAX_FILE_BYTES,
 ): Steps<string[]> {
-  const holidaysJson = JSON.stringify(sortHolidays(network.holidays.values()));
+  const holidaysJson = stringifyEscaped(sortHolidays(network.holidays.values()));
   const emptyFileBytes = countUtf8Bytes(serializeFile(createFileParts(), holidaysJson, now));
 
   const files: string[] = [];
