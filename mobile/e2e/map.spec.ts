@@ -99,9 +99,9 @@ test('the first import fits a map that is already open', async ({ app, page }) =
 test('a stop opens from the drawer in a build without a map key', async ({ app, page }) => {
   await openMap(app, page, { switches: { hasMapKey: false } });
 
-  await app.getButton('Highlight Ferry Link').tap();
+  await app.getButton('Highlight FL, Ferry Link').tap();
   await app.getButton('Expand or collapse the drawer').tap();
-  await app.getButton('North Pier').tap();
+  await app.getButton(/North Pier$/).tap();
 
   await expect(getHeading(page, 'North Pier')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import type { MapLine, MapMarker } from '../../../src/services/mapView';
 import { projectCoordinate, projectPath, type Camera, type Viewport } from './camera';
 
@@ -10,7 +10,10 @@ interface OverlayProps {
 }
 
 function Line({ line, camera, viewport }: OverlayProps & { line: MapLine }): ReactElement {
-  const coordinatesJson = JSON.stringify(line.coordinates.map(({ lat, lng }) => ({ lat, lng })));
+  const coordinatesJson = useMemo(
+    () => JSON.stringify(line.coordinates.map(({ lat, lng }) => ({ lat, lng }))),
+    [line.coordinates],
+  );
   const points = projectPath(line.coordinates, camera, viewport)
     .map(({ x, y }) => `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`)
     .join(' ');

@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MapDrawerContext } from '../../components/MapDrawer/MapDrawerContext';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { PEEK_HEIGHT } from './DrawerHeader';
+import { getHeaderHeight } from './DrawerHeader';
 
-const HANDLE_HEIGHT = spacing.xl;
 /** The fraction of the drawer's travel over which its rows fade in. */
 const FADE_FRACTION = 0.15;
 
@@ -40,7 +38,7 @@ function SheetBehavior({ selectedId }: DrawerBehaviorProps): ReactElement {
     const opacity = Math.min(1, 1 - animatedIndex.get() / FADE_FRACTION);
     return { opacity: Math.max(0, opacity), display: opacity > 0 ? 'flex' : 'none' };
   }, [animatedIndex]);
-  const top = PEEK_HEIGHT * Math.max(1, fontScale) - HANDLE_HEIGHT;
+  const top = getHeaderHeight(fontScale);
   return (
     <Animated.View
       style={[StyleSheet.absoluteFill, { top, backgroundColor: colors.surface }, fadeStyle]}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ChipRow } from '../../components/ChipRow/ChipRow';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 
-const MAX_CHIP_COUNT = 10;
+const MAX_CHIP_COUNT = 6;
 
 export interface DrawerChipsProps<Item> {
   items: readonly Item[];

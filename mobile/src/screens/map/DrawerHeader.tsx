@@ -9,6 +9,12 @@ import { sizes, spacing } from '../../theme/tokens';
 
 /** The height of the drawer's handle and of a `DrawerHeader` with one row of controls. */
 export const PEEK_HEIGHT = 138;
+const HANDLE_HEIGHT = spacing.xl;
+
+/** Returns the height that the collapsed drawer leaves for its header. */
+export function getHeaderHeight(fontScale: number): number {
+  return PEEK_HEIGHT * Math.max(1, fontScale) - HANDLE_HEIGHT;
+}
 
 export interface DrawerHeaderProps {
   title: string;
@@ -28,9 +34,10 @@ export function DrawerHeader({
   onClose,
   children,
 }: DrawerHeaderProps): ReactElement {
-  const lineCount = useWindowLayout().isTablet ? 3 : 1;
+  const { isTablet, fontScale } = useWindowLayout();
+  const lineCount = isTablet ? 3 : 1;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isTablet && { minHeight: getHeaderHeight(fontScale) }]}>
       <View style={styles.row}>
         {leading}
         <View style={styles.titles}>

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { ListRow, type ListRowProps } from '../../components/ListRow/ListRow';
@@ -8,15 +8,13 @@ import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { formatCount, formatDirection, formatNameList, joinDetails } from '../../domain/format';
 import type { Route, Stop } from '../../domain/model';
 import { getRoutesAtStop, type Network } from '../../domain/network';
+import type { MapActions } from './mapActions';
 
 const MAX_ROUTE_NAME_COUNT = 1;
 
 interface MapRowProps extends Pick<ListRowProps, 'position'> {
   network: Network;
-  /** Shows the record on the map. */
-  onSelect(): void;
-  /** Opens the record's own screen. */
-  onOpen(): void;
+  actions: MapActions;
 }
 
 /** "to Science Park · 6 stops" */
@@ -34,41 +32,51 @@ export function describeStop(network: Network, stop: Stop): string {
   return formatNameList(routeNames, MAX_ROUTE_NAME_COUNT);
 }
 
-export function RouteRow({
+export const RouteRow = memo(function RouteRowView({
   network,
   route,
-  ...rowProps
+  position,
+  actions,
 }: MapRowProps & { route: Route }): ReactElement {
   return (
-    <MapRow
-      {...rowProps}
+    <RecordRow
+      isNamedByContent
       title={route.name}
       subtitle={describeRoute(network, route)}
+      position={position}
       leading={<RouteBadge route={route} />}
+      onSelect={() => actions.selectRoute(route)}
+      onOpen={() => actions.openRoute(route.id)}
     />
   );
-}
+});
 
-export function StopRow({
+export const StopRow = memo(function StopRowView({
   network,
   stop,
-  ...rowProps
+  position,
+  actions,
 }: MapRowProps & { stop: Stop }): ReactElement {
   return (
-    <MapRow
-      {...rowProps}
+    <RecordRow
       title={stop.name}
       subtitle={describeStop(network, stop)}
+      position={position}
       leading={<IconTile icon={MapPin} />}
+      onSelect={() => actions.selectStop(stop)}
+      onOpen={() => actions.openStop(stop.id)}
     />
   );
+});
+
+interface RecordRowProps extends ListRowProps {
+  /** Shows the record on the map. */
+  onSelect(): void;
+  /** Opens the record's own screen. */
+  onOpen(): void;
 }
 
-function MapRow({
-  onSelect,
-  onOpen,
-  ...rowProps
-}: Omit<MapRowProps, 'network'> & ListRowProps): ReactElement {
+function RecordRow({ onSelect, onOpen, ...rowProps }: RecordRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

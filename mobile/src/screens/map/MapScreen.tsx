@@ -1,99 +1,53 @@
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { MapDrawer } from '../../components/MapDrawer/MapDrawer';
 import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
-import { selectMapContent } from '../../domain/mapContent';
 import type { Coordinate, Stop } from '../../domain/model';
-import { getRouteStops } from '../../domain/network';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useLocateUser } from '../../hooks/useLocateUser';
 import { useNetwork } from '../../hooks/useNetwork';
-import type { TabScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { MapStyleSheet } from '../premium/MapStyleSheet';
 import { DrawerBehavior } from './DrawerBehavior';
 import { DrawerContent } from './DrawerContent';
 import { PEEK_HEIGHT } from './DrawerHeader';
-import type { MapActions } from './mapActions';
 import { MapControls } from './MapControls';
 import { describeStop } from './MapRows';
 import { NetworkMap } from './NetworkMap';
 import { SearchResults } from './SearchResults';
 import { useMapCamera } from './useMapCamera';
+import { useMapSelection } from './useMapSelection';
 import { useVisibleFeatures } from './useVisibleFeatures';
 
-export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
+export function MapScreen(): ReactElement {
   const network = useFocusedValue(useNetwork());
   const hasMap = useServices().MapView !== null;
   const { isLocating, locateUser } = useLocateUser();
-  const [query, setQuery] = useState('');
-  const [isFavoritesOnly, setIsFavoritesOnly] = useState(false);
-  /** A route id, a stop id, or empty. */
-  const [selectedId, setSelectedId] = useState('');
   const [userCoordinate, setUserCoordinate] = useState<Coordinate>();
   const [listedStops, setListedStops] = useState<readonly Stop[]>();
   const [isMapStyleOpen, setIsMapStyleOpen] = useState(false);
+  const [isMapMounted, setIsMapMounted] = useState(false);
 
-  const content = useMemo(
-    () => selectMapContent(network, isFavoritesOnly),
-    [network, isFavoritesOnly],
-  );
+  const camera = useMapCamera(network.stops);
+  const { query, isFavoritesOnly, selectedId, content, actions, setQuery, toggleFavorites } =
+    useMapSelection(network, camera);
   const highlightedRoute = content.routes.find(route => route.id === selectedId);
   const selectedStop = network.stops.get(selectedId);
   const selection = highlightedRoute ?? selectedStop;
   const hasRoutes = network.routes.size > 0;
   const isSearching = hasRoutes && query.trim() !== '';
 
-  const camera = useMapCamera(network.stops);
   const viewport = hasMap ? camera.viewport : undefined;
-  const features = useVisibleFeatures(network, content, highlightedRoute, viewport);
+  const features = useVisibleFeatures(network, content, highlightedRoute, viewport, isMapMounted);
 
-  function selectRecord(id: string, points: readonly Coordinate[]): void {
-    Keyboard.dismiss();
-    setQuery('');
-    setSelectedId(id);
-    camera.showPoints(points);
-  }
-
-  const actions: MapActions = {
-    selectRoute(route) {
-      // A search can find a route that the filter hides.
-      setIsFavoritesOnly(isFavoritesOnly && network.favorites.has(route.id));
-      selectRecord(route.id, getRouteStops(network.stops, route));
-    },
-    selectStop(stop) {
-      setIsFavoritesOnly(isFavoritesOnly && content.stops.includes(stop));
-      selectRecord(stop.id, [stop]);
-    },
-    clearSelection() {
-      Keyboard.dismiss();
-      setSelectedId('');
-    },
-    openRoute(routeId) {
-      Keyboard.dismiss();
-      navigation.navigate('RouteDetail', { routeId });
-    },
-    openStop(stopId) {
-      Keyboard.dismiss();
-      navigation.navigate('StopDetail', { stopId });
-    },
-  };
   useAndroidBack(isSearching || selection !== undefined, () =>
     isSearching ? setQuery('') : actions.clearSelection(),
   );
-
-  function toggleFavorites(): void {
-    setIsFavoritesOnly(!isFavoritesOnly);
-    setSelectedId('');
-    if (!isFavoritesOnly) {
-      camera.showPoints(selectMapContent(network, true).stops);
-    }
-  }
 
   async function centerOnUser(): Promise<void> {
     const coordinate = await locateUser();
@@ -118,6 +72,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactElement {
             highlightedRoute={highlightedRoute}
             selectedStop={selectedStop}
             userCoordinate={userCoordinate}
+            onFirstFrame={() => setIsMapMounted(true)}
             onPress={actions.clearSelection}
             onOpenStop={actions.openStop}
             onListStops={setListedStops}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import type { MapPin } from '../../components/RouteMap/mapFeatures';
 import { RouteMap } from '../../components/RouteMap/RouteMap';
 import { formatCount } from '../../domain/format';
@@ -23,6 +23,8 @@ export interface NetworkMapProps {
   highlightedRoute?: Route;
   selectedStop?: Stop;
   userCoordinate?: Coordinate;
+  /** Called once, a frame after the map has mounted. */
+  onFirstFrame(): void;
   onPress(): void;
   onOpenStop(stopId: string): void;
   /** Called for a cluster whose stops are too close for any zoom level to separate. */
@@ -37,6 +39,7 @@ export function NetworkMap({
   highlightedRoute,
   selectedStop,
   userCoordinate,
+  onFirstFrame,
   onPress,
   onOpenStop,
   onListStops,
@@ -65,6 +68,12 @@ export function NetworkMap({
     ],
     [markers, color, isDark, userCoordinate],
   );
+
+  const reportFirstFrame = useEffectEvent(onFirstFrame);
+  useEffect(() => {
+    const requestId = requestAnimationFrame(() => reportFirstFrame());
+    return () => cancelAnimationFrame(requestId);
+  }, []);
 
   function handleMarkerPress(markerId: string): void {
     const cluster = markers.clusters.find(item => getClusterMarkerId(item) === markerId);

@@ -42,6 +42,7 @@ export function RouteDrawer({ network, route, actions }: RouteDrawerProps): Reac
       ListHeaderComponent={header}
       renderItem={({ item: stop, index }) => (
         <ListRow
+          isNamedByContent
           title={stop.name}
           position="middle"
           leading={<StopPin variant="numbered" color={route.color} number={index + 1} />}

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip/Chip';
 import { MapDrawerList } from '../../components/MapDrawer/MapDrawerList';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
-import { formatCount } from '../../domain/format';
+import { formatCount, getBadgeText, joinDetails } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import type { RouteShape } from '../../domain/routeShapes';
 import { DrawerChips } from './DrawerChips';
 import { DrawerHeader } from './DrawerHeader';
 import type { MapActions } from './mapActions';
 import { RouteRow } from './MapRows';
+
+/** The collapsed drawer covers its rows, so most of them can mount after the first frame. */
+const INITIAL_ROW_COUNT = 2;
 
 export interface RoutesDrawerProps {
   network: Network;
@@ -26,7 +29,10 @@ export function RoutesDrawer({
   const header = (
     <DrawerHeader
       title="Routes in view"
-      subtitle={`${formatCount(shapes.length, 'route')} · ${formatCount(stopCount, 'stop')}`}
+      subtitle={joinDetails(
+        formatCount(shapes.length, 'route'),
+        stopCount > 0 && formatCount(stopCount, 'stop'),
+      )}
     >
       <DrawerChips
         items={shapes}
@@ -34,7 +40,7 @@ export function RoutesDrawer({
           <Chip
             key={route.id}
             label={route.name}
-            aria-label={`Highlight ${route.name}`}
+            aria-label={`Highlight ${getBadgeText(route.name)}, ${route.name}`}
             leading={<RouteBadge route={route} />}
             onPress={() => actions.selectRoute(route)}
           />
@@ -46,15 +52,10 @@ export function RoutesDrawer({
     <MapDrawerList
       data={shapes}
       keyExtractor={({ route }) => route.id}
+      initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={header}
       renderItem={({ item: { route } }) => (
-        <RouteRow
-          network={network}
-          route={route}
-          position="middle"
-          onSelect={() => actions.selectRoute(route)}
-          onOpen={() => actions.openRoute(route.id)}
-        />
+        <RouteRow network={network} route={route} position="middle" actions={actions} />
       )}
     />
   );

@@ -1,9 +1,9 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, type ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Text } from '../../components/Text/Text';
 import { formatInteger } from '../../domain/format';
@@ -16,6 +16,7 @@ import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import type { MapActions } from './mapActions';
 import { RouteRow, StopRow } from './MapRows';
+import { listSearchItems, type SearchItem } from './searchItems';
 
 const EMPTY_TITLE = 'Nothing found';
 
@@ -31,12 +32,32 @@ export function SearchResults({ network, query, actions }: SearchResultsProps): 
   const insets = useSafeAreaInsets();
   const { isTablet } = useWindowLayout();
   const contentStyle = useListContentStyle();
-  const { routes, stops, omittedCount } = useMemo(
-    () => searchNetwork(network, query),
-    [network, query],
-  );
-  const isEmpty = routes.length + stops.length === 0;
-  useAnnouncement(isEmpty ? EMPTY_TITLE : undefined);
+  const result = useMemo(() => searchNetwork(network, query), [network, query]);
+  const items = listSearchItems(result);
+  useAnnouncement(items.length === 0 ? EMPTY_TITLE : undefined);
+
+  const listRef = useRef<FlashListRef<SearchItem>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  function renderItem({ item }: { item: SearchItem }): ReactElement {
+    switch (item.kind) {
+      case 'label':
+        return <SectionLabel placement="list">{item.key}</SectionLabel>;
+      case 'route':
+        return (
+          <RouteRow
+            network={network}
+            route={item.route}
+            position={item.position}
+            actions={actions}
+          />
+        );
+      case 'stop':
+        return (
+          <StopRow network={network} stop={item.stop} position={item.position} actions={actions} />
+        );
+    }
+  }
 
   const frameStyle = isTablet
     ? [styles.panel, { paddingTop: insets.top }]
@@ -49,57 +70,31 @@ export function SearchResults({ network, query, actions }: SearchResultsProps): 
       behavior="padding"
       style={[frameStyle, { backgroundColor: colors.background }]}
     >
-      <ScrollView
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.kind}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyle, styles.content]}
-      >
-        {isEmpty && (
+        contentContainerStyle={contentStyle}
+        ListEmptyComponent={
           <EmptyState
             icon={SearchX}
             title={EMPTY_TITLE}
             message="None of your stops or routes has that name. Try fewer letters."
-            style={styles.emptyState}
           />
-        )}
-        {routes.length > 0 && (
-          <>
-            <SectionLabel>Routes</SectionLabel>
-            <ListGroup>
-              {routes.map(route => (
-                <RouteRow
-                  key={route.id}
-                  network={network}
-                  route={route}
-                  onSelect={() => actions.selectRoute(route)}
-                  onOpen={() => actions.openRoute(route.id)}
-                />
-              ))}
-            </ListGroup>
-          </>
-        )}
-        {stops.length > 0 && (
-          <>
-            <SectionLabel>Stops</SectionLabel>
-            <ListGroup>
-              {stops.map(stop => (
-                <StopRow
-                  key={stop.id}
-                  network={network}
-                  stop={stop}
-                  onSelect={() => actions.selectStop(stop)}
-                  onOpen={() => actions.openStop(stop.id)}
-                />
-              ))}
-            </ListGroup>
-          </>
-        )}
-        {omittedCount > 0 && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {`${formatInteger(omittedCount)} more. Keep typing to narrow the search.`}
-          </Text>
-        )}
-      </ScrollView>
+        }
+        ListFooterComponent={
+          result.omittedCount > 0 ? (
+            <Text variant="caption" color="textSecondary" align="center" style={styles.footer}>
+              {`${formatInteger(result.omittedCount)} more. Keep typing to narrow the search.`}
+            </Text>
+          ) : null
+        }
+      />
     </KeyboardAvoidingView>
   );
 }
@@ -115,6 +110,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   panel: { position: 'absolute', top: 0, left: 0, bottom: 0, width: sizes.mapPanel },
-  content: { gap: spacing.md, paddingTop: spacing.lg },
-  emptyState: { flexGrow: 0 },
+  footer: { marginTop: spacing.md },
 });

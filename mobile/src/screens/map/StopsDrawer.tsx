@@ -35,13 +35,7 @@ export function StopsDrawer({ network, stops, actions }: StopsDrawerProps): Reac
         </DrawerHeader>
       }
       renderItem={({ item: stop }) => (
-        <StopRow
-          network={network}
-          stop={stop}
-          position="middle"
-          onSelect={() => actions.selectStop(stop)}
-          onOpen={() => actions.openStop(stop.id)}
-        />
+        <StopRow network={network} stop={stop} position="middle" actions={actions} />
       )}
     />
   );

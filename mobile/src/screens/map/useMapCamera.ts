@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 import { fitRegion, type Region } from '../../domain/geometry';
 import { createViewport, type MapViewport } from '../../domain/mapViewport';
@@ -37,6 +45,11 @@ export function useMapCamera(stops: Network['stops']): MapCamera {
 
   const showRegion = (nextRegion: Region): void => mapRef.current?.showRegion(nextRegion);
   const showAllStops = (): void => showRegion(fitAllStops());
+  const showPoints = useCallback((points: readonly Coordinate[]) => {
+    if (points.length > 0) {
+      mapRef.current?.showRegion(fitRegion(points));
+    }
+  }, []);
 
   const hasStops = stops.size > 0;
   const handleStopsPresenceChange = useEffectEvent(showAllStops);
@@ -49,11 +62,7 @@ export function useMapCamera(stops: Network['stops']): MapCamera {
     onRegionChange: setRegion,
     showRegion,
     showAllStops,
-    showPoints(points) {
-      if (points.length > 0) {
-        showRegion(fitRegion(points));
-      }
-    },
+    showPoints,
     showNeighborhood: ({ lat, lng }) =>
       showRegion({ lat, lng, latDelta: NEIGHBORHOOD_DEGREES, lngDelta: NEIGHBORHOOD_DEGREES }),
   };

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { MapContent } from '../../domain/mapContent';
 import type { MapViewport } from '../../domain/mapViewport';
-import type { Route } from '../../domain/model';
+import type { Route, Stop } from '../../domain/model';
 import { getRouteStops, type Network } from '../../domain/network';
 import { findShapesInBounds, getRouteShape, type RouteShape } from '../../domain/routeShapes';
 import {
@@ -10,6 +10,8 @@ import {
   type ClusterIndex,
   type StopMarkers,
 } from '../../domain/stopClusters';
+
+const NO_STOPS: readonly Stop[] = [];
 
 export interface VisibleFeatures {
   shapes: readonly RouteShape[];
@@ -21,12 +23,16 @@ export interface VisibleFeatures {
 /**
  * Returns the lines and markers in `viewport`; with a `highlightedRoute`, only its stops get
  * markers. Without a `viewport`, it returns everything, unclustered.
+ *
+ * There are no markers until `isMapMounted`, so that building the cluster index overlaps the native
+ * map's loading and does not delay the tab's first frame.
  */
 export function useVisibleFeatures(
   network: Network,
   content: MapContent,
   highlightedRoute: Route | undefined,
   viewport: MapViewport | undefined,
+  isMapMounted: boolean,
 ): VisibleFeatures {
   // A filter has its own cache, so that removing it does not rebuild the index of all stops.
   const [getFullIndex] = useState(createClusterIndexCache);
@@ -39,8 +45,9 @@ export function useVisibleFeatures(
         : content.stops,
     [network.stops, content.stops, highlightedRoute],
   );
-  const getIndex = stops.length === network.stops.size ? getFullIndex : getFilteredIndex;
-  const clusterIndex = useMemo(() => getIndex(stops), [getIndex, stops]);
+  const indexedStops = viewport && isMapMounted ? stops : NO_STOPS;
+  const getIndex = indexedStops.length === network.stops.size ? getFullIndex : getFilteredIndex;
+  const clusterIndex = useMemo(() => getIndex(indexedStops), [getIndex, indexedStops]);
   const shapes = useMemo(
     () => content.routes.map(route => getRouteShape(network.stops, route)),
     [network.stops, content.routes],

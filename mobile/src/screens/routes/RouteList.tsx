@@ -8,9 +8,12 @@ import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { formatCount, formatDirection, joinDetails } from '../../domain/format';
 import type { Network } from '../../domain/network';
+import { describeNextTrip } from '../../domain/routeSummary';
 import { compareByName, filterByName } from '../../domain/text';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
 import { useIsKeyboardVisible } from '../scheduleEditor/useIsKeyboardVisible';
 import { listRouteItems, type RouteListItem } from './routeItems';
@@ -30,6 +33,7 @@ export const RouteList = memo(function RouteListView({
   useScrollToTop(listRef);
   const contentStyle = useListContentStyle();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { use24h } = useSettings();
   const [query, setQuery] = useState('');
   const [swipedRouteId, setSwipedRouteId] = useState<string | null>(null);
 
@@ -46,6 +50,28 @@ export const RouteList = memo(function RouteListView({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  function renderItem({ item }: { item: RouteListItem }): ReactElement {
+    if (item.kind === 'label') {
+      return <SectionLabel placement="list">{item.key}</SectionLabel>;
+    }
+    const { route, position, hasDuplicateName } = item;
+    const showsDirection = hasDuplicateName && route.stopIds.length > 0;
+    return (
+      <RouteRow
+        route={route}
+        position={position}
+        direction={showsDirection ? formatDirection(network.stops, route) : undefined}
+        details={joinDetails(
+          formatCount(route.stopIds.length, 'stop'),
+          describeNextTrip(network, route, now, use24h),
+        )}
+        isFavorite={favorites.has(route.id)}
+        isSwiped={route.id === swipedRouteId}
+        setSwipedRouteId={setSwipedRouteId}
+      />
+    );
+  }
+
   return (
     <>
       <SearchField
@@ -59,19 +85,7 @@ export const RouteList = memo(function RouteListView({
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
-        renderItem={({ item }) =>
-          item.kind === 'label' ? (
-            <SectionLabel placement="list">{item.key}</SectionLabel>
-          ) : (
-            <RouteRow
-              item={item}
-              network={network}
-              now={now}
-              isSwiped={item.route.id === swipedRouteId}
-              setSwipedRouteId={setSwipedRouteId}
-            />
-          )
-        }
+        renderItem={renderItem}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,45 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { StyleSheet } from 'react-native';
 import { FavoriteButton } from '../../components/FavoriteButton/FavoriteButton';
 import { ListRow } from '../../components/ListRow/ListRow';
+import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
-import { formatCount, formatDirection, joinDetails } from '../../domain/format';
-import type { Network } from '../../domain/network';
-import { describeNextTrip } from '../../domain/routeSummary';
+import type { Route } from '../../domain/model';
 import { useDeleteRoute } from '../../hooks/useDeleteRoute';
 import { useSetFavorite } from '../../hooks/useSetFavorite';
-import { useSettings } from '../../hooks/useSettings';
-import type { RouteItem } from './routeItems';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 export interface RouteRowProps {
-  item: RouteItem;
-  network: Network;
-  now: Date;
+  route: Route;
+  position: RowPosition;
+  direction: string | undefined;
+  details: string;
+  isFavorite: boolean;
   isSwiped: boolean;
   setSwipedRouteId: Dispatch<SetStateAction<string | null>>;
 }
 
-export function RouteRow({
-  item: { route, position, hasDuplicateName },
-  network,
-  now,
+/** Takes no network or clock, so that a search or a star renders only the rows that it changes. */
+export const RouteRow = memo(function RouteRowView({
+  route,
+  position,
+  direction,
+  details,
+  isFavorite,
   isSwiped,
   setSwipedRouteId,
 }: RouteRowProps): ReactElement {
   const navigation = useNavigation();
-  const { use24h } = useSettings();
   const setFavorite = useSetFavorite();
   const deleteRoute = useDeleteRoute();
-
-  const details = joinDetails(
-    formatCount(route.stopIds.length, 'stop'),
-    describeNextTrip(network, route, now, use24h),
-  );
-  const showsDirection = hasDuplicateName && route.stopIds.length > 0;
 
   function closeRow(): void {
     // A row that closes because another has opened must not close that one too.
@@ -62,16 +57,17 @@ export function RouteRow({
       onDelete={requestDeletion}
     >
       <ListRow
+        isNamedByContent
         title={route.name}
-        description={showsDirection ? formatDirection(network.stops, route) : undefined}
+        description={direction}
         subtitle={details}
         position={position}
         leading={<RouteBadge route={route} size="large" />}
         action={
           <FavoriteButton
             name={route.name}
-            isFavorite={network.favorites.has(route.id)}
-            onChange={isFavorite => setFavorite(route.id, isFavorite)}
+            isFavorite={isFavorite}
+            onChange={value => setFavorite(route.id, value)}
           />
         }
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -88,7 +84,7 @@ export function RouteRow({
       />
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The swipeable clips the corners, so that the row meets the Delete button with a straight edge.
