@@ -132,7 +132,7 @@ function toMarker(
   return {
     id,
     coordinate,
-    accessibilityLabel: label,
+    accessibilityLabel: appearance.number === undefined ? label : `${appearance.number}. ${label}`,
     content: (
       <View style={hasLargeTarget && styles.pinTarget}>
         <StopPin {...appearance} />

@@ -24,7 +24,7 @@ export function CardActions({ departure, onRemind }: CardActionsProps): ReactEle
   const reminder = findReminder(useReminders(), departure);
   const fireTime = reminder && formatClockTime(getFireInstant(departure, reminder.leadMin), use24h);
   return (
-    <ButtonRow>
+    <ButtonRow isCompact>
       <Button
         label={fireTime ?? 'Remind me'}
         aria-label={fireTime && `Edit the reminder at ${fireTime}`}

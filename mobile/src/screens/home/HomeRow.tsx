@@ -77,6 +77,7 @@ export function HomeRow({ item, network, now }: HomeRowProps): ReactElement {
       const text = describeNoService(network, [getStartTimeIndex(item.route)], now);
       return (
         <ListRow
+          isNamedByContent
           title={item.route.name}
           subtitle={text.nextService ?? text.title}
           leading={<RouteBadge route={item.route} />}

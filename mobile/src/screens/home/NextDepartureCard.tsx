@@ -48,9 +48,7 @@ export function NextDepartureCard({
   return (
     <Card style={[styles.card, { backgroundColor: route.color }]}>
       <Pressable
-        aria-label={[`${label}: ${stopName}`, `${route.name} ${direction}`, spokenTime, daysLabel]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={undefined}
         onPress={() => navigation.navigate('StopDetail', { stopId })}
       >
         <View style={styles.heading}>
@@ -59,7 +57,7 @@ export function NextDepartureCard({
           </Text>
           <RouteBadge route={route} variant="inverted" />
         </View>
-        <View style={styles.times}>
+        <View role="img" aria-label={spokenTime} style={styles.times}>
           <Countdown value={countdown} size="hero" color={textStyle.color} />
           {countdown.kind !== 'clock' && (
             <Text variant="timeLarge" style={[styles.clockTime, textStyle]}>

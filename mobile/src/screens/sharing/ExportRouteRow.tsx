@@ -31,6 +31,7 @@ export function ExportRouteRow({
     <ListRow
       role="checkbox"
       aria-checked={isSelected}
+      isNamedByContent
       title={route.name}
       subtitle={formatRouteSummary(route)}
       position={position}

@@ -6,14 +6,14 @@ import { pressButton, renderScreen } from '../../../test/renderApp';
 
 const ROUTES = ['North', 'South', 'South late'].map(name => buildRoute({ name }));
 
-async function openExport(routeIds, shareFiles = jest.fn()) {
+async function openExport(routeIds, shareFiles = jest.fn(), routes = ROUTES) {
   await renderScreen(
     'Export',
     { routeIds },
     {
       services: { files: { ...createTestServices().files, shareFiles } },
       seedStores: ({ actions }) =>
-        ROUTES.forEach(route => actions.saveRoute(route, [STOP_A, STOP_B])),
+        routes.forEach(route => actions.saveRoute(route, [STOP_A, STOP_B])),
     },
   );
   return shareFiles;
@@ -28,6 +28,21 @@ test('only the preselected route is shared, under its name', async () => {
   const [[[file]]] = shareFiles.mock.calls;
   expect(file.name).toBe('South 2027-01-12.json');
   expect(readExportText(file.text).routes.map(route => route.name)).toEqual(['South']);
+});
+
+test('an export over 5 MB is shared as numbered files', async () => {
+  const stops = Array.from({ length: 50 }, (_, index) => (index % 2 ? STOP_B : STOP_A));
+  const weekday = Array(800).fill(stops.map(() => '08:00').join(' '));
+  const routes = ['North', 'South'].map(name => buildRoute({ name, stops, weekday }));
+  const shareFiles = await openExport(undefined, jest.fn(), routes);
+
+  await pressButton('Share 2 routes');
+
+  await screen.findByText('Split into 2 files', {}, { timeout: 15_000 });
+  expect(shareFiles.mock.calls[0][0].map(file => file.name)).toEqual([
+    'Timepoint 2 routes 2027-01-12 (1 of 2).json',
+    'Timepoint 2 routes 2027-01-12 (2 of 2).json',
+  ]);
 });
 
 test('Select all selects the search results', async () => {

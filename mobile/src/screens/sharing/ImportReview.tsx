@@ -128,6 +128,8 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
       }
     >
       <FlashList
+        // The rows are not pressable, so a keyboard scrolls the list itself.
+        tabIndex={0}
         data={preview.routes}
         keyExtractor={item => item.route.id}
         contentContainerStyle={contentStyle}

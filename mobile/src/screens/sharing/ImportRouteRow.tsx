@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   tag: { alignSelf: 'flex-start' },
   change: { flexDirection: 'row', gap: spacing.sm },
   icon: { paddingTop: 2.5 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
