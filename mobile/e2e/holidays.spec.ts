@@ -17,5 +17,5 @@ test('a range of holidays is added as one row', async ({ app, page }) => {
   await page.getByLabel('Label (optional)').fill('Half term');
   await app.getButton('Save').tap();
 
-  await expect(app.getButton('Half term, Mon 15 Feb – Fri 19 Feb · 5 days')).toBeVisible();
+  await expect(app.getButton('Half term Mon 15 Feb – Fri 19 Feb · 5 days')).toBeVisible();
 });

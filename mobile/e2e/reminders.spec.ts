@@ -44,7 +44,7 @@ test('acceptance check 7: reminder', async ({ app }) => {
 test('acceptance check 10: offline use', async ({ app, page }) => {
   await app.open({ data: SHUTTLE_FILE, switches: { isOffline: true } });
   await page.getByRole('tab', { name: 'Routes' }).tap();
-  await app.getButton(/^Shuttle, /).tap();
+  await app.getButton(/^Shuttle \d+ stops/).tap();
   await expect(app.getButton('Depot, 08:40')).toBeVisible();
 
   await app.getButton('Edit weekday schedule').tap();
@@ -64,7 +64,7 @@ test('acceptance check 10: offline use', async ({ app, page }) => {
 
   await app.getButton('Edit route').tap();
   await app.getButton('Add stop').tap();
-  await app.getButton('Search for a place').tap();
+  await app.getButton(/^Search for a place/).tap();
   await page.getByRole('searchbox').fill('library');
   await expect(app.getText('Search needs a connection').last()).toBeVisible();
 });

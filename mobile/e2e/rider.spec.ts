@@ -38,7 +38,7 @@ test('a swipe deletes a route after the confirmation, and Undo restores it', asy
 }) => {
   await app.open({ data: 'sample' });
   await page.getByRole('tab', { name: 'Routes' }).tap();
-  const row = app.getButton(/^School 2, /);
+  const row = app.getButton(/^School 2 \d+ stops/);
 
   await app.swipe(row, { x: -120, y: 0 });
   await app.getButton('Delete School 2').tap();
@@ -94,7 +94,7 @@ test('the Timetable scrolls to the next trip, and a time opens its trip', async 
   await app.getButton('Timetable').tap();
   await expect(app.getButton('Trip 13, Gate, 08:09')).toBeInViewport({ ratio: 1 });
   await app.getButton('Trip 14, Library, 08:27').tap();
-  await app.getButton('Show this trip').tap();
+  await app.getButton(/^Show this trip/).tap();
 
   await expect(app.getButton('Depot, 08:34')).toBeVisible();
 });
@@ -107,13 +107,13 @@ test('"Where to?" lists direct trips, today and on a chosen date', async ({ app,
   await page.getByRole('searchbox').fill('gate');
   await expect(page.getByRole('heading', { name: /^No direct bus/ })).toBeVisible();
   await page.getByRole('searchbox').fill('dep');
-  await app.getButton('Depot, 7 min, Shuttle').tap();
-  await expect(app.getButton(/in 6 minutes, 08:12, Arrive 08:19, 7 min ride$/)).toBeVisible();
+  await app.getButton('Depot Shuttle 7 min').tap();
+  await expect(app.getButton(/Arrive 08:19 08:12 · 7 min ride in 6 minutes$/)).toBeVisible();
 
   await app.getButton('Date, Today').tap();
   await app.pickDate('2027-02-02');
   await app.getButton('Done').tap();
-  await expect(app.getButton(/Tue 2 Feb at 05:12, Arrive 05:19/)).toBeVisible();
+  await expect(app.getButton(/Arrive 05:19 7 min ride Tue 2 Feb at 05:12$/)).toBeVisible();
 });
 
 test("Route Detail's day types and actions each fit one row at 320 points", async ({

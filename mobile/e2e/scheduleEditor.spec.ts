@@ -61,7 +61,7 @@ test('a pasted timetable is corrected, saved and exported', async ({ app, page }
   await app.getButton('Edit weekday schedule').tap();
   await app.getButton('Schedule actions').tap();
 
-  expect(await app.captureSharedFile(app.getButton('Export as CSV'))).toEqual({
+  expect(await app.captureSharedFile(app.getButton(/^Export as CSV/))).toEqual({
     name: 'Shuttle 2027-01-12 weekday.csv',
     text: '\ufeffStop,Trip 1,Trip 2,Trip 3\r\nGate,07:05,08:05,09:05\r\nDepot,07:15,08:15,09:15\r\n',
   });
@@ -77,5 +77,5 @@ test('an edited time shows on Stop Detail', async ({ app }) => {
   await expect(app.getButton('Trip at 08:14')).toBeVisible();
   await app.openLink(`stop/${deriveId('stop', 'Gate')}`);
 
-  await expect(app.getButton(/in 8 minutes, 08:14/)).toBeVisible();
+  await expect(app.getButton(/08:14 in 8 minutes$/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ test('return route with long names', async ({ app, page }) => {
   await app.open({ data: buildLongNameNetwork() });
   await app.openRoute(LONG_ROUTE_NAME);
   await app.getButton('More actions').tap();
-  await app.getButton('Create return route').tap();
+  await app.getButton(/^Create return route/).tap();
   await captureScene(page, 'without-time');
 
   await app.getButton(/^First departure/).tap();

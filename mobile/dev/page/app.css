@@ -53,6 +53,11 @@ textarea {
   visibility: hidden;
 }
 
+/* Scrolling an element into view would scroll the drawer's container, which a phone cannot do. */
+#root [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* Without this rule, the browser takes a touch on a drag handle for scrolling. */
 [data-testid*='drag-handle'] {
   touch-action: none;

@@ -12,7 +12,7 @@ export interface GestureOptions {
   settleMs?: number;
 }
 
-export const CENTER: Point = { x: 0.5, y: 0.5 };
+const CENTER: Point = { x: 0.5, y: 0.5 };
 
 const STEP_COUNT = 16;
 const STEP_DURATION_MS = 16;

@@ -197,8 +197,8 @@ test('saving a route that was deleted during the edit restores its stops', async
   expect([...editor.getNetwork().stops.keys()]).toEqual([STOP_A.id, STOP_B.id, STOP_C.id]);
 });
 
-test('an unknown routeId shows "Route not found"', async () => {
+test('an unknown routeId shows "This route is no longer here"', async () => {
   await renderScreen('RouteEditor', { routeId: ROUTE.id });
 
-  expect(screen.getByRole('heading', { name: 'Route not found' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'This route is no longer here' })).toBeOnTheScreen();
 });

@@ -1,8 +1,5 @@
-import RouteOff from 'lucide-react-native/icons/route-off';
 import { useState, type ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { Screen } from '../../components/Screen/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
 import { createRoute } from '../../domain/networkEdits';
 import { useNetwork } from '../../hooks/useNetwork';
 import type { StackScreenProps } from '../../navigation/types';
@@ -19,15 +16,7 @@ export function RouteEditorScreen({ route }: StackScreenProps<'RouteEditor'>): R
   );
 
   if (!initialRoute) {
-    return (
-      <Screen header={<ScreenHeader title="Edit route" leading="close" />}>
-        <EmptyState
-          icon={RouteOff}
-          title="Route not found"
-          message="If you deleted it, you can restore it from Recently deleted in Settings."
-        />
-      </Screen>
-    );
+    return <DeletedRecordScreen kind="route" />;
   }
   return <RouteForm initialRoute={initialRoute} isNew={routeId === undefined} />;
 }

@@ -14,6 +14,8 @@ const DRAG_HIT_SLOP = { right: 0, width: 68 };
 const DRAG_ACTIVATION_DISTANCE = 12;
 /** Reanimated 4 ignores the library's rest thresholds, and a drop commits when this spring ends. */
 const DROP_SPRING = { mass: 0.2, stiffness: 240, damping: 14, energyThreshold: 1e-4 };
+/** The header fills most of the first screen. */
+const INITIAL_ROW_COUNT = 4;
 
 export interface VisitListProps extends VisitHandlers {
   draft: RouteDraft;
@@ -77,6 +79,7 @@ export function VisitList({
       dragHitSlop={DRAG_HIT_SLOP}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

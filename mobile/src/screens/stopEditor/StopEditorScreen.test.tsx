@@ -97,8 +97,8 @@ test('closing with changes asks first', async () => {
   expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
 });
 
-test('an unknown stopId shows "Stop not found"', async () => {
+test('an unknown stopId shows "This stop is no longer here"', async () => {
   await renderEditor([], buildId(99));
 
-  expect(screen.getByRole('heading', { name: 'Stop not found' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'This stop is no longer here' })).toBeOnTheScreen();
 });

@@ -1,9 +1,6 @@
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState, type ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
 import type { RoutePath } from '../../components/RouteMap/mapFeatures';
-import { Screen } from '../../components/Screen/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import type { Stop } from '../../domain/model';
 import { getRoutesAtStop, getRouteStops } from '../../domain/network';
 import { useAppStores } from '../../hooks/useAppStores';
@@ -17,15 +14,7 @@ import { useStopForm, type StopFields } from './useStopForm';
 export function StopEditorScreen({ route }: StackScreenProps<'StopEditor'>): ReactElement {
   const stop = useNetwork().stops.get(route.params.stopId);
   if (!stop) {
-    return (
-      <Screen header={<ScreenHeader title="Edit stop" leading="close" />}>
-        <EmptyState
-          icon={MapPinOff}
-          title="Stop not found"
-          message="It was deleted, or removed from its last route."
-        />
-      </Screen>
-    );
+    return <DeletedRecordScreen kind="stop" />;
   }
   return <StoredStopEditor key={stop.id} stop={stop} />;
 }
