@@ -77,5 +77,5 @@ test('an edited time shows on Stop Detail', async ({ app }) => {
   await expect(app.getButton('Trip at 08:14')).toBeVisible();
   await app.openLink(`stop/${deriveId('stop', 'Gate')}`);
 
-  await expect(app.getButton(/08:14 in 8 minutes$/)).toBeVisible();
+  await expect(app.getButton(/08:14 · only bus today in 8 minutes$/)).toBeVisible();
 });

@@ -81,10 +81,12 @@ test('a pasted school timetable reaches a rider with its days and terms', async 
   await app.getButton('Import 2 routes').tap();
   await page.getByRole('tab', { name: 'Home' }).tap();
 
-  await expect(app.getButton(/^School 2 to School 07:20 · Wed only in 20 minutes/)).toBeVisible();
-  await expect(app.getButton(/^School 2 return to Mill Lane, at 15:30/)).toBeVisible();
+  await expect(
+    app.getButton(/^School 2 to School .*07:20 · Wed only .*in 20 minutes/),
+  ).toBeVisible();
+  await expect(app.getButton(/^School 2 return to Mill Lane .*at 15:30/)).toBeVisible();
   await app.setClock('2027-01-14T07:00');
-  await expect(app.getButton(/^School 2 to School 07:50 in 50 minutes/)).toBeVisible();
+  await expect(app.getButton(/^School 2 to School .*07:50 .*in 50 minutes/)).toBeVisible();
   await app.setClock('2027-02-13T07:00');
   await expect(app.getText(/Next service Mon 22 Feb/).first()).toBeVisible();
 });

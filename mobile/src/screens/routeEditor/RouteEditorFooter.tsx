@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { RouteDraftEditor } from './useRouteDraft';
 
 export interface RouteEditorFooterProps {
@@ -19,7 +18,6 @@ export function RouteEditorFooter({
   onAddStop,
   onStartFromSpreadsheet,
 }: RouteEditorFooterProps): ReactElement {
-  const { isLargeText } = useWindowLayout();
   return (
     <>
       <ButtonRow>
@@ -31,7 +29,7 @@ export function RouteEditorFooter({
       {onStartFromSpreadsheet && editor.draft.visits.length === 0 && (
         <Button
           label="Start from a spreadsheet"
-          icon={isLargeText ? undefined : FileSpreadsheet}
+          icon={FileSpreadsheet}
           variant="plain"
           size="medium"
           onPress={onStartFromSpreadsheet}
