@@ -109,7 +109,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
           <>
             <Card>
               <DayTypeControl value={editor.dayType} onChange={editor.setDayType} />
-              <View style={styles.modes}>
+              <View style={[styles.modes, isCompact && styles.compactModes]}>
                 {MODES.map(mode => (
                   <Chip
                     key={mode}
@@ -138,4 +138,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
+  compactModes: { columnGap: spacing.xs },
 });
