@@ -92,7 +92,7 @@ test('acceptance check 4: reorder stops', async ({ app, page }) => {
 
 test('selecting a search result fills the name and the coordinates', async ({ app, page }) => {
   await openNewRoute(app);
-  await openStopEditor(app, /^Search for a place/);
+  await openStopEditor(app, 'Search for a place');
 
   await page.getByRole('searchbox').pressSequentially('eiffel');
   await app.getButton('Eiffel Tower, Paris').tap();
@@ -108,7 +108,7 @@ test('offline, search shows its message and a map tap still adds the stop', asyn
 }) => {
   await openNewRoute(app);
   await app.setSwitches({ isOffline: true });
-  await openStopEditor(app, /^Search for a place/);
+  await openStopEditor(app, 'Search for a place');
 
   await page.getByRole('searchbox').fill('eiffel');
   await expect(app.getText('Search needs a connection').last()).toBeVisible();
