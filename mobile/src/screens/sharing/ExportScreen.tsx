@@ -15,16 +15,19 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { formatCount, formatInteger } from '../../domain/format';
 import { compareByName, filterByName } from '../../domain/text';
+import { SHARING_FAILURE } from '../../hooks/sharingFailure';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useNetwork } from '../../hooks/useNetwork';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
 import { ExportRouteRow } from './ExportRouteRow';
-import { SHARING_FAILURE, useRouteSharing, type SharingState } from './useRouteSharing';
+import { useRouteSharing, type SharingState } from './useRouteSharing';
 
 export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>): ReactElement {
   const network = useNetwork();
   const contentStyle = useListContentStyle({ hasFooter: true });
+  const { isLargeText } = useWindowLayout();
   const { state, shareRoutes } = useRouteSharing();
   const [query, setQuery] = useState('');
   const [initialIds] = useState(() => new Set(route.params?.routeIds ?? network.routes.keys()));
@@ -69,6 +72,8 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
     );
   }
 
+  // At large text sizes, the full label would break the title.
+  const selectAllLabel = isLargeText ? 'All' : 'Select all';
   const header = (
     <ScreenHeader
       title="Export"
@@ -77,7 +82,7 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
       actions={
         matches.length > 0 && (
           <Button
-            label={areMatchesSelected ? 'Clear' : 'Select all'}
+            label={areMatchesSelected ? 'Clear' : selectAllLabel}
             aria-label={areMatchesSelected ? 'Clear selection' : 'Select all'}
             variant="outline"
             size="medium"

@@ -19,9 +19,6 @@ export interface RouteSharing {
   shareRoutes(network: Network, routes: readonly Route[]): Promise<void>;
 }
 
-/** The text for the `failed` state. */
-export { SHARING_FAILURE } from '../../hooks/sharingFailure';
-
 function getFileTitle(routes: readonly Route[]): string {
   const [route] = routes;
   return route && routes.length === 1 ? route.name : `Timepoint ${routes.length} routes`;
