@@ -49,7 +49,7 @@ test('a cluster zooms in, then lists the stops that share a position', async ({ 
   await expectMarkers(app, ['Group of 2 stops']);
   await expect(app.map.lines).toHaveCount(1);
   await app.getButton('Group of 2 stops').tap();
-  await app.getButton('South Pier').tap();
+  await app.getButton(/^South Pier, /).tap();
 
   await expect(getHeading(page, 'South Pier')).toBeVisible();
 });
