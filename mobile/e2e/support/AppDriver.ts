@@ -10,6 +10,7 @@ import { MapDriver } from './MapDriver';
 import { NotificationsDriver } from './NotificationsDriver';
 import { StoreDriver } from './StoreDriver';
 import { getPagePoint, performGesture, type GestureOptions, type Point } from './touch';
+import { waitUntilIdle } from './waitUntilIdle';
 import { WidgetDriver } from './WidgetDriver';
 
 /** A file on disk, a file with the given text, or an object to serialise as JSON. */
@@ -107,6 +108,8 @@ export class AppDriver {
   /** Relaunches the app as the link `timepoint://<linkPath>` does. */
   async openLink(linkPath: string): Promise<void> {
     await this.page.evaluate(target => window.previewControls.openLink(target), linkPath);
+    // A tap during the drawer's first animation can miss its target.
+    await waitUntilIdle(this.page);
   }
 
   /** Relaunches the app on Route Detail of the built or sample route `routeName`. */

@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { expect, test, type Locator, type Page } from '@playwright/test';
+import { waitUntilIdle } from '../../e2e/support/waitUntilIdle';
 import { findViolations } from './findViolations';
-import { applyLayout, COLOR_SCHEMES, DEFAULT_LAYOUT, LAYOUTS, waitUntilIdle } from './variants';
+import { applyLayout, COLOR_SCHEMES, DEFAULT_LAYOUT, LAYOUTS } from './variants';
 import { writeContactSheet, type Screenshot } from './writeContactSheet';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../test-results/screenshots');

@@ -17,26 +17,6 @@ export const LAYOUTS: readonly Layout[] = [
   { name: 'tablet', width: 820, height: 1180, fontScale: 1 },
 ];
 
-const IDLE_FRAME_COUNT = 10;
-const IDLE_TIMEOUT_MS = 3_000;
-
-/** Resolves once the DOM stops changing, or after `IDLE_TIMEOUT_MS` for an endless animation. */
-export async function waitUntilIdle(page: Page): Promise<void> {
-  await page.evaluate(
-    async ({ frameCount, timeoutMs }) => {
-      const deadline = performance.now() + timeoutMs;
-      let idleFrameCount = 0;
-      const observer = new MutationObserver(() => (idleFrameCount = 0));
-      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-      while (idleFrameCount++ < frameCount && performance.now() < deadline) {
-        await new Promise(requestAnimationFrame);
-      }
-      observer.disconnect();
-    },
-    { frameCount: IDLE_FRAME_COUNT, timeoutMs: IDLE_TIMEOUT_MS },
-  );
-}
-
 export async function applyLayout(page: Page, { width, height, fontScale }: Layout): Promise<void> {
   await page.setViewportSize({ width, height });
   await page.evaluate(scale => window.setFontScale(scale), fontScale);
