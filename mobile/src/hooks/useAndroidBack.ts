@@ -4,16 +4,19 @@ import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled` and the screen has focus, Android's back calls `onBack` and does not navigate. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useIsFocused() && isEnabled;
-  const handleBack = useEffectEvent(onBack);
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent((): boolean => {
+    if (isFocused) {
+      onBack();
+    }
+    return isFocused;
+  });
+  // The last listener added runs first, so subscribing again on focus would reorder nested layers.
   useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') {
+    if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
-  }, [isActive]);
+  }, [isEnabled]);
 }

@@ -1,5 +1,4 @@
 import type { DateRange } from '../domain/model';
-import { planServiceRanges } from '../domain/serviceRanges';
 import { useAppStores } from './useAppStores';
 import { useSaveAction } from './useSaveAction';
 
@@ -11,10 +10,9 @@ export type SaveServiceRanges = (
 
 /** Returns the function that sets the service dates of routes in one atomic commit. */
 export function useSaveServiceRanges(): SaveServiceRanges {
-  const { networkStore } = useAppStores();
+  const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
   return (routeIds, ranges, onSaved) => {
-    const changes = planServiceRanges(networkStore.getState().network, routeIds, ranges);
-    void runSaveAction(() => networkStore.commitChanges(changes), onSaved);
+    void runSaveAction(() => actions.setServiceRanges(routeIds, ranges), onSaved);
   };
 }

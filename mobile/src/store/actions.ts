@@ -7,7 +7,7 @@ import {
 import type { ImportContent } from '../domain/exportFile/read';
 import { compareRoutes } from '../domain/exportFile/routeChanges';
 import { InputError } from '../domain/InputError';
-import type { Holiday, IsoDate, Route, Stop } from '../domain/model';
+import type { DateRange, Holiday, IsoDate, Route, Stop } from '../domain/model';
 import { invertChanges, type Network, type NetworkChange } from '../domain/network';
 import {
   planFavorite,
@@ -17,6 +17,7 @@ import {
 } from '../domain/networkEdits';
 import { planRecolor, planRecolorUndo, type ColorByRouteId } from '../domain/recolor';
 import { findRouteLimitError } from '../domain/routeLimits';
+import { planServiceRanges } from '../domain/serviceRanges';
 import type { Clock } from '../services/types';
 import {
   archiveRoutes,
@@ -51,6 +52,8 @@ export interface Actions {
   restoreStop(entry: DeletedStop): void;
   /** Its `Undo` restores only colours, so it also works after other edits. */
   setRouteColors(colorByRouteId: ColorByRouteId): Undo;
+  /** Gives each of the routes the service dates `ranges`; none means all year. */
+  setServiceRanges(routeIds: readonly string[], ranges: readonly DateRange[]): void;
   /** `id` is a route id or a stop id. */
   setFavorite(id: string, isFavorite: boolean): void;
   /** Saves `holidays`, and deletes the other holidays among `replacedDates`. */
@@ -176,6 +179,10 @@ export function createActions(
       networkStore.commitChanges(planRecolor(before, colorByRouteId));
       return () =>
         networkStore.commitChanges(planRecolorUndo(getNetwork(), before, colorByRouteId));
+    },
+
+    setServiceRanges(routeIds, ranges) {
+      networkStore.commitChanges(planServiceRanges(getNetwork(), routeIds, ranges));
     },
 
     setFavorite(id, isFavorite) {

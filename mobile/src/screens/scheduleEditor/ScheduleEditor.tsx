@@ -5,6 +5,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { Chip } from '../../components/Chip/Chip';
+import type { ConfirmOptions } from '../../components/Dialog/DialogContext';
 import type { IconComponent } from '../../components/Icon/Icon';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -12,6 +13,7 @@ import type { DayType, Route } from '../../domain/model';
 import type { EditorMode } from '../../domain/scheduleDraft';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useDialog } from '../../hooks/useDialog';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -62,6 +64,13 @@ const MODE_VIEWS: Record<EditorMode, ModeView> = {
 };
 const MODES = Object.keys(MODE_VIEWS) as EditorMode[];
 
+const UNUSED_PASTE_PROMPT: ConfirmOptions = {
+  title: 'Leave out the pasted timetable?',
+  message: 'Its trips are not in the schedule yet. To add them, go back to Paste.',
+  confirmLabel: 'Save without it',
+  cancelLabel: 'Keep editing',
+};
+
 interface ScheduleEditorProps {
   /** The saved route. Its `stopIds` must not change while the editor is mounted. */
   route: Route;
@@ -71,6 +80,7 @@ interface ScheduleEditorProps {
 export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): ReactElement {
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
+  const dialog = useDialog();
   const toast = useToast();
   const isCompact = useIsCompact();
   const [baseUpdatedAt] = useState(route.updatedAt);
@@ -80,8 +90,11 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
   const isPasting = editor.mode === 'paste';
   const showsOffsets = !isPasting || editor.paste.fit?.usesOffsets;
 
-  function saveSchedules(): void {
-    void runSaveAction(
+  async function saveSchedules(): Promise<void> {
+    if (editor.paste.input.text !== '' && !(await dialog.confirm(UNUSED_PASTE_PROMPT))) {
+      return;
+    }
+    await runSaveAction(
       () => actions.saveRoute(editor.savePlan.route, [], baseUpdatedAt),
       () => {
         toast.show({ message: 'Schedule changes saved' });

@@ -271,6 +271,16 @@ describe('Paste', () => {
     expect(getSavedTrips().map(trip => trip.stopMinutes[0])).toEqual([420, 480, 540]);
   });
 
+  test('applying other trips asks before it drops the pasted text', async () => {
+    await openEditor(buildRoute());
+    await pasteText('A,B\n9:00,9:10');
+
+    await pressButton('Repeat');
+    await pressButton('Apply');
+
+    expect(screen.getByRole('heading', { name: 'Leave out the pasted timetable?' })).toBeTruthy();
+  });
+
   test('the pasted text follows a change of day type', async () => {
     const { getSavedTrips } = await openEditor(LISTED_ROUTE);
     await pasteText('A,B\n9:00,9:10');
