@@ -3,7 +3,7 @@ import type { LocationProvider } from '../../src/services/types';
 import { getSwitches } from '../switches';
 
 /** A point between the central stops of the sample network. */
-export const USER_COORDINATE: Coordinate = { lat: 52.2052, lng: 0.1226 };
+const USER_COORDINATE: Coordinate = { lat: 52.2052, lng: 0.1226 };
 
 export const location: LocationProvider = {
   async requestPosition() {
