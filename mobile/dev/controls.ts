@@ -1,3 +1,4 @@
+import type { Services } from '../src/services/types';
 import { createPreviewServices, type PreviewStorage } from './createPreviewServices';
 import { importExportText } from './importExportText';
 import { launchApp, terminateApp } from './PhoneScreen';
@@ -28,6 +29,8 @@ import { setSwitches, type Switches } from './switches';
 export interface PreviewControls {
   /** Mounts a new instance of the app, which reads the storage again. */
   relaunchApp(): void;
+  /** Relaunches the app with an ad slot that throws when it renders, until the next launch. */
+  relaunchWithCrash(): void;
   /** Relaunches the app as the link `timepoint://<path>` does. */
   openLink(path: string): void;
   /** Imports an export file with the app's own code, then relaunches the app. */
@@ -40,6 +43,8 @@ export interface PreviewControls {
   bringToForeground(): void;
   /** Returns the record storage's values by key. */
   getRecords(): Record<string, string | undefined>;
+  /** Writes `text` to the record storage without validation. The app reads it at its next launch. */
+  writeRecord(key: string, text: string): void;
   flushStorage(): Promise<void>;
   openFile(name: string, text: string): void;
   setSwitches(changes: Partial<Switches>): void;
@@ -66,13 +71,17 @@ declare global {
   }
 }
 
+function CrashingAdSlot(): never {
+  throw new Error('Simulated crash: relaunchWithCrash replaced the ad slot.');
+}
+
 export function createControls(storage: PreviewStorage): PreviewControls {
-  function launchAtPath(path: string): void {
+  function launchAtPath(path: string, overrides?: Partial<Services>): void {
     terminateApp();
     setForeground(true);
     // In a browser, React Navigation takes the first screen from the address.
     window.history.replaceState(null, '', path);
-    launchApp(createPreviewServices(storage));
+    launchApp({ ...createPreviewServices(storage), ...overrides });
   }
 
   function relaunchApp(): void {
@@ -81,6 +90,7 @@ export function createControls(storage: PreviewStorage): PreviewControls {
 
   return {
     relaunchApp,
+    relaunchWithCrash: () => launchAtPath('/preview/app', { AdSlot: CrashingAdSlot }),
     openLink: path => launchAtPath(`/${path}`),
     async importText(text) {
       terminateApp();
@@ -107,6 +117,7 @@ export function createControls(storage: PreviewStorage): PreviewControls {
       Object.fromEntries(
         storage.records.getAllKeys().map(key => [key, storage.records.getString(key)]),
       ),
+    writeRecord: storage.records.set,
     async flushStorage() {
       await Promise.all([storage.records.flush(), storage.settings.flush()]);
     },

@@ -23,6 +23,10 @@ export interface Switches extends BillingSwitches, MemoryServerSwitches {
   /** Replaces the bundled banner with the empty fake. */
   isAdSlotEmpty: boolean;
   failsStorageWrites: boolean;
+  /** While true, the app stays on its launch screen. */
+  pausesSettingsReads: boolean;
+  /** While true, the store returns no prices and completes no purchase or restore. */
+  pausesStoreRequests: boolean;
   notificationPermission: NotificationPermission;
   /** What the user replies when the app requests an `undetermined` permission. */
   notificationPromptAnswer: 'granted' | 'denied';
@@ -43,6 +47,8 @@ const DEFAULT_SWITCHES: Switches = {
   hasMapKey: true,
   isAdSlotEmpty: false,
   failsStorageWrites: false,
+  pausesSettingsReads: false,
+  pausesStoreRequests: false,
   notificationPermission: 'undetermined',
   notificationPromptAnswer: 'granted',
   failsNotificationScheduling: false,
@@ -75,4 +81,18 @@ export function subscribeToSwitches(
       listener();
     }
   });
+}
+
+/** Resolves once the switch `name` is false. */
+export async function waitUntilResumed(
+  name: 'pausesSettingsReads' | 'pausesStoreRequests',
+): Promise<void> {
+  if (getSwitches()[name]) {
+    await new Promise<void>(resolve => {
+      const unsubscribe = subscribeToSwitches([name], () => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
 }

@@ -1,5 +1,6 @@
 import {
   buildLongNameNetwork,
+  buildSampleNetwork,
   captureScene,
   deriveId,
   expect,
@@ -14,6 +15,26 @@ async function openReminderSheet(app: AppDriver, stopName: string): Promise<void
     .getButton(/^Set reminder for /)
     .first()
     .tap();
+}
+
+/** Sets a reminder on each of the stop's next `reminderCount` departures. */
+async function setReminders(
+  app: AppDriver,
+  stopName: string,
+  { reminderCount, repeats }: { reminderCount: number; repeats: boolean },
+): Promise<void> {
+  await app.openLink(`stop/${deriveId('stop', stopName)}`);
+  for (let index = 0; index < reminderCount; index++) {
+    await app
+      .getButton(/^Set reminder for /)
+      .first()
+      .tap();
+    if (repeats) {
+      await app.page.getByRole('switch', { name: 'Repeat' }).tap();
+    }
+    await app.getButton(/^(Set reminder|Remind me .*)$/).tap();
+    await expect(app.page.getByRole('dialog')).toBeHidden();
+  }
 }
 
 test('Reminders without reminders', async ({ app, page }) => {
@@ -45,4 +66,35 @@ test('the reminder sheet with long names and no permission', async ({ app, page 
   await expect(app.getButton('Enable in Settings')).toBeVisible();
 
   await captureScene(page, 'sheet-denied');
+});
+
+test('the list after a new holiday cancels a reminder’s bus', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  await setReminders(app, 'Mill Lane', { reminderCount: 1, repeats: false });
+  await setReminders(app, 'Halls', { reminderCount: 1, repeats: true });
+
+  const holidays = [{ date: '2027-01-12', label: 'Snow day' }];
+  const fileText = JSON.stringify({
+    ...buildSampleNetwork(),
+    routes: [],
+    stops: [],
+    schedules: [],
+    holidays,
+  });
+  await page.evaluate(text => window.previewControls.importText(text), fileText);
+  await app.getButton('Review').tap();
+  await expect(app.getText('Needs attention')).toBeVisible();
+
+  await captureScene(page, 'needs-attention');
+});
+
+test('the list over the notification limit', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  await setReminders(app, 'Halls', { reminderCount: 7, repeats: true });
+
+  await app.getButton('Back').tap();
+  await app.getButton(/^Reminders/).tap();
+  await expect(app.getText(/^Reminders are set until/)).toBeVisible();
+
+  await captureScene(page, 'limit');
 });

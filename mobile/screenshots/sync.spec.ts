@@ -1,5 +1,6 @@
 import { enterTestLogin, signIn } from '../e2e/support/signIn';
-import { captureScene, expect, test } from './support';
+import { buildSampleNetwork, captureScene, expect, test } from './support';
+import { disableLongTimers, LONG_DELAY_MS } from './support/disableLongTimers';
 
 const EMAIL = 'transport.office.north.campus@example.test';
 
@@ -14,6 +15,28 @@ test('Sign in, with a wrong code', async ({ app, page }) => {
   await page.getByLabel('Six-digit code').fill('000000');
   await expect(app.getText(/^That code isn’t right/)).toBeVisible();
   await captureScene(page, 'wrong-code');
+});
+
+test('the sync section when it is up to date', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  await signIn(app, EMAIL);
+
+  await captureScene(page, 'up-to-date', { scrollTo: app.getButton(/^Sync now/) });
+});
+
+test('the sync section during an upload', async ({ app, page }) => {
+  const progressText = app.getText('sending · 0 of 5 routes');
+  await app.open();
+  await signIn(app, EMAIL);
+
+  await disableLongTimers(page);
+  await app.setSwitches({ networkDelayMs: LONG_DELAY_MS });
+  const fileText = JSON.stringify(buildSampleNetwork());
+  await page.evaluate(text => window.previewControls.importText(text), fileText);
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await expect(progressText).toBeVisible();
+
+  await captureScene(page, 'progress', { scrollTo: progressText });
 });
 
 test('the sync section while offline', async ({ app, page }) => {

@@ -41,8 +41,12 @@ export function DataSection({ controls }: { controls: PreviewControls }): ReactE
         <button onClick={() => fileInputRef.current?.click()}>Open a file with the app</button>
         <button onClick={controls.relaunchApp}>Relaunch</button>
       </div>
+      <div className="buttons">
+        <button onClick={controls.relaunchWithCrash}>Relaunch with a crash</button>
+      </div>
       <input ref={fileInputRef} type="file" hidden onChange={openSelectedFile} />
       <SwitchCheckbox name="failsStorageWrites" label="Fail storage writes" />
+      <SwitchCheckbox name="pausesSettingsReads" label="Pause the next launch" />
       {errorMessage && <p role="alert">{errorMessage}</p>}
     </Section>
   );

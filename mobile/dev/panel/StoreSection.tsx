@@ -16,6 +16,7 @@ export function StoreSection({ controls }: { controls: PreviewControls }): React
         ]}
       />
       <SwitchCheckbox name="isStoreUnavailable" label="Store unavailable" />
+      <SwitchCheckbox name="pausesStoreRequests" label="Pause store requests" />
       <SwitchCheckbox name="renewsSubscription" label="Subscription renews" />
       <SwitchCheckbox name="isAdSlotEmpty" label="Empty ad slot" />
       <div className="buttons">

@@ -1,9 +1,10 @@
+import type { Billing } from '../../src/services/billing';
 import { createFakeBilling } from '../fakeBilling';
-import { getSwitches } from '../switches';
+import { getSwitches, waitUntilResumed } from '../switches';
 import { clock } from './clock';
 import { device } from './device';
 
-export const { billing, storeControls } = createFakeBilling({
+const fakeStore = createFakeBilling({
   clock,
   // Outside the app's storage, so that the store account outlives an erase.
   storage: {
@@ -16,3 +17,17 @@ export const { billing, storeControls } = createFakeBilling({
   },
   openSettings: device.openSettings,
 });
+
+async function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+  await waitUntilResumed('pausesStoreRequests');
+  return request();
+}
+
+export const billing: Billing = {
+  ...fakeStore.billing,
+  products: () => sendRequest(() => fakeStore.billing.products()),
+  purchase: planId => sendRequest(() => fakeStore.billing.purchase(planId)),
+  restore: () => sendRequest(() => fakeStore.billing.restore()),
+};
+
+export const { storeControls } = fakeStore;

@@ -1,6 +1,6 @@
 import { createStore, entries, promisifyRequest } from 'idb-keyval';
 import type { RecordStorage, SettingsStorage } from '../../src/services/types';
-import { getSwitches } from '../switches';
+import { getSwitches, waitUntilResumed } from '../switches';
 
 export interface BrowserStorage extends RecordStorage {
   /** Removes every key, even while writes are set to fail. */
@@ -71,7 +71,10 @@ export async function openBrowserStorage(databaseName: string): Promise<BrowserS
 
 export function createSettingsStorage(storage: BrowserStorage): SettingsStorage {
   return {
-    getItem: async key => storage.getString(key) ?? null,
+    async getItem(key) {
+      await waitUntilResumed('pausesSettingsReads');
+      return storage.getString(key) ?? null;
+    },
     setItem: async (key, value) => storage.set(key, value),
   };
 }
