@@ -8,6 +8,10 @@ const route = buildRoute({
   weekday: ['07:54 08:00 08:12', '08:09 08:15 08:27', '23:50 - 24:10'],
 });
 
+// With real timers, VirtualizedList's batch timer can set its state between two `act` scopes.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+afterEach(() => jest.useRealTimers());
+
 async function renderRoute(shownRoute = route, stops = undefined, params = {}) {
   const network = buildNetwork({ routes: [shownRoute], stops });
   const result = await renderScreen(
