@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Tag } from '../../components/Tag/Tag';
+import { Text } from '../../components/Text/Text';
 import { toIsoDate } from '../../domain/dates';
 import { listReminderEntries, type ReminderEntry } from '../../domain/reminders/reminderList';
 import { formatDayAndTime } from '../../domain/reminders/reminderText';
@@ -62,8 +63,13 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
         return <SectionLabel placement="list">{item.label}</SectionLabel>;
       case 'attention':
         return (
-          <View role="heading" style={styles.attention}>
-            <Tag label="Needs attention" tone="warning" />
+          <View style={styles.attention}>
+            <View role="heading">
+              <Tag label="Needs attention" tone="warning" />
+            </View>
+            <Text variant="caption" color="textSecondary" style={styles.advice}>
+              The bus no longer runs. Tap a reminder to choose another.
+            </Text>
           </View>
         );
       case 'reminder':
@@ -130,12 +136,18 @@ function LimitBanner({ now }: { now: Date }): ReactElement | null {
   return coveredUntil === undefined ? null : (
     <Banner
       title={`Reminders are set until ${formatDayAndTime(coveredUntil, now, use24h)}`}
-      message={`Only the next ${MAX_PENDING_NOTIFICATIONS} fit on this phone. Open Timepoint before then to keep them coming.`}
+      message={`Only the next ${MAX_PENDING_NOTIFICATIONS} notifications fit on this phone. Open Timepoint before then to keep them coming.`}
     />
   );
 }
 
 const styles = StyleSheet.create({
   banners: { gap: spacing.md },
-  attention: { alignSelf: 'flex-start', marginTop: spacing.md, marginBottom: spacing.sm },
+  attention: {
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+  },
+  advice: { paddingHorizontal: spacing.xs },
 });
