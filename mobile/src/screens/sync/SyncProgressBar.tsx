@@ -11,21 +11,23 @@ export function SyncProgressBar({ progress }: { progress: SyncProgress }): React
   const { colors } = useTheme();
   const { doneCount, totalCount } = progress;
   return (
-    <View style={[styles.container, totalCount === undefined && styles.row]}>
-      {totalCount === undefined ? (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      ) : (
+    <View style={styles.container}>
+      {totalCount !== undefined && (
         <ProgressBar aria-label="Sync progress" progress={doneCount / totalCount} />
       )}
-      <Text variant="meta" color="textMuted" style={styles.label}>
-        {formatProgress(progress)}
-      </Text>
+      <View style={styles.row}>
+        {/* The bar advances once per batch, so it stays empty throughout a small upload. */}
+        <ActivityIndicator aria-hidden color={colors.accent} />
+        <Text variant="meta" color="textMuted" style={styles.label}>
+          {formatProgress(progress)}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
 });
