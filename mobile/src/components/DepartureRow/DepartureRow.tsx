@@ -26,7 +26,7 @@ export interface DepartureRowProps extends Pick<ListRowProps, 'position' | 'acti
   departure: Departure;
   stops: Network['stops'];
   now: Date;
-  /** Replaces the direction. */
+  /** Replaces the direction. Under the route's name, the direction becomes the second line. */
   title?: string;
   /** Follows the clock time, such as "last bus today". */
   detail?: string;
@@ -63,6 +63,7 @@ export function DepartureRow({
     detail,
   );
   const rowTitle = title ?? arrivalText ?? direction;
+  const isTitledByRoute = title === route.name;
   const badgeLabel = rowTitle === direction ? route.name : `${route.name} ${direction}`;
   // The subtitle has already given the clock time of a bus that is minutes away.
   const countdownLabel =
@@ -76,9 +77,10 @@ export function DepartureRow({
       isNamedByContent
       title={rowTitle}
       titleColor={isArrival ? 'textSecondary' : 'text'}
+      description={isTitledByRoute ? direction : undefined}
       subtitle={subtitle || route.name}
       leading={
-        <View role="img" aria-label={badgeLabel}>
+        <View role="img" aria-label={badgeLabel} aria-hidden={isTitledByRoute}>
           <RouteBadge route={route} />
         </View>
       }
