@@ -43,12 +43,10 @@ function completeMarkedCommit(storage: RecordStorage): void {
 
 /** Completes a marked commit and discards an unmarked one, if the storage accepts writes. */
 export function recoverJournal(storage: RecordStorage): void {
+  const stagingKeys = storage.getAllKeys().filter(key => key.startsWith(STAGING_PREFIX));
   try {
     completeMarkedCommit(storage);
-    storage
-      .getAllKeys()
-      .filter(key => key.startsWith(STAGING_PREFIX))
-      .forEach(key => storage.remove(key));
+    stagingKeys.forEach(key => storage.remove(key));
   } catch {
     // A full disk must not block launch: `readCommittedState` needs no recovery.
   }
