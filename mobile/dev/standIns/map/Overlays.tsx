@@ -3,6 +3,8 @@ import type { MapLine, MapMarker } from '../../../src/services/mapView';
 import { projectCoordinate, projectPath, type Camera, type Viewport } from './camera';
 
 const CASING_WIDTH = 1.5;
+/** Chromium's compositor hangs on a layer that is scaled thousands of times. */
+const MAX_LAYER_SCALE = 4;
 
 interface OverlayProps {
   camera: Camera;
@@ -66,7 +68,7 @@ const MemoizedMarker = memo(Marker);
 interface OverlaysProps extends OverlayProps {
   lines: readonly MapLine[];
   markers: readonly MapMarker[];
-  /** The camera that the overlays are drawn for. During a gesture, it lags behind `camera`. */
+  /** The camera's last position at rest. During a gesture, it lags behind `camera`. */
   idleCamera: Camera;
   onMarkerPress?(markerId: string): void;
 }
@@ -80,22 +82,24 @@ export function Overlays({
   viewport,
   onMarkerPress,
 }: OverlaysProps): ReactElement {
-  const scale = camera.pixelsPerDegree / idleCamera.pixelsPerDegree;
-  const idleCenter = projectCoordinate(idleCamera.center, camera, viewport);
-  const x = idleCenter.x - viewport.center.x * scale;
-  const y = idleCenter.y - viewport.center.y * scale;
+  const idleScale = camera.pixelsPerDegree / idleCamera.pixelsPerDegree;
+  const drawnCamera = idleScale > MAX_LAYER_SCALE ? camera : idleCamera;
+  const scale = camera.pixelsPerDegree / drawnCamera.pixelsPerDegree;
+  const drawnCenter = projectCoordinate(drawnCamera.center, camera, viewport);
+  const x = drawnCenter.x - viewport.center.x * scale;
+  const y = drawnCenter.y - viewport.center.y * scale;
   return (
     <div className="map-layer" style={{ transform: `translate(${x}px, ${y}px) scale(${scale})` }}>
       <svg width="100%" height="100%" aria-hidden>
         {lines.map(line => (
-          <MemoizedLine key={line.id} line={line} camera={idleCamera} viewport={viewport} />
+          <MemoizedLine key={line.id} line={line} camera={drawnCamera} viewport={viewport} />
         ))}
       </svg>
       {markers.map(marker => (
         <MemoizedMarker
           key={marker.id}
           marker={marker}
-          camera={idleCamera}
+          camera={drawnCamera}
           viewport={viewport}
           onPress={onMarkerPress}
         />
