@@ -34,11 +34,13 @@ export function Pressable({
 }: PressableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const pressedStyle = feedback === 'scale' && !isMotionReduced ? styles.scaled : styles.faded;
+  // A busy control ignores presses, but its label must stay readable.
+  const isDimmed = isDisabled && !pressableProps['aria-busy'];
   return (
     <NativePressable
       role={role}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && pressedStyle, isDisabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && pressedStyle, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );
