@@ -1,6 +1,6 @@
 import type { DayType, Route, Trip } from './model';
 import { getRoutesAtStop, type Network } from './network';
-import { findFirstStopIndex, findLastStopIndex } from './trips';
+import { findFirstStopIndex, isArrivalIndex } from './trips';
 
 /** One trip's time at one visit of a stop, on no particular date. */
 export interface ScheduledTime {
@@ -26,8 +26,7 @@ function buildTimeIndex(
         for (const stopIndex of selectStopIndexes(route, trip)) {
           const minutes = trip.stopMinutes[stopIndex];
           if (typeof minutes === 'number') {
-            const isArrival =
-              stopIndex === findLastStopIndex(trip) && stopIndex !== findFirstStopIndex(trip);
+            const isArrival = isArrivalIndex(trip, stopIndex);
             index[dayType].push({ route, trip, stopIndex, minutes, isArrival });
           }
         }
