@@ -54,6 +54,20 @@ test('an edit that changes no notification makes no native call', async () => {
   expect(notifier.calls).toEqual([]);
 });
 
+test.each([
+  ['an edit', app => app.actions.saveRoute({ ...route, color: '#0a7f58' })],
+  ['a return to the foreground', app => app.lifecycle.bringToForeground()],
+])('%s that leaves the status unchanged notifies no subscriber of it', async (_, change) => {
+  const app = await launchApp();
+  const listener = jest.fn();
+  app.task.statusStore.subscribe(listener);
+
+  change(app);
+  await flushTask();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('a new holiday cancels only the notification of its date', async () => {
   const { actions, countCalls } = await launchApp();
 

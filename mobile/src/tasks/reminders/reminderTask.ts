@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { followTrips } from '../../domain/reminders/followTrips';
 import { planNotifications, type NotificationPlan } from '../../domain/reminders/notificationPlan';
 import {
@@ -16,7 +17,7 @@ import { applyNotifications } from './applyNotifications';
 import { subscribeToRouteEdits, tryReplaceReminders } from './subscribeToRouteEdits';
 
 export interface ReminderStatus {
-  /** Absent until a run has read it. */
+  /** `undefined` until a run has read it. */
   permission?: NotificationPermission;
   /** Whether the last run failed to schedule or cancel a notification. */
   hasFailure: boolean;
@@ -68,17 +69,25 @@ export function topUpReminders(services: Services): Promise<void> {
   });
 }
 
-/** Keeps the reminders in step with the timetable, and the pending notifications with both. */
+/** Keeps the reminders consistent with the timetable, and the pending notifications with both. */
 export function createReminderTask(services: Services, stores: AppStores): ReminderTask {
   const { clock, notifier } = services;
   const { networkStore, reminderStore } = stores;
-  const statusStore = createIsolatedStore<ReminderStatus>({ hasFailure: false });
+  const statusStore = createIsolatedStore<ReminderStatus>({
+    permission: undefined,
+    hasFailure: false,
+    coveredUntil: undefined,
+  });
   let needsRecreation = true;
   /** The last plan that was applied in full, as JSON. */
   let appliedPlanJson: string | undefined;
 
-  function setPermission(permission: ReminderStatus['permission']): void {
-    statusStore.setState({ permission });
+  /** Notifies subscribers only of a difference, since every edit causes a run. */
+  function updateStatus(changes: Partial<ReminderStatus>): void {
+    const status = statusStore.getState();
+    if (!shallow(status, { ...status, ...changes })) {
+      statusStore.setState(changes);
+    }
   }
 
   async function updateNotifications(): Promise<void> {
@@ -88,26 +97,26 @@ export function createReminderTask(services: Services, stores: AppStores): Remin
 
     const { notifications, coveredUntil } = planFromStores(stores, now);
     const planJson = JSON.stringify(notifications);
-    statusStore.setState({ coveredUntil });
+    updateStatus({ coveredUntil });
     if (planJson === appliedPlanJson && !needsRecreation) {
       return;
     }
 
     const recreatesAll = needsRecreation;
     needsRecreation = false;
-    await notifier.getPermission().then(setPermission, () => setPermission(undefined));
+    updateStatus({ permission: await notifier.getPermission().catch(() => undefined) });
     const { hasFailure, isComplete } = await applyNotifications(
       services,
       notifications,
       recreatesAll,
     );
     appliedPlanJson = isComplete && !hasFailure ? planJson : undefined;
-    statusStore.setState({ hasFailure });
+    updateStatus({ hasFailure });
   }
 
   const runner = createCoalescedRunner(
     () => runExclusively(notifier, updateNotifications),
-    () => statusStore.setState({ hasFailure: true }),
+    () => updateStatus({ hasFailure: true }),
   );
 
   function recreateNotifications(): Promise<void> {
@@ -128,7 +137,7 @@ export function createReminderTask(services: Services, stores: AppStores): Remin
     async requestPermission() {
       const permission = await readOrRequestPermission().catch(() => 'denied' as const);
       if (permission !== statusStore.getState().permission) {
-        setPermission(permission);
+        updateStatus({ permission });
         void recreateNotifications();
       }
       return permission === 'granted';

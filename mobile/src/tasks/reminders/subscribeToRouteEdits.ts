@@ -21,9 +21,9 @@ export function tryReplaceReminders(
 }
 
 /**
- * Updates the stored reminders within each network commit, so that no screen renders a reminder
- * against the wrong timetable. Undo commits the very `Route` object that an edit replaced, which
- * brings back the reminders that the edit removed; an import of the same route does not.
+ * Updates the stored reminders within each commit of routes or holidays, so that no screen renders a reminder
+ * against the wrong timetable. Undo commits the same `Route` object that an edit replaced, which
+ * restores the reminders that the edit removed; an import of the same route does not.
  */
 export function subscribeToRouteEdits(stores: ReminderStores, clock: Clock): Unsubscribe {
   const removedByRoute = new WeakMap<Route, Reminder[]>();
@@ -42,6 +42,12 @@ export function subscribeToRouteEdits(stores: ReminderStores, clock: Clock): Uns
   }
 
   return stores.networkStore.subscribe(({ network }, { network: previousNetwork }) => {
+    if (
+      network.routes === previousNetwork.routes &&
+      network.holidays === previousNetwork.holidays
+    ) {
+      return;
+    }
     const { reminders } = stores.reminderStore.getState();
     const storedIds = new Set(reminders.map(({ id }) => id));
     const restored = takeRemovedReminders(network).filter(({ id }) => !storedIds.has(id));
