@@ -17,6 +17,15 @@ test('the network survives a restart', () => {
   expect(restart().networkStore.getState().network).toEqual(getNetwork());
 });
 
+test('launch lists the storage keys once', () => {
+  const { recordStorage, restart } = openTestStores(NETWORK);
+  const getAllKeys = jest.spyOn(recordStorage, 'getAllKeys');
+
+  restart();
+
+  expect(getAllKeys).toHaveBeenCalledTimes(1);
+});
+
 test('data from a newer version is refused and left unchanged', () => {
   const { entries, restart } = openTestStores(NETWORK);
   entries.set('storageVersion', '99').set('journal/staged/x', '1');
@@ -33,10 +42,13 @@ describe('an unreadable record', () => {
     return { entries, stores: restart() };
   }
 
-  test('is reported, and the other records load', () => {
+  test('is reported', () => {
+    expect(restartWithCorruptStop().stores.quarantinedCount).toBe(1);
+  });
+
+  test('does not affect the other records', () => {
     const { stores } = restartWithCorruptStop();
 
-    expect(stores.quarantinedCount).toBe(1);
     expect(stores.networkStore.getState().network.routes.size).toBe(1);
   });
 
@@ -47,6 +59,13 @@ describe('an unreadable record', () => {
       '{"kind":"st',
     );
   });
+});
+
+test('an unreadable sync state is reported at one launch only', () => {
+  const { entries, restart } = openTestStores(NETWORK);
+  entries.set('sync/state', '{"cursor":');
+
+  expect([restart().quarantinedCount, restart().quarantinedCount]).toEqual([1, 0]);
 });
 
 test('a kill at any write of a route deletion leaves the old state or the new', () => {

@@ -5,11 +5,12 @@ import { openDeletedRoutesStore, type DeletedRoutesStore } from './deletedRoutes
 import { recoverJournal } from './journal';
 import { openLiveSessionStore, type LiveSessionStore } from './liveSessionStore';
 import { openNetworkStore, type NetworkStore } from './networkStore';
-import { countQuarantinedValues } from './quarantine';
+import { planQuarantine } from './quarantine';
 import { openReminderStore, type ReminderStore } from './reminderStore';
 import { openSettingsStore, type SettingsStore } from './settingsStore';
-import { migrateStorage, readStorageVersion } from './storageVersion';
+import { migrateStorage } from './storageVersion';
 import { openSyncStore, type SyncStore } from './syncStore';
+import { createValueLoader } from './valueLoader';
 
 export type StoreServices = Pick<
   Services,
@@ -38,21 +39,31 @@ export function openDataStores({
   recordStorage,
   clock,
 }: Pick<Services, 'clock' | 'recordStorage'>): DataStores {
-  readStorageVersion(recordStorage);
-  recoverJournal(recordStorage);
   migrateStorage(recordStorage);
+  const loader = createValueLoader(recordStorage, recoverJournal(recordStorage));
 
-  const previousQuarantinedCount = countQuarantinedValues(recordStorage);
-  const networkStore = openNetworkStore(recordStorage, clock);
-  const deletedRoutesStore = openDeletedRoutesStore(recordStorage, clock);
+  const networkStore = openNetworkStore(recordStorage, loader, clock);
+  const deletedRoutesStore = openDeletedRoutesStore(recordStorage, loader, clock);
+  const liveSessionStore = openLiveSessionStore(recordStorage, loader);
+  const reminderStore = openReminderStore(recordStorage, loader);
+  const syncStore = openSyncStore(loader, networkStore, deletedRoutesStore);
+
+  const quarantinedCount = loader.unreadableTextByKey.size;
+  if (quarantinedCount > 0) {
+    // A failed write fails the launch, because an edit could otherwise overwrite such a value.
+    syncStore.commitSync({
+      state: { hasUnreadableRecords: true },
+      extraWrites: planQuarantine(loader.unreadableTextByKey, clock.getNow()),
+    });
+  }
   return {
     networkStore,
     deletedRoutesStore,
-    liveSessionStore: openLiveSessionStore(recordStorage, clock),
-    reminderStore: openReminderStore(recordStorage, clock),
-    syncStore: openSyncStore(recordStorage, clock, networkStore, deletedRoutesStore),
+    liveSessionStore,
+    reminderStore,
+    syncStore,
     actions: createActions(networkStore, deletedRoutesStore, clock),
-    quarantinedCount: countQuarantinedValues(recordStorage) - previousQuarantinedCount,
+    quarantinedCount,
   };
 }
 

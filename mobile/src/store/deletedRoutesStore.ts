@@ -11,7 +11,7 @@ import {
 } from './archive';
 import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { commitWrites, readCommittedState } from './journal';
-import { loadValues } from './quarantine';
+import type { ValueLoader } from './valueLoader';
 
 export const DELETED_ROUTE_RETENTION_DAYS = 30;
 const RETENTION_MILLISECONDS = DELETED_ROUTE_RETENTION_DAYS * millisecondsInDay;
@@ -24,11 +24,11 @@ export interface DeletedRoutesState {
 export interface DeletedRoutesStore extends ReadonlyStore<DeletedRoutesState> {
   /** Updates the list after a commit that stored `added` and removed `removed`. */
   updateEntries(added: readonly DeletedEntry[], removed: readonly DeletedEntry[]): void;
-  /** Deletes entries for good. */
+  /** Deletes the entries permanently. */
   removeEntries(entryIds: readonly string[]): void;
-  /** Returns the entry's export file; an empty text if it is gone. */
+  /** Returns the entry's export file; an empty string if the entry is absent. */
   readExport(entryId: string): string;
-  /** Returns the entry with the writes that would store it again; an empty archive if it is gone. */
+  /** Returns the entry with the writes that would store it again; an empty archive if it is absent. */
   readArchive(entryId: string): Archive;
 }
 
@@ -52,10 +52,14 @@ function sortEntries(entries: readonly DeletedEntry[]): DeletedEntry[] {
 }
 
 /** Opens Recently deleted, and purges the entries that have expired. */
-export function openDeletedRoutesStore(storage: RecordStorage, clock: Clock): DeletedRoutesStore {
+export function openDeletedRoutesStore(
+  storage: RecordStorage,
+  loader: ValueLoader,
+  clock: Clock,
+): DeletedRoutesStore {
   const now = clock.getNow();
   const isExpired = (entry: DeletedEntry): boolean => countDaysLeft(entry, now) <= 0;
-  const storedEntries = [...loadValues(storage, SUMMARY_PREFIX, isDeletedEntry, now).values()];
+  const storedEntries = [...loader.loadValues(SUMMARY_PREFIX, isDeletedEntry).values()];
   const { getState, getInitialState, setState, subscribe } =
     createIsolatedStore<DeletedRoutesState>({
       entries: sortEntries(storedEntries.filter(entry => !isExpired(entry))),

@@ -5,9 +5,10 @@ export type Writes = ReadonlyMap<string, string | null>;
 
 export type StorageView = Pick<RecordStorage, 'getAllKeys' | 'getString'>;
 
-const MARKER_KEY = 'journal/commit';
-const STAGING_PREFIX = 'journal/staged/';
-/** After a commit of this many keys, the space that staging used is worth returning. */
+const JOURNAL_PREFIX = 'journal/';
+const MARKER_KEY = `${JOURNAL_PREFIX}commit`;
+const STAGING_PREFIX = `${JOURNAL_PREFIX}staged/`;
+/** A commit of at least this many keys trims the storage, to release the space that staging used. */
 const TRIM_KEY_COUNT = 50;
 
 interface CommitMarker {
@@ -41,15 +42,19 @@ function completeMarkedCommit(storage: RecordStorage): void {
   storage.remove(MARKER_KEY);
 }
 
-/** Completes a marked commit and discards an unmarked one, if the storage accepts writes. */
-export function recoverJournal(storage: RecordStorage): void {
-  const stagingKeys = storage.getAllKeys().filter(key => key.startsWith(STAGING_PREFIX));
+/**
+ * Completes a marked commit and discards an unmarked one, if the storage accepts writes. Returns the
+ * keys of the committed values.
+ */
+export function recoverJournal(storage: RecordStorage): string[] {
+  const keys = readCommittedState(storage).getAllKeys();
   try {
     completeMarkedCommit(storage);
-    stagingKeys.forEach(key => storage.remove(key));
+    keys.filter(key => key.startsWith(STAGING_PREFIX)).forEach(key => storage.remove(key));
   } catch {
     // A full disk must not block launch: `readCommittedState` needs no recovery.
   }
+  return keys.filter(key => !key.startsWith(JOURNAL_PREFIX));
 }
 
 function stageCommit(storage: RecordStorage, writes: Writes): void {

@@ -1,8 +1,8 @@
 import { isLiveSession, type LiveSession } from '../domain/liveSession';
-import type { Clock, RecordStorage } from '../services/types';
+import type { RecordStorage } from '../services/types';
 import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { commitWrites } from './journal';
-import { loadValues } from './quarantine';
+import type { ValueLoader } from './valueLoader';
 
 const KEY_PREFIX = 'liveSession/';
 
@@ -21,9 +21,12 @@ function isStoredSession(value: unknown, key: string): value is LiveSession {
   return isLiveSession(value) && key === KEY_PREFIX + value.activityId;
 }
 
-export function openLiveSessionStore(storage: RecordStorage, clock: Clock): LiveSessionStore {
+export function openLiveSessionStore(
+  storage: RecordStorage,
+  loader: ValueLoader,
+): LiveSessionStore {
   const { getState, getInitialState, setState, subscribe } = createIsolatedStore<LiveSessionState>({
-    sessions: [...loadValues(storage, KEY_PREFIX, isStoredSession, clock.getNow()).values()],
+    sessions: [...loader.loadValues(KEY_PREFIX, isStoredSession).values()],
   });
 
   function writeSession(activityId: string, session: LiveSession | null): void {

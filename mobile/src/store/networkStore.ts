@@ -2,7 +2,6 @@ import { applyChanges, EMPTY_NETWORK, type Network, type NetworkChange } from '.
 import type { Clock, RecordStorage } from '../services/types';
 import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { commitWrites, type Writes } from './journal';
-import { loadValues } from './quarantine';
 import {
   createEditedRecord,
   getRecordKey,
@@ -12,6 +11,7 @@ import {
   type RecordMap,
   type StoredRecord,
 } from './records';
+import type { ValueLoader } from './valueLoader';
 
 export interface NetworkState {
   network: Network;
@@ -38,8 +38,12 @@ function getLiveData(record: StoredRecord | undefined): StoredRecord['data'] | u
   return record?.deleted ? undefined : record?.data;
 }
 
-export function openNetworkStore(storage: RecordStorage, clock: Clock): NetworkStore {
-  const records = loadValues(storage, RECORD_KEY_PREFIX, isStoredRecord, clock.getNow());
+export function openNetworkStore(
+  storage: RecordStorage,
+  loader: ValueLoader,
+  clock: Clock,
+): NetworkStore {
+  const records = loader.loadValues(RECORD_KEY_PREFIX, isStoredRecord);
   const { getState, getInitialState, setState, subscribe } = createIsolatedStore<NetworkState>({
     network: applyChanges(EMPTY_NETWORK, Array.from(records.values(), toChange)),
   });

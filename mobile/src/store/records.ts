@@ -35,7 +35,7 @@ export function getRecordKey({ kind, id }: { kind: string; id: string }): string
   return `${RECORD_KEY_PREFIX}${kind}/${id}`;
 }
 
-/** Checks only the envelope: launch has no time to validate every record's content. */
+/** Checks only the envelope: validating every record's content would slow the launch. */
 export function isStoredRecord(value: unknown, key: string): value is StoredRecord {
   const record = value as StoredRecord | null;
   return (

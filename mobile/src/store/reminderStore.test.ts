@@ -2,7 +2,7 @@ import { buildRoute } from '../../test/builders';
 import { openTestStores } from '../../test/dataStores';
 import { createFailingStorage } from '../../test/fakes';
 import { buildReminder } from '../../test/reminders';
-import { openReminderStore } from './reminderStore';
+import { openDataStores } from './appStores';
 
 const route = buildRoute({ weekday: ['08:26 08:40', '09:26 09:40'] });
 const reminder = buildReminder(route);
@@ -31,10 +31,13 @@ test('a repeating reminder replaces the one-offs for its bus', () => {
 
 test('a failed write changes nothing', () => {
   const { recordStorage, clock } = openTestStores();
-  const store = openReminderStore(createFailingStorage(recordStorage, 0), clock);
+  const { reminderStore } = openDataStores({
+    recordStorage: createFailingStorage(recordStorage, 0),
+    clock,
+  });
 
-  expect(() => store.saveReminder(reminder)).toThrow('Write 0 failed.');
-  expect(store.getState().reminders).toEqual([]);
+  expect(() => reminderStore.saveReminder(reminder)).toThrow('Write 0 failed.');
+  expect(reminderStore.getState().reminders).toEqual([]);
 });
 
 test.each([

@@ -1,8 +1,8 @@
 import { isReminder, upsertReminder, type Reminder } from '../domain/reminders/reminder';
-import type { Clock, RecordStorage } from '../services/types';
+import type { RecordStorage } from '../services/types';
 import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import { commitWrites } from './journal';
-import { loadValues } from './quarantine';
+import type { ValueLoader } from './valueLoader';
 
 const KEY_PREFIX = 'reminder/';
 
@@ -22,8 +22,8 @@ function isStoredReminder(value: unknown, key: string): value is Reminder {
   return isReminder(value) && KEY_PREFIX + value.id === key;
 }
 
-export function openReminderStore(storage: RecordStorage, clock: Clock): ReminderStore {
-  const stored = loadValues(storage, KEY_PREFIX, isStoredReminder, clock.getNow());
+export function openReminderStore(storage: RecordStorage, loader: ValueLoader): ReminderStore {
+  const stored = loader.loadValues(KEY_PREFIX, isStoredReminder);
   const { getState, getInitialState, setState, subscribe } = createIsolatedStore<ReminderState>({
     reminders: [...stored.values()],
   });

@@ -14,10 +14,7 @@ export class NewerStorageVersionError extends Error {
 }
 
 /** Throws for data from a newer release, which this one must not overwrite. */
-export function readStorageVersion(
-  storage: StorageView,
-  migrations: readonly Migration[] = MIGRATIONS,
-): number {
+function readStorageVersion(storage: StorageView, migrations: readonly Migration[]): number {
   const version = Number(storage.getString(VERSION_KEY) ?? 0);
   if (!(version <= migrations.length)) {
     throw new NewerStorageVersionError(

@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import type { Clock, RecordStorage } from '../services/types';
 import { EMPTY_ARCHIVE, type Archive } from './archive';
 import { createIsolatedStore, type ReadonlyStore } from './createIsolatedStore';
 import type { DeletedRoutesStore } from './deletedRoutesStore';
 import type { Writes } from './journal';
 import type { NetworkStore } from './networkStore';
-import { loadValues } from './quarantine';
 import type { RecordMap } from './records';
+import type { ValueLoader } from './valueLoader';
 
 const STATE_KEY = 'sync/state';
 
@@ -26,6 +25,7 @@ const stateSchema = z.object({
   lastSyncAt: z.string().optional(),
   /** When each conflict record and each unreadable version arrived, so that it is reported once. */
   reportedAtById: z.record(z.string(), z.string()),
+  /** Whether a pulled or stored value was quarantined since the last full pull without one. */
   hasUnreadableRecords: z.boolean(),
   /** What the user has yet to be told. */
   notices: z.array(noticeSchema),
@@ -65,12 +65,11 @@ function isStoredSyncState(value: unknown): value is StoredSyncState {
 
 /** The state shares the records' storage, so that a cursor is committed with the records before it. */
 export function openSyncStore(
-  storage: RecordStorage,
-  clock: Clock,
+  loader: ValueLoader,
   networkStore: NetworkStore,
   deletedRoutesStore: DeletedRoutesStore,
 ): SyncStore {
-  const stored = loadValues(storage, STATE_KEY, isStoredSyncState, clock.getNow()).get(STATE_KEY);
+  const stored = loader.loadValues(STATE_KEY, isStoredSyncState).get(STATE_KEY);
   const { getState, getInitialState, setState, subscribe } = createIsolatedStore(
     stored ?? INITIAL_SYNC_STATE,
   );
@@ -78,10 +77,14 @@ export function openSyncStore(
     getState,
     getInitialState,
     subscribe,
-    commitSync({ state, records = networkStore.records, archive = EMPTY_ARCHIVE, extraWrites }) {
+    commitSync({ state, records, archive = EMPTY_ARCHIVE, extraWrites }) {
       const writes = new Map([...archive.writes, ...(extraWrites ?? [])]);
       writes.set(STATE_KEY, JSON.stringify({ ...getState(), ...state }));
-      networkStore.replaceRecords(records, writes);
+      if (records) {
+        networkStore.replaceRecords(records, writes);
+      } else {
+        networkStore.commitChanges([], { extraWrites: writes });
+      }
       if (archive.entries.length > 0) {
         deletedRoutesStore.updateEntries(archive.entries, []);
       }

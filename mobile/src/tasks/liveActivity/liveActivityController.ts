@@ -18,7 +18,7 @@ import type { AppStores } from '../../store/appStores';
 import { buildWidgetRoute } from '../widgets/buildWidgetRoute';
 
 /**
- * Keeps the system's activities and the stored sessions in step. A method rejects when the system
+ * Keeps the system's activities and the stored sessions consistent. A method rejects when the system
  * or the storage fails. Calls must not overlap.
  */
 export interface LiveActivityController {

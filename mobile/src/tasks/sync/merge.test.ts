@@ -155,10 +155,25 @@ describe('a record from a newer release', () => {
   });
 });
 
-test('a record that is damaged on the device comes back from the server', async () => {
+test('a corrupt local record is pulled again', async () => {
   const { phone } = await openSyncedDevices();
   phone.entries.set(ROUTE_KEY, '{"kind":');
 
+  phone.launch();
+  await phone.waitUntilSettled();
+
+  expect(listRouteNames(phone)).toEqual(['North Campus']);
+});
+
+test('a corrupt local record is pulled again after an offline launch has quarantined it', async () => {
+  const { phone } = await openSyncedDevices();
+  phone.entries.set(ROUTE_KEY, '{"kind":');
+  phone.setOnline(false);
+  phone.launch();
+  await phone.waitUntilSettled();
+  phone.terminate();
+
+  phone.setOnline(true);
   phone.launch();
   await phone.waitUntilSettled();
 

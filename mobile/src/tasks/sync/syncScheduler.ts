@@ -47,9 +47,8 @@ export function startScheduler(options: SchedulerOptions): SyncScheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let timerDueAt = Infinity;
   let stopListening: (() => void) | undefined;
-  // This launch may be of a newer release, or may have quarantined a corrupt record.
-  let needsFullPull =
-    stores.syncStore.getState().hasUnreadableRecords || stores.quarantinedCount > 0;
+  // A newer release may read a quarantined record, and the server has a corrupt one's synced version.
+  let needsFullPull = stores.syncStore.getState().hasUnreadableRecords;
 
   function reportStatus(status: SyncStatus): void {
     if (!signal.aborted) {
@@ -154,7 +153,7 @@ export function startScheduler(options: SchedulerOptions): SyncScheduler {
     }),
     lifecycle.subscribe(() => {
       updateListener();
-      // Timers stop in the background, so a pending edit leaves at once.
+      // Timers stop in the background, so a pending edit is pushed immediately.
       if (lifecycle.isForeground() || hasPendingRecords()) {
         void requestSync();
       }

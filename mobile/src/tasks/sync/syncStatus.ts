@@ -13,10 +13,11 @@ export type FailureCause =
   | 'quotaExceeded'
   | 'rejected';
 
-/** The counts are of routes, which are nearly all of the bytes. The size of a download is unknown until its last page. */
+/** Counts routes, which are nearly all of the bytes. */
 export interface SyncProgress {
   stage: 'upload' | 'download' | 'check';
   doneCount: number;
+  /** Absent during a download, whose size is unknown until its last page. */
   totalCount?: number;
 }
 
