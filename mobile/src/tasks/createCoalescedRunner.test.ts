@@ -1,16 +1,23 @@
 import { createCoalescedRunner } from './createCoalescedRunner';
 
-test('requests in one event share a run, which starts after that event', async () => {
+test('requests in one event share a run', async () => {
   const job = jest.fn(async () => {});
   const runner = createCoalescedRunner(job, () => {});
 
-  void runner.requestRun();
-  const run = runner.requestRun();
-  await Promise.resolve();
-  expect(job).toHaveBeenCalledTimes(0);
-  await run;
+  await Promise.all([runner.requestRun(), runner.requestRun()]);
 
   expect(job).toHaveBeenCalledTimes(1);
+});
+
+test('a run does not start within the event that requests it', async () => {
+  const job = jest.fn(async () => {});
+  const runner = createCoalescedRunner(job, () => {});
+
+  const run = runner.requestRun();
+  await Promise.resolve();
+
+  expect(job).toHaveBeenCalledTimes(0);
+  await run;
 });
 
 test('requests during a run cause one further run, after it', async () => {
@@ -34,16 +41,22 @@ test('requests during a run cause one further run, after it', async () => {
   expect(events).toEqual(['start', 'end', 'start', 'end']);
 });
 
-test('a rejection goes to onError, and the next request runs', async () => {
+test('a rejection goes to onError', async () => {
   const error = new Error('The job failed.');
-  const job = jest.fn().mockRejectedValueOnce(error);
   const onError = jest.fn();
-  const runner = createCoalescedRunner(job, onError);
 
-  await runner.requestRun();
-  await runner.requestRun();
+  await createCoalescedRunner(() => Promise.reject(error), onError).requestRun();
 
   expect(onError.mock.calls).toEqual([[error]]);
+});
+
+test('a request after a rejection runs', async () => {
+  const job = jest.fn().mockRejectedValueOnce(new Error('The job failed.'));
+  const runner = createCoalescedRunner(job, () => {});
+  await runner.requestRun();
+
+  await runner.requestRun();
+
   expect(job).toHaveBeenCalledTimes(2);
 });
 

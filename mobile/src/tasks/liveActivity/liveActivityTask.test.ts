@@ -222,14 +222,23 @@ describe('reconciling', () => {
     expect(app.listContents()).toEqual([]);
   });
 
-  test('a failed listing is reported, and keeps the sessions', async () => {
+  async function failListing() {
     const app = await launchWithActivity();
     app.liveActivities.fail('listActiveIds');
-
     app.lifecycle.bringToForeground();
     await flushTasks();
+    return app;
+  }
+
+  test('a failed listing is reported', async () => {
+    const app = await failListing();
 
     expect(app.hasFailed()).toBe(true);
+  });
+
+  test('a failed listing keeps the sessions', async () => {
+    const app = await failListing();
+
     expect(app.getSessions()).toHaveLength(1);
   });
 });

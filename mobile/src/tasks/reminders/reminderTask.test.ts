@@ -86,14 +86,22 @@ test('the time format applies to pending notifications', async () => {
   expect(notifier.getPending()[0].title).toBe('8:26 AM · North Campus');
 });
 
-test('a return to the foreground re-creates every trigger and reads the permission', async () => {
-  const { lifecycle, notifier, countCalls, task } = await launchApp();
-  notifier.setPermission('denied');
+test('a return to the foreground schedules every notification again', async () => {
+  const { lifecycle, countCalls } = await launchApp();
 
   lifecycle.bringToForeground();
   await flushTask();
 
   expect(countCalls('schedule')).toBe(10);
+});
+
+test('a return to the foreground reads the permission', async () => {
+  const { lifecycle, notifier, task } = await launchApp();
+  notifier.setPermission('denied');
+
+  lifecycle.bringToForeground();
+  await flushTask();
+
   expect(task.statusStore.getState().permission).toBe('denied');
 });
 
@@ -138,15 +146,21 @@ test('a successful retry clears the failure', async () => {
   expect(task.statusStore.getState().hasFailure).toBe(false);
 });
 
-test('a one-off is delivered once, and deleted after its bus has left', async () => {
-  const { clock, notifier, getReminders } = await launchApp(
-    buildReminder(route, { repeat: false }),
-  );
+test('a one-off is delivered once', async () => {
+  const { clock, notifier } = await launchApp(buildReminder(route, { repeat: false }));
 
   clock.setNow(new Date('2027-01-12T08:27'));
   await flushTask();
 
   expect(notifier.getDelivered()).toHaveLength(1);
+});
+
+test('a one-off is deleted after its departure', async () => {
+  const { clock, getReminders } = await launchApp(buildReminder(route, { repeat: false }));
+
+  clock.setNow(new Date('2027-01-12T08:27'));
+  await flushTask();
+
   expect(getReminders()).toEqual([]);
 });
 
@@ -194,7 +208,7 @@ test('importing a deleted route does not restore its reminders', async () => {
   expect(getReminders()).toEqual([]);
 });
 
-test('a failed reminder write does not fail the edit, and notifications still follow it', async () => {
+test('notifications follow an edit although the reminder write fails', async () => {
   const { actions, notifier, reminderStore } = await launchApp();
   jest.spyOn(reminderStore, 'replaceReminders').mockImplementation(() => {
     throw new Error('The disk is full.');

@@ -23,14 +23,26 @@ async function editOnBothDevices(tabletName = 'Later') {
   return devices;
 }
 
-test('the later edit wins, and both devices keep the earlier one', async () => {
+test('the later edit wins on both devices', async () => {
   const { phone, tablet } = await editOnBothDevices();
 
-  for (const device of [phone, tablet]) {
-    expect(listRouteNames(device)).toEqual(['Later']);
-    expect(listDeletedEntries(device)).toEqual(['conflict: Earlier']);
-    expect(getNotices(device)).toEqual([{ kind: 'conflict', name: 'Earlier' }]);
-  }
+  expect([phone, tablet].map(listRouteNames)).toEqual([['Later'], ['Later']]);
+});
+
+test('both devices keep the earlier edit in Recently deleted', async () => {
+  const { phone, tablet } = await editOnBothDevices();
+
+  expect([phone, tablet].map(listDeletedEntries)).toEqual([
+    ['conflict: Earlier'],
+    ['conflict: Earlier'],
+  ]);
+});
+
+test('both devices report the conflict', async () => {
+  const { phone, tablet } = await editOnBothDevices();
+
+  const expectedNotices = [{ kind: 'conflict', name: 'Earlier' }];
+  expect([phone, tablet].map(getNotices)).toEqual([expectedNotices, expectedNotices]);
 });
 
 test('an edit made while its losing version is in flight still conflicts with the winner', async () => {

@@ -58,10 +58,15 @@ describe.each([
     return { phone, tablet, previousEntries };
   }
 
-  test.each(FAULTS)('%s is the error "%s", and writes nothing', async (__, cause, fault) => {
-    const { phone, previousEntries } = await syncWithFault(fault);
+  test.each(FAULTS)('%s is the error "%s"', async (__, cause, fault) => {
+    const { phone } = await syncWithFault(fault);
 
     expect(phone.status).toMatchObject({ syncState: 'error', cause });
+  });
+
+  test.each(FAULTS)('%s writes nothing', async (__, ___, fault) => {
+    const { phone, previousEntries } = await syncWithFault(fault);
+
     expect(phone.entries).toEqual(previousEntries);
   });
 
@@ -119,11 +124,16 @@ describe('a rejected record', () => {
     return devices;
   }
 
-  test('is reported, and keeps sync from being up to date', async () => {
+  test('is reported', async () => {
+    const { phone } = await rejectRename('quota_exceeded');
+
+    expect(getNotices(phone)).toEqual([{ kind: 'rejected', name: 'Renamed' }]);
+  });
+
+  test('makes the status an error', async () => {
     const { phone } = await rejectRename('quota_exceeded');
 
     expect(phone.status).toEqual({ syncState: 'error', cause: 'quotaExceeded' });
-    expect(getNotices(phone)).toEqual([{ kind: 'rejected', name: 'Renamed' }]);
   });
 
   test('is not sent again by an automatic sync', async () => {

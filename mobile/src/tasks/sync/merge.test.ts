@@ -141,16 +141,30 @@ describe('a record from a newer release', () => {
     expect(tablet.network.stops.get(STOP_A.id)).toMatchObject({ name: 'Gate', platform: '2B' });
   });
 
-  test('is quarantined and reported once if it is invalid', async () => {
+  async function pullInvalidStopTwice() {
     const { server, phone } = await openSyncedDevices();
     await pushRawRecord(server, phone, { ...stopRecord, data: { ...encodeStop(STOP_A), lat: 95 } });
-
     await syncInOrder(phone);
     phone.launch();
     await phone.waitUntilSettled();
+    return phone;
+  }
+
+  test('does not replace the local version if it is invalid', async () => {
+    const phone = await pullInvalidStopTwice();
 
     expect(phone.network.stops.get(STOP_A.id).lat).toBe(52);
+  });
+
+  test('is quarantined once if it is invalid', async () => {
+    const phone = await pullInvalidStopTwice();
+
     expect([...phone.entries.keys()].filter(key => key.startsWith('quarantine/'))).toHaveLength(1);
+  });
+
+  test('is reported once if it is invalid', async () => {
+    const phone = await pullInvalidStopTwice();
+
     expect(getNotices(phone)).toEqual([{ kind: 'unreadable' }]);
   });
 });
@@ -180,28 +194,52 @@ test('a corrupt local record is pulled again after an offline launch has quarant
   expect(listRouteNames(phone)).toEqual(['North Campus']);
 });
 
-test('a large first sync goes in batches that never leave a route without its stops', async () => {
-  const { server, phone, tablet } = await openSyncedDevices({ pageSize: 500 });
-  for (let routeIndex = 0; routeIndex < 5; routeIndex += 1) {
-    const stops = Array.from({ length: 300 }, () => buildStop({ note: 'x'.repeat(1000) }));
-    phone.stores.actions.saveRoute(buildRoute({ stops }), stops);
+describe('a push of 1.6 MB', () => {
+  async function openDevicesWithLargeEdit() {
+    const devices = await openSyncedDevices({ pageSize: 500 });
+    for (let routeIndex = 0; routeIndex < 5; routeIndex += 1) {
+      const stops = Array.from({ length: 300 }, () => buildStop({ note: 'x'.repeat(1000) }));
+      devices.phone.stores.actions.saveRoute(buildRoute({ stops }), stops);
+    }
+    return devices;
   }
-  const bodyLengths: number[] = [];
-  const missingStopIds: string[] = [];
-  phone.interceptor = async (request, forward) => {
-    bodyLengths.push((await request.clone().text()).length);
-    const response = await forward(request);
-    await syncInOrder(tablet);
-    const { routeIdsByStopId, stops } = tablet.network;
-    missingStopIds.push(...[...routeIdsByStopId.keys()].filter(id => !stops.has(id)));
-    return response;
-  };
 
-  await syncInOrder(phone);
-  const laptop = openDevice(server);
-  await laptop.signIn(EMAIL);
+  test('is split into batches of about 1 MB', async () => {
+    const { phone } = await openDevicesWithLargeEdit();
+    const bodyLengths: number[] = [];
+    phone.interceptor = async (request, forward) => {
+      bodyLengths.push((await request.clone().text()).length);
+      return forward(request);
+    };
 
-  expect(bodyLengths.map(length => length < 1.01 * 1024 * 1024)).toEqual([true, true]);
-  expect(missingStopIds).toEqual([]);
-  expect(laptop.network.stops.size).toBe(1502);
+    await syncInOrder(phone);
+
+    expect(bodyLengths.map(length => length < 1.01 * 1024 * 1024)).toEqual([true, true]);
+  });
+
+  test('leaves no route without its stops after any batch', async () => {
+    const { phone, tablet } = await openDevicesWithLargeEdit();
+    const missingStopIdsByBatch: string[][] = [];
+    phone.interceptor = async (request, forward) => {
+      const response = await forward(request);
+      await syncInOrder(tablet);
+      const { routeIdsByStopId, stops } = tablet.network;
+      missingStopIdsByBatch.push([...routeIdsByStopId.keys()].filter(id => !stops.has(id)));
+      return response;
+    };
+
+    await syncInOrder(phone);
+
+    expect(missingStopIdsByBatch).toEqual([[], []]);
+  });
+
+  test('reaches a new device whole', async () => {
+    const { server, phone } = await openDevicesWithLargeEdit();
+    await syncInOrder(phone);
+    const laptop = openDevice(server);
+
+    await laptop.signIn(EMAIL);
+
+    expect(laptop.network.stops.size).toBe(1502);
+  });
 });

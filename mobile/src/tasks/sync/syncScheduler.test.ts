@@ -1,4 +1,5 @@
 import { createMemoryServer, DEFAULT_SERVER_SWITCHES } from '../../../dev/sync/memoryServer';
+import type { TestDevice } from '../../../dev/sync/TestDevice';
 import { STOP_A, STOP_B } from '../../../test/builders';
 import {
   EMAIL,
@@ -34,20 +35,30 @@ test('with sync off, no trigger sends a request or opens a connection', async ()
   expect(server.openChangeEvents).not.toHaveBeenCalled();
 });
 
-test('turning sync off cancels the sync of a pending edit, and turning it on sends it', async () => {
+async function turnOffWithPendingEdit() {
   const { phone } = await openSyncedDevices();
   renameRoute(phone, 'Renamed');
-
   phone.task.setEnabled(false);
   await jest.advanceTimersByTimeAsync(60 * MINUTE);
+  return phone;
+}
+
+test('turning sync off cancels the sync of a pending edit', async () => {
+  const phone = await turnOffWithPendingEdit();
+
   expect(phone.requestLog).toEqual([]);
+});
+
+test('turning sync on pushes a pending edit', async () => {
+  const phone = await turnOffWithPendingEdit();
 
   phone.task.setEnabled(true);
   await phone.waitUntilSettled();
+
   expect(phone.requestLog).toEqual(['POST /sync']);
 });
 
-test('edits leave in one request, 2 s after the last', async () => {
+test('edits are pushed in one request, 2 s after the last', async () => {
   const { phone } = await openSyncedDevices();
   renameRoute(phone, 'First');
   await jest.advanceTimersByTimeAsync(1500);
@@ -82,33 +93,61 @@ test('a request times out at 15 s', async () => {
   expect(phone.status).toMatchObject({ syncState: 'error', cause: 'timeout' });
 });
 
-test('retries wait 1, 5, 30 and 30 minutes, and a success resets the delay', async () => {
-  const { switches, phone } = await openSwitchedDevices();
-  const waitForRetry = async (): Promise<number> => {
-    const start = Date.now();
+describe('the retry delay', () => {
+  async function failFirstSync() {
+    const { switches, phone } = await openSwitchedDevices();
+    switches.isOffline = true;
+    await syncInOrder(phone);
+    return { switches, phone };
+  }
+
+  async function measureRetryMinutes(device: TestDevice): Promise<number> {
+    const startInstant = Date.now();
     await jest.advanceTimersToNextTimerAsync();
-    await phone.waitUntilSettled();
-    return (Date.now() - start) / MINUTE;
-  };
-  switches.isOffline = true;
-  await syncInOrder(phone);
+    await device.waitUntilSettled();
+    return (Date.now() - startInstant) / MINUTE;
+  }
 
-  const delays = [await waitForRetry(), await waitForRetry(), await waitForRetry()];
-  switches.isOffline = false;
-  delays.push(await waitForRetry());
-  switches.isOffline = true;
-  await syncInOrder(phone);
-  delays.push(await waitForRetry());
+  test('is 1, 5, 30 and 30 minutes', async () => {
+    const { phone } = await failFirstSync();
 
-  expect(delays).toEqual([1, 5, 30, 30, 1]);
+    const delays: number[] = [];
+    while (delays.length < 4) {
+      delays.push(await measureRetryMinutes(phone));
+    }
+
+    expect(delays).toEqual([1, 5, 30, 30]);
+  });
+
+  test('is reset by a success', async () => {
+    const { switches, phone } = await failFirstSync();
+    switches.isOffline = false;
+    await syncInOrder(phone);
+
+    switches.isOffline = true;
+    await syncInOrder(phone);
+
+    expect(await measureRetryMinutes(phone)).toBe(1);
+  });
 });
 
-test('offline, it sends nothing, and it syncs on reconnection', async () => {
+async function editOffline() {
   const { phone } = await openSyncedDevices();
   phone.setOnline(false);
   renameRoute(phone, 'Renamed');
   await jest.advanceTimersByTimeAsync(2000);
+  return phone;
+}
+
+test('an offline sync fails without a request', async () => {
+  const phone = await editOffline();
+
   expect(phone.status).toMatchObject({ syncState: 'error', cause: 'offline' });
+  expect(phone.requestLog).toEqual([]);
+});
+
+test('reconnection pushes an offline edit', async () => {
+  const phone = await editOffline();
 
   phone.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
@@ -164,7 +203,7 @@ describe('change events', () => {
     expect(listRouteNames(laptop)).toEqual(['Renamed']);
   });
 
-  test('a failed connection is opened again, and catches up', async () => {
+  test('a failed connection is reopened, which starts a sync', async () => {
     const { switches, phone, laptop } = await openListeningDevice();
     switches.isOffline = true;
     laptop.lifecycle.bringToForeground();

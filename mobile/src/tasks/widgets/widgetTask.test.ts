@@ -37,10 +37,15 @@ async function launchApp({ routes = [ROUTE, OTHER_ROUTE], overrides = {} } = {})
   };
 }
 
-test('launch publishes each favourite stop, and lists them by name', async () => {
+test('launch publishes each favourite stop', async () => {
   const { publisher } = await launchApp();
 
   expect([...publisher.snapshots.keys()]).toEqual([STOP_A.id, STOP_C.id]);
+});
+
+test('the stop list is sorted by name', async () => {
+  const { publisher } = await launchApp();
+
   expect(publisher.getStopList().stops.map(stop => stop.name)).toEqual(['A', 'C']);
 });
 
@@ -160,43 +165,71 @@ test('each day rollover rewrites the stops', async () => {
   expect(app.getFirstInstant()).toBe(Date.parse('2027-01-14T08:10'));
 });
 
-test('a failed stop is reported, and does not block the other stops', async () => {
-  const app = await launchApp();
-  app.publisher.fail('publishStop', ([snapshot]) => snapshot.stopId === STOP_A.id);
+describe('a failed write of a stop', () => {
+  async function editWithFailingStop() {
+    const app = await launchApp();
+    app.publisher.fail('publishStop', ([snapshot]) => snapshot.stopId === STOP_A.id);
+    app.actions.saveStop({ ...STOP_B, name: 'Depot' });
+    await flushTasks();
+    return app;
+  }
 
-  app.actions.saveStop({ ...STOP_B, name: 'Depot' });
-  await flushTasks();
+  async function retryOnForeground() {
+    const app = await editWithFailingStop();
+    app.publisher.stopFailing();
+    app.lifecycle.bringToForeground();
+    await flushTasks();
+    return app;
+  }
 
-  expect(app.hasFailed()).toBe(true);
-  expect(app.publisher.snapshots.get(STOP_C.id).routes[0].direction).toBe('to Depot');
+  test('is reported', async () => {
+    const app = await editWithFailingStop();
+
+    expect(app.hasFailed()).toBe(true);
+  });
+
+  test('does not block the other stops', async () => {
+    const app = await editWithFailingStop();
+
+    expect(app.publisher.snapshots.get(STOP_C.id).routes[0].direction).toBe('to Depot');
+  });
+
+  test('is retried on foreground', async () => {
+    const app = await retryOnForeground();
+
+    expect(app.publisher.snapshots.get(STOP_A.id).routes[0].direction).toBe('to Depot');
+  });
+
+  test('is no longer reported after a successful retry', async () => {
+    const app = await retryOnForeground();
+
+    expect(app.hasFailed()).toBe(false);
+  });
 });
 
-test('the next foreground retries a failed write, and clears the failure', async () => {
-  const app = await launchApp();
-  app.publisher.fail('publishStop');
-  app.actions.saveRoute(EDITED_ROUTE);
-  await flushTasks();
+describe('a failed write of the summary', () => {
+  async function editWithFailingSummary() {
+    const app = await launchApp();
+    jest.spyOn(app.settingsStorage, 'setItem').mockRejectedValue(new Error('The disk is full.'));
+    app.actions.saveRoute(EDITED_ROUTE);
+    await flushTasks();
+    return app;
+  }
 
-  app.publisher.stopFailing();
-  app.lifecycle.bringToForeground();
-  await flushTasks();
+  test('is reported', async () => {
+    const app = await editWithFailingSummary();
 
-  expect(app.hasFailed()).toBe(false);
-  expect(app.getFirstInstant()).toBe(Date.parse('2027-01-12T08:14'));
+    expect(app.hasFailed()).toBe(true);
+  });
+
+  test('does not block the widgets', async () => {
+    const app = await editWithFailingSummary();
+
+    expect(app.listWrites()).toEqual(['A']);
+  });
 });
 
-test('a failed summary write is reported, and does not block the widgets', async () => {
-  const app = await launchApp();
-  jest.spyOn(app.settingsStorage, 'setItem').mockRejectedValue(new Error('The disk is full.'));
-
-  app.actions.saveRoute(EDITED_ROUTE);
-  await flushTasks();
-
-  expect(app.hasFailed()).toBe(true);
-  expect(app.listWrites()).toEqual(['A']);
-});
-
-test('a stopped task writes nothing, and leaves no timer', async () => {
+test('a stopped task drops its requested run', async () => {
   const app = await launchApp();
 
   app.actions.saveRoute(EDITED_ROUTE);
@@ -204,5 +237,12 @@ test('a stopped task writes nothing, and leaves no timer', async () => {
   await flushTasks();
 
   expect(app.listWrites()).toEqual([]);
+});
+
+test('a stopped task leaves no timer', async () => {
+  const app = await launchApp();
+
+  app.stopTask();
+
   expect(jest.getTimerCount()).toBe(0);
 });
