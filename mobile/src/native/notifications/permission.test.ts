@@ -19,9 +19,14 @@ function setSystemState({ status = AUTHORIZED, alarm = ENABLED, isChannelBlocked
   library.isChannelBlocked.mockResolvedValue(isChannelBlocked);
 }
 
+function setApiLevel(apiLevel: number): void {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   Platform.OS = 'android';
+  setApiLevel(26);
 });
 
 test.each([
@@ -70,6 +75,15 @@ test('for denied exact alarms the alarm settings open', async () => {
 
 test("on iOS the app's settings open", async () => {
   Platform.OS = 'ios';
+
+  await openPermissionSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("on Android 7 the app's settings open", async () => {
+  setApiLevel(25);
+  setSystemState({ status: DENIED });
 
   await openPermissionSettings();
 

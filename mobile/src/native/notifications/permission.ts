@@ -7,6 +7,9 @@ import { CHANNEL_ID } from './channel';
 /** Android reports a permission that was never requested as denied, so the app records the request. */
 const HAS_REQUESTED_KEY = 'hasRequestedNotificationPermission';
 
+/** Below this Android API level, Notifee opens the list of all apps as the notification settings. */
+const NOTIFICATION_SETTINGS_API_LEVEL = 26;
+
 type Restriction = 'notRequested' | 'notifications' | 'channel' | 'exactAlarms';
 
 /** Returns the first restriction that prevents a reminder from arriving on time. */
@@ -42,7 +45,7 @@ export async function requestPermission(storage: SettingsStorage): Promise<Notif
 }
 
 export async function openPermissionSettings(): Promise<void> {
-  if (Platform.OS === 'ios') {
+  if (Platform.OS !== 'android' || Platform.Version < NOTIFICATION_SETTINGS_API_LEVEL) {
     return Linking.openSettings();
   }
   const restriction = await findRestriction();
