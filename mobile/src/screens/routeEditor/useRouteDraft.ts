@@ -58,7 +58,8 @@ export function useRouteDraft(route: Route): RouteDraftEditor {
     const createStop = (id: string, fields: StopFields): Stop => ({
       ...fields,
       id,
-      updatedAt: clock.getNow().toISOString(),
+      // An edit keeps the version that it started from, by which `saveRoute` detects a conflict.
+      updatedAt: draft.stops.get(id)?.updatedAt ?? clock.getNow().toISOString(),
     });
 
     function checkStopLimit(): boolean {
