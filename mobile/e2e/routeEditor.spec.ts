@@ -22,7 +22,7 @@ function getField(page: Page, name: string): Locator {
 /** Returns the name in each row of the stop list, in order. */
 function getStopNames(app: AppDriver): Promise<(string | undefined)[]> {
   return app
-    .getButton(/, stop \d+ of \d+/)
+    .getButton(/^\d+, /)
     .evaluateAll(rows => rows.map(row => row.ariaLabel?.split(', ')[1]));
 }
 

@@ -49,7 +49,7 @@ test('a pasted timetable is corrected, saved and exported', async ({ app, page }
 
   await app.getButton('Paste').tap();
   await page
-    .getByLabel('Timetable', { exact: true })
+    .getByLabel('Paste cells from a spreadsheet')
     .fill('GATE\tGarage\r\n7:05\t7:15\r\n8:05\tabc\r\n9:05\t9:15');
   await app.getButton(/^B3: “abc” isn’t a time/).tap();
   await page.getByLabel('Cell text').fill('8:15');

@@ -7,7 +7,7 @@ async function createRouteFromSpreadsheet(app: AppDriver): Promise<void> {
   await app.getButton('Create route').tap();
   await app.getButton('Start from a spreadsheet').tap();
   await page.getByRole('textbox', { name: 'Route name' }).fill('School 2');
-  await page.getByLabel('Timetable', { exact: true }).fill(SCHOOL_TIMETABLE);
+  await page.getByLabel('Paste cells from a spreadsheet').fill(SCHOOL_TIMETABLE);
   await app.getButton('Next: position stops').tap();
   await app.getButton('Position 3 stops').tap();
   for (const [index, name] of ['Mill Lane', 'Chapel Green', 'School'].entries()) {

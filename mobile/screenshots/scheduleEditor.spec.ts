@@ -1,4 +1,5 @@
 import {
+  buildExportFile,
   buildLongNameNetwork,
   captureScene,
   expect,
@@ -39,6 +40,8 @@ test('List times with long names', async ({ app, page }) => {
 
   await app.getButton('Close').tap();
   await app.getButton('Schedule actions').tap();
+  await captureScene(page, 'schedule-menu');
+
   await app.getButton('Shift all trips').tap();
   await captureScene(page, 'shift-sheet');
 
@@ -55,9 +58,39 @@ test('Paste', async ({ app, page }) => {
   await captureScene(page, 'paste-empty');
 
   await page
-    .getByRole('textbox', { name: 'Timetable' })
+    .getByLabel('Paste cells from a spreadsheet')
     .fill('Grand Hotel\tCar park\tFestival Gate\n7:05\t7:15\t7:20\n8:05\tabc\t8:20');
   const problem = app.getButton(/“abc” isn’t a time/);
   await expect(problem).toBeVisible();
   await captureScene(page, 'paste-problems', { scrollTo: problem });
+
+  await problem.tap();
+  await captureScene(page, 'cell-sheet');
+
+  await page.getByLabel('Cell text').fill('8:15');
+  await app.getButton('Update').tap();
+  await expect(problem).toBeHidden();
+  await app.getButton(/^Car park/).tap();
+  await captureScene(page, 'stop-match-sheet');
+
+  await page.getByRole('radio', { name: 'Leave out its times' }).tap();
+  await expect(app.getButton('Use 2 trips')).toBeEnabled();
+  await captureScene(page, 'paste-ready', { scrollTo: app.getText(/^Preview/) });
+});
+
+test('stops that change during the edit', async ({ app, page }) => {
+  const buildShuttle = (stopNames: string[]): ReturnType<typeof buildExportFile> =>
+    buildExportFile({ routes: [{ name: 'Shuttle', stopNames }] });
+  await app.open({ data: buildShuttle(['Gate', 'Depot']) });
+  await openScheduleEditor(app, 'Shuttle');
+
+  await app.openFile(buildShuttle(['Depot', 'Gate']));
+  await app.getButton('Replace').tap();
+  await expect(app.getButton('Start again')).toBeVisible();
+  await captureScene(page, 'stops-changed');
+
+  await app.openFile(buildShuttle(['Gate']));
+  await app.getButton('Replace').tap();
+  await expect(page.getByRole('heading', { name: 'Add stops first' })).toBeVisible();
+  await captureScene(page, 'too-few-stops');
 });

@@ -17,6 +17,10 @@ test('new stop', async ({ app, page }) => {
   await expect(app.getButton(/^Eiffel Tower/)).toBeVisible();
   await captureScene(page, 'search-results');
 
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(app.getText('No places found')).toBeVisible();
+  await captureScene(page, 'no-results');
+
   await app.setSwitches({ isOffline: true });
   await page.getByRole('searchbox').fill('station');
   await expect(app.getText('Search needs a connection')).toBeVisible();
@@ -34,7 +38,7 @@ test('shared stop with a long name', async ({ app, page }) => {
   await app.open({ data: buildLongNameNetwork() });
   await app.openRoute(LONG_ROUTE_NAME);
   await app.getButton('Edit route').tap();
-  await app.getButton(/東京.*stop 3 of 5/).tap();
+  await app.getButton(/^3, 東京/).tap();
   await captureScene(page, 'shared-stop');
 
   await captureScene(page, 'stop-number', { scrollTo: app.getButton('Remove from route') });

@@ -9,8 +9,13 @@ test('route from a spreadsheet', async ({ app, page }) => {
   await app.getButton('Start from a spreadsheet').tap();
   await captureScene(page, 'empty');
 
+  await app.pickFile(app.getButton('Choose a file'), { name: 'Times.csv', text: '7:20,7:25' });
+  await expect(app.getText('Check this timetable')).toBeVisible();
+  await captureScene(page, 'file-without-names');
+
+  await app.getButton('Clear').tap();
   await page.getByRole('textbox', { name: 'Route name' }).fill('School 3');
-  await page.getByLabel('Timetable', { exact: true }).fill(TIMETABLE);
+  await page.getByLabel('Paste cells from a spreadsheet').fill(TIMETABLE);
   await expect(app.getButton('Next: position stops')).toBeEnabled();
   await captureScene(page, 'timetable');
 

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Stepper } from './Stepper';
 
 function renderStepper(value: number): jest.Mock {
@@ -22,6 +23,14 @@ test('a first digit below min stays in the input without changing the value', ()
 
   expect(screen.getByLabelText('Lead time')).toHaveDisplayValue('2');
   expect(onChange).not.toHaveBeenCalled();
+});
+
+test('a step announces the new value', () => {
+  renderStepper(10);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Increase Lead time' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('11');
 });
 
 test('the decrease button is disabled at min', () => {

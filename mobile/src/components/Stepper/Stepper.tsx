@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -38,9 +38,17 @@ export function Stepper({
   // Text that is not a value yet: empty, or the first digits of a number of at least `min`.
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
 
+  const clampValue = (nextValue: number): number => Math.min(max, Math.max(min, nextValue));
+
   function commitValue(nextValue: number): void {
     setIncompleteText(null);
-    onChange(Math.min(max, Math.max(min, nextValue)));
+    onChange(clampValue(nextValue));
+  }
+
+  /** A screen reader's focus is on the button, so it would not speak the input's new value. */
+  function stepValue(difference: number): void {
+    commitValue(value + difference);
+    AccessibilityInfo.announceForAccessibility(String(clampValue(value + difference)));
   }
 
   function handleChangeText(text: string): void {
@@ -58,7 +66,7 @@ export function Stepper({
         icon={Minus}
         aria-label={`Decrease ${ariaLabel}`}
         isDisabled={value <= min}
-        onPress={() => commitValue(value - step)}
+        onPress={() => stepValue(-step)}
       />
       <TextInput
         aria-label={ariaLabel}
@@ -74,7 +82,7 @@ export function Stepper({
         icon={Plus}
         aria-label={`Increase ${ariaLabel}`}
         isDisabled={value >= max}
-        onPress={() => commitValue(value + step)}
+        onPress={() => stepValue(step)}
       />
     </View>
   );

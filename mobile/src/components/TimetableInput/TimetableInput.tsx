@@ -53,7 +53,6 @@ export function TimetableInput({ input, onPickFile }: TimetableInputProps): Reac
       ) : (
         <TextField
           label="Paste cells from a spreadsheet"
-          aria-label="Timetable"
           placeholder={PLACEHOLDER}
           variant="mono"
           multiline

@@ -3,14 +3,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { getStopName } from '../../domain/network';
 import { listOtherRouteNames, suggestStopName } from '../../domain/routeDraft';
-import { useDialog } from '../../hooks/useDialog';
 import { useNetwork } from '../../hooks/useNetwork';
-import { DISCARD_CHANGES_PROMPT } from '../../hooks/useUnsavedChangesGuard';
 import { StopForm, type StopFormProps } from '../stopEditor/StopForm';
 import { useStopForm, type StopFields } from '../stopEditor/useStopForm';
 import { toDraftPath } from './DraftMap';
 import { EditorLayer } from './EditorLayer';
 import { StopOrderRow } from './StopOrderRow';
+import { useDiscardPrompt } from './useDiscardPrompt';
 import type { DraftCamera } from './useDraftCamera';
 import type { RouteDraftEditor } from './useRouteDraft';
 
@@ -37,13 +36,14 @@ export function DraftStopEditor({
 }: DraftStopEditorProps): ReactElement {
   const { draft } = editor;
   const network = useNetwork();
-  const dialog = useDialog();
   const stopId = stopIndex === undefined ? undefined : draft.route.stopIds[stopIndex];
   const stop = stopId === undefined ? undefined : draft.stops.get(stopId);
   const form = useStopForm(stop ?? { name: suggestStopName(draft) });
   const initialIndex = stopIndex ?? draft.visits.length;
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const isMoved = selectedIndex !== initialIndex;
+  const requestClose = useDiscardPrompt(form.hasChanges || isMoved, onClose);
+  const title = stopId === undefined ? 'Add stop' : 'Edit stop';
   const otherStopNames = draft.route.stopIds
     .filter((_, index) => index !== stopIndex)
     .map(id => getStopName(draft.stops, id));
@@ -64,17 +64,10 @@ export function DraftStopEditor({
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    const hasChanges = form.hasChanges || isMoved;
-    if (!hasChanges || (await dialog.confirm(DISCARD_CHANGES_PROMPT))) {
-      onClose();
-    }
-  }
-
   return (
-    <EditorLayer onRequestClose={requestClose}>
+    <EditorLayer announcement={title} onRequestClose={requestClose}>
       <StopForm
-        title={stopId === undefined ? 'Add stop' : 'Edit stop'}
+        title={title}
         form={form}
         paths={paths}
         searchOrigins={camera.origins}

@@ -41,7 +41,7 @@ export function FullScreenMap({
     mapRef.current?.showRegion(fitRegion([coordinate]));
 
   return (
-    <EditorLayer onRequestClose={closeMap}>
+    <EditorLayer announcement="Full-screen map" onRequestClose={closeMap}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

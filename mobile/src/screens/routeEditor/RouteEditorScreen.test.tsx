@@ -87,7 +87,7 @@ test('a colour outside the palette stays selectable', async () => {
 test('the accessibility action "Move down" reorders the stops', async () => {
   const editor = await renderEditor();
 
-  fireEvent(screen.getByRole('button', { name: /^1, A,/ }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('button', { name: '1, A' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveDown' },
   });
 
@@ -137,7 +137,7 @@ test('a new stop is inserted at its stop number, without times', async () => {
 test('an edited stop is stored only when the route is saved', async () => {
   const editor = await renderEditor();
 
-  await pressButton(/^2, B,/);
+  await pressButton('2, B');
   changeField('Stop name', 'Gate');
   await pressButton('Save');
   expect(editor.getNetwork().stops.get(STOP_B.id)?.name).toBe('B');
@@ -146,15 +146,48 @@ test('an edited stop is stored only when the route is saved', async () => {
   expect(editor.getNetwork().stops.get(STOP_B.id)?.name).toBe('Gate');
 });
 
+test('an edited stop adds nothing to Recently deleted', async () => {
+  const editor = await renderEditor();
+  act(() => editor.services.clock.setNow(new Date(2027, 0, 12, 9)));
+
+  await pressButton('2, B');
+  changeField('Stop name', 'Gate');
+  await pressButton('Save');
+  await saveRoute(editor);
+
+  expect(editor.stores.deletedRoutesStore.getState().entries).toEqual([]);
+});
+
+test('Save puts a stop version that arrived meanwhile in Recently deleted', async () => {
+  const editor = await renderEditor();
+  const stop = editor.getNetwork().stops.get(STOP_B.id);
+  await act(async () => editor.stores.actions.saveStop({ ...stop, name: 'Library' }));
+
+  await pressButton('2, B');
+  changeField('Stop name', 'Gate');
+  await pressButton('Save');
+  await saveRoute(editor);
+
+  expect(editor.stores.deletedRoutesStore.getState().entries).toMatchObject([
+    { reason: 'conflict', stop: { name: 'Library' } },
+  ]);
+});
+
+test('the label of a stop row has its number once', async () => {
+  await renderEditor();
+
+  expect(screen.getByRole('button', { name: '2, B' })).toBeOnTheScreen();
+});
+
 test('closing the Stop Editor with changes asks first', async () => {
   await renderEditor();
-  await pressButton(/^2, B,/);
+  await pressButton('2, B');
 
   changeField('Stop name', 'Gate');
   await pressButton('Close');
   await pressButton('Discard');
 
-  expect(screen.getByRole('button', { name: /^2, B,/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '2, B' })).toBeOnTheScreen();
 });
 
 test('closing with changes asks first', async () => {
@@ -178,7 +211,7 @@ test('a route with 300 stops refuses another', async () => {
 test('a missing stop record can be recreated', async () => {
   const editor = await renderEditor(ROUTE, [STOP_A, STOP_C]);
 
-  await pressButton(/^2, Unknown stop,/);
+  await pressButton('2, Unknown stop');
   changeField('Stop name', 'Gate');
   changeField('Latitude', '52.01, 0.5');
   await pressButton('Save');

@@ -69,9 +69,7 @@ export function VisitRow({
     <ListRow
       title={name}
       subtitle={subtitle}
-      aria-label={[stopNumber, name, subtitle, `stop ${stopNumber} of ${stopCount}`]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[stopNumber, name, subtitle].filter(Boolean).join(', ')}
       accessibilityHint="Edits the stop"
       accessibilityActions={moveActions.map(action => ({ name: action.name, label: action.label }))}
       onAccessibilityAction={runMoveAction}

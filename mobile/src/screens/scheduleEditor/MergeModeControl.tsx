@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { formatCount } from '../../domain/format';
 import type { GeneratorForm } from '../../domain/generatorForm';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { EditorProps } from './useScheduleEditor';
 
 /** Chooses whether new trips replace the listed ones. Hidden while there are none. */
 export function MergeModeControl({ editor }: EditorProps): ReactElement | null {
   const { trips, form } = editor;
-  // With the keyboard open, a small phone needs this height for the focused field.
-  const isKeyboardVisible = useIsKeyboardVisible();
-  if (trips.length === 0 || isKeyboardVisible) {
+  if (trips.length === 0) {
     return null;
   }
   return (

@@ -22,7 +22,7 @@ export function RepeatFields({ editor }: EditorProps): ReactElement {
         />
         <TextField
           label="Every (min)"
-          aria-label="Interval in minutes"
+          aria-label="Every (min), interval in minutes"
           variant="mono"
           inputMode="numeric"
           selectTextOnFocus

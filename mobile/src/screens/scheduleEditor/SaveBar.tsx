@@ -9,6 +9,7 @@ import type { SavePlan } from '../../domain/scheduleDraft';
 import { getTrips } from '../../domain/trips';
 import { spacing } from '../../theme/tokens';
 import { MergeModeControl } from './MergeModeControl';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { EditorProps } from './useScheduleEditor';
 
 /** "Saves 9 weekday trips. Deletes the weekend schedule." */
@@ -35,13 +36,15 @@ interface SaveBarProps extends EditorProps {
 /** States what the save button will write, across all day types. */
 export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
   const { generatorResult, savePlan } = editor;
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isPlanEmpty = savePlan.dayTypes.length === 0;
   const duplicateCount = generatorResult?.error ? 0 : (generatorResult?.duplicateCount ?? 0);
   const duplicateText =
     duplicateCount > 0 ? ` Skips ${formatCount(duplicateCount, 'duplicate')}.` : '';
   return (
     <>
-      {generatorResult && <MergeModeControl editor={editor} />}
+      {/* With the keyboard open, a small phone needs this height for the focused field. */}
+      {generatorResult && !isKeyboardVisible && <MergeModeControl editor={editor} />}
       {/* An error in the visible form is shown beside its field. */}
       {savePlan.error && !generatorResult?.error && <FieldError message={savePlan.error} />}
       {!savePlan.error && !isPlanEmpty && (

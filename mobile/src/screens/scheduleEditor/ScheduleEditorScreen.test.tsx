@@ -32,7 +32,7 @@ function pressControl(role: 'radio' | 'checkbox' | 'switch', name: string): void
 }
 
 function typeInterval(text: string): void {
-  fireEvent.changeText(screen.getByLabelText('Interval in minutes'), text);
+  fireEvent.changeText(screen.getByLabelText(/interval in minutes$/), text);
 }
 
 describe('Repeat', () => {
@@ -236,7 +236,7 @@ test('Apply puts a version that arrived meanwhile in Recently deleted', async ()
 describe('Paste', () => {
   async function pasteText(text: string): Promise<void> {
     await pressButton('Paste');
-    fireEvent.changeText(screen.getByLabelText('Timetable'), text);
+    fireEvent.changeText(screen.getByLabelText('Paste cells from a spreadsheet'), text);
     await screen.findByText(/^Preview/i, undefined, { timeout: 5_000 });
   }
 

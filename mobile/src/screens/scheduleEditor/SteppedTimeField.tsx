@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
 import type { FieldProps } from '../../components/Field/Field';
 import { TimeField } from '../../components/TimeField/TimeField';
-import { formatCount } from '../../domain/format';
+import { formatCount, formatMinutes } from '../../domain/format';
 import { MINUTES_PER_DAY } from '../../domain/limits';
+import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
 
 const STEP_MINUTES = [-5, -1, 1, 5];
@@ -18,6 +19,14 @@ interface SteppedTimeFieldProps extends FieldProps {
 /** A time field with buttons for small corrections, which are quicker than the picker. */
 export function SteppedTimeField(props: SteppedTimeFieldProps): ReactElement {
   const { value, onChange } = props;
+  const { use24h } = useSettings();
+
+  function stepTime(step: number): void {
+    const minutes = (value + step + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+    onChange(minutes);
+    AccessibilityInfo.announceForAccessibility(formatMinutes(minutes, use24h));
+  }
+
   return (
     <View style={styles.field}>
       <TimeField {...props} />
@@ -28,7 +37,7 @@ export function SteppedTimeField(props: SteppedTimeFieldProps): ReactElement {
               variant="time"
               label={step < 0 ? `−${-step}` : `+${step}`}
               aria-label={`${formatCount(Math.abs(step), 'minute')} ${step < 0 ? 'earlier' : 'later'}`}
-              onPress={() => onChange((value + step + MINUTES_PER_DAY) % MINUTES_PER_DAY)}
+              onPress={() => stepTime(step)}
             />
           </View>
         ))}

@@ -61,6 +61,7 @@ export function CoordinateFields({
           label="Latitude"
           autoFocus={autoFocus}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => longitudeRef.current?.focus()}
         />
         <TextField
@@ -70,8 +71,8 @@ export function CoordinateFields({
           enterKeyHint="done"
         />
       </FieldRow>
-      {!isStacked && errors.lat && <FieldError message={!isStacked && errors.lat} />}
-      {!isStacked && errors.lng && <FieldError message={!isStacked && errors.lng} />}
+      {!isStacked && errors.lat && <FieldError message={errors.lat} />}
+      {!isStacked && errors.lng && <FieldError message={errors.lng} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon/Icon';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { Text } from '../../components/Text/Text';
-import { formatCoordinate, formatCount, formatDistance } from '../../domain/format';
+import { formatCoordinate, formatCount, formatDistance, joinDetails } from '../../domain/format';
 import type { Place } from '../../domain/model';
 import type { RankedPlace } from '../../domain/placeRanking';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -20,10 +20,10 @@ export interface PlaceResultsProps {
 }
 
 function describePlace(place: RankedPlace): string {
-  const area = place.locality || formatCoordinate(place);
-  return place.distanceMeters === undefined
-    ? area
-    : `${area} · ${formatDistance(place.distanceMeters)}`;
+  return joinDetails(
+    place.locality || formatCoordinate(place),
+    place.distanceMeters !== undefined && formatDistance(place.distanceMeters),
+  );
 }
 
 export function PlaceResults({ places, onSelect }: PlaceResultsProps): ReactElement {

@@ -5,11 +5,10 @@ import { Button } from '../../components/Button/Button';
 import type { RoutePath } from '../../components/RouteMap/mapFeatures';
 import { fitRegion } from '../../domain/geometry';
 import { createRouteDraft } from '../../domain/routeDraft';
-import { useDialog } from '../../hooks/useDialog';
 import { useNetwork } from '../../hooks/useNetwork';
-import { DISCARD_CHANGES_PROMPT } from '../../hooks/useUnsavedChangesGuard';
 import { EditorLayer } from '../routeEditor/EditorLayer';
 import { ExistingStopSheet } from '../routeEditor/ExistingStopSheet';
+import { useDiscardPrompt } from '../routeEditor/useDiscardPrompt';
 import { StopForm } from '../stopEditor/StopForm';
 import { useStopForm, type StopFields } from '../stopEditor/useStopForm';
 import type { ImportedRoute, ImportedStop } from './useImportedRoute';
@@ -32,8 +31,9 @@ export function ImportedStopEditor({
   onClose,
 }: ImportedStopEditorProps): ReactElement {
   const network = useNetwork();
-  const dialog = useDialog();
   const form = useStopForm(stop ?? { name });
+  const requestClose = useDiscardPrompt(form.hasChanges, onClose);
+  const title = stop ? 'Edit stop' : 'Add stop';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const routeDraft = useMemo(() => createRouteDraft(network, draft.route), [network, draft.route]);
   const paths = useMemo(() => [{ ...path, isDimmed: true }], [path]);
@@ -49,16 +49,10 @@ export function ImportedStopEditor({
     onDone();
   }
 
-  async function requestClose(): Promise<void> {
-    if (!form.hasChanges || (await dialog.confirm(DISCARD_CHANGES_PROMPT))) {
-      onClose();
-    }
-  }
-
   return (
-    <EditorLayer onRequestClose={requestClose}>
+    <EditorLayer announcement={`${title}, ${name}`} onRequestClose={requestClose}>
       <StopForm
-        title={stop ? 'Edit stop' : 'Add stop'}
+        title={title}
         subtitle={name}
         // The timetable's name is the one that riders know, so a search result keeps it.
         keepsName

@@ -14,7 +14,7 @@ function openScreen(file?: Partial<IncomingFile>): Promise<RenderResult> {
 }
 
 async function pasteText(text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText('Timetable'), text);
+  fireEvent.changeText(screen.getByLabelText('Paste cells from a spreadsheet'), text);
   await screen.findByText(/^Preview/i, undefined, { timeout: 5_000 });
 }
 

@@ -37,7 +37,7 @@ export function TimetableImportScreen({
         <TimetableStep draft={draft} onContinue={() => setIsOnStopsStep(true)} />
       </View>
       {isOnStopsStep && (
-        <EditorLayer onRequestClose={closeStopsStep}>
+        <EditorLayer announcement="Step 2 of 2, stops" onRequestClose={closeStopsStep}>
           <StopsStep draft={draft} onBack={closeStopsStep} onSave={saveRoute} />
         </EditorLayer>
       )}
