@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { IconTile } from '../../components/IconTile/IconTile';
@@ -93,6 +94,12 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
       <View style={styles.listHeader}>
         <ImportSummary content={content} tripCount={preview.tripCount} />
         <ImportWarnings preview={preview} isRestore={isRestore} />
+        {preview.routes.length === 0 && preview.newHolidays.length === 0 && (
+          <Banner
+            title="Nothing new in this file"
+            message="You already have all of its holidays."
+          />
+        )}
         {preview.newHolidays.length > 0 && (
           <ListRow
             title={`Add ${formatCount(preview.newHolidays.length, 'holiday')}`}

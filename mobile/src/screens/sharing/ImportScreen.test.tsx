@@ -55,6 +55,18 @@ test('the switch leaves the holidays out', async () => {
   expect(getNetwork().holidays.size).toBe(0);
 });
 
+test('a file with only known holidays says that nothing is new', async () => {
+  const holidays = [{ date: '2027-02-15' }];
+  const text = JSON.stringify({ ...JSON.parse(EXPORT_TEXT), routes: [], schedules: [], holidays });
+
+  await chooseFile(
+    async () => buildFile(text),
+    ({ actions }) => actions.saveHolidays(holidays),
+  );
+
+  expect(await screen.findByText('Nothing new in this file')).toBeOnTheScreen();
+});
+
 test('a failed write is reported, and the import can be retried', async () => {
   const { services, getNetwork } = await chooseFile(async () => buildFile(EXPORT_TEXT));
   jest.spyOn(services.recordStorage, 'set').mockImplementationOnce(() => {

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { joinDetails } from '../../domain/format';
 import { useAppStores } from '../../hooks/useAppStores';
 import type { StackScreenProps } from '../../navigation/types';
 import type { IncomingFile } from '../../services/files';
@@ -42,7 +43,7 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
   ) : (
     <ScreenHeader
       title="Import"
-      subtitle={state.file && `${state.file.name} · ${formatFileSize(state.file.byteCount)}`}
+      subtitle={state.file && joinDetails(state.file.name, formatFileSize(state.file.byteCount))}
       leading="close"
     />
   );

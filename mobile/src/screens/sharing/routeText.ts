@@ -7,13 +7,11 @@ import { listAllTrips } from '../../domain/trips';
 /** "12 stops · 8 trips · to Science Park" */
 export function formatRouteSummary(route: Route): string {
   const tripCount = listAllTrips(route).length;
-  return [
+  return joinDetails(
     formatCount(route.stopIds.length, 'stop'),
     formatCount(tripCount, 'trip'),
     route.direction,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** "Runs 6 Sep – 22 Oct · 1 trip: Wed only". It is empty when nothing limits the route's dates. */
