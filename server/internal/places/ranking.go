@@ -18,6 +18,9 @@ const (
 	localityWordPenalty = 0.5
 	typoPenalty         = 2.5
 	localityOnlyPenalty = 4.0
+	// maxPartialAlternateScore caps a match that omits words of an alternate name, as "new york" does of Jakarta's
+	// "New York Van Java". It is below 2, the lowest rank of a place's own name.
+	maxPartialAlternateScore = 1.0
 
 	// duplicateDegrees is about 500 m. OpenStreetMap often has a node and an outline for one place.
 	duplicateDegrees = 0.005
@@ -43,7 +46,10 @@ func rankCandidates(q query, candidates []candidate) []api.Place {
 		}
 	}
 	slices.SortFunc(matches, func(a, b match) int {
-		return cmp.Or(cmp.Compare(b.score, a.score), cmp.Compare(len(a.Name), len(b.Name)), cmp.Compare(a.SourceID, b.SourceID))
+		return cmp.Or(
+			cmp.Compare(b.score, a.score), cmp.Compare(b.Rank, a.Rank),
+			cmp.Compare(len(a.Name), len(b.Name)), cmp.Compare(a.SourceID, b.SourceID),
+		)
 	})
 
 	results := []api.Place{}
@@ -58,6 +64,10 @@ func rankCandidates(q query, candidates []candidate) []api.Place {
 func (c candidate) isSamePlace(place api.Place) bool {
 	return c.Name == place.Name && c.Locality == place.Locality &&
 		math.Abs(c.Lat-place.Lat) < duplicateDegrees && math.Abs(c.Lng-place.Lng) < duplicateDegrees
+}
+
+func (c candidate) isAlternateName() bool {
+	return c.SearchName != NormalizeName(c.Name)
 }
 
 // scoreCandidate returns false unless every word of q matches c's name or locality.
@@ -89,14 +99,24 @@ func (q query) scoreCandidate(c candidate) (score float64, isMatch bool) {
 		}
 	}
 
-	isUnmatched := func(word string) bool { return !slices.Contains(wholeNameWords, word) }
+	searchWords := strings.Fields(c.SearchName)
+	isIncomplete := func(word string) bool { return !slices.Contains(wholeNameWords, word) }
+	isOmitted := func(word string) bool { return isIncomplete(word) && !q.hasPrefixOf(word) }
 	switch {
 	case isLocalityOnly:
 		score -= localityOnlyPenalty
-	case !slices.ContainsFunc(strings.Fields(c.SearchName), isUnmatched):
+	case !slices.ContainsFunc(searchWords, isIncomplete):
 		score += allNameWordsBonus
 	case strings.HasPrefix(c.SearchName, q.text):
 		score += namePrefixBonus
 	}
+	if score > maxPartialAlternateScore && slices.ContainsFunc(searchWords, isOmitted) && c.isAlternateName() {
+		score = maxPartialAlternateScore
+	}
 	return score, true
+}
+
+// hasPrefixOf reports whether a word of q is a prefix of nameWord.
+func (q query) hasPrefixOf(nameWord string) bool {
+	return slices.ContainsFunc(q.words, func(word string) bool { return strings.HasPrefix(nameWord, word) })
 }

@@ -94,6 +94,32 @@ func TestSearchMatchesAndRanks(t *testing.T) {
 	}
 }
 
+func TestSearchRanksPartOfAnAlternateNameBelowOwnNames(t *testing.T) {
+	server := startWithPlaces(t,
+		newEntry("Jakarta", "Indonesia", 6.9, "New York Van Java"),
+		newEntry("West New York", "NJ, United States", 4.7),
+		newEntry("Old New York Diner", "Oslo", 2),
+	)
+
+	expected := []string{"West New York (NJ, United States)", "Old New York Diner (Oslo)", "Jakarta (Indonesia)"}
+	assert.Equal(t, expected, searchLabels(server, "new york"))
+}
+
+func TestSearchRanksPartsOfAlternateNamesByProminence(t *testing.T) {
+	server := startWithPlaces(t,
+		newEntry("Jakarta", "Indonesia", 6.9, "Big Durian"),
+		newEntry("Spring", "TX, United States", 4.4, "Big Spring"),
+	)
+
+	assert.Equal(t, []string{"Jakarta (Indonesia)", "Spring (TX, United States)"}, searchLabels(server, "big"))
+}
+
+func TestSearchRanksAnIncompleteWordOfAnAlternateNameByProminence(t *testing.T) {
+	server := startWithPlaces(t, newEntry("Moscow", "Russia", 7, "Moskva"), newEntry("Moskvich Garage", "Oslo", 2))
+
+	assert.Equal(t, []string{"Moscow (Russia)", "Moskvich Garage (Oslo)"}, searchLabels(server, "moskv"))
+}
+
 func TestSearchOmitsAnEmptyLocality(t *testing.T) {
 	response := startWithPlaces(t, newEntry("Alderwick", "", 4)).Get("/places?q=alder")
 
