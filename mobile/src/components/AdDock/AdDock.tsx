@@ -5,16 +5,18 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/ServicesContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 
-export interface AdDockProps {
-  /** Whether the `Screen` has a `footer`, which already covers the bottom inset. */
-  hasFooter?: boolean;
-}
+const DOCK_PADDING = spacing.sm;
 
-/** Floats the `AdSlot` over the bottom of a fixed `Screen`, for free users. Put it after the list. */
-export function AdDock({ hasFooter = false }: AdDockProps): ReactElement | null {
+/**
+ * An opaque panel at the bottom of a fixed `Screen`, with the `AdSlot`, for free users. It extends
+ * under the tab bar, so that no row shows between the two. Put it after the list.
+ */
+export function AdDock(): ReactElement | null {
   const { AdSlot } = useServices();
+  const { colors, shadows } = useTheme();
   const navigation = useNavigation();
   const toast = useToast();
   const isPremium = useIsPremium();
@@ -24,9 +26,16 @@ export function AdDock({ hasFooter = false }: AdDockProps): ReactElement | null 
     useCallback(() => (isPremium ? undefined : toast.raiseAboveAd()), [isPremium, toast]),
   );
 
+  const dockStyle = {
+    paddingBottom: DOCK_PADDING + bottomInset,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.dragged,
+  };
   return isPremium ? null : (
-    <View style={[styles.dock, { bottom: spacing.sm + (hasFooter ? 0 : bottomInset) }]}>
-      <AdSlot onOpenPaywall={() => navigation.navigate('Paywall')} />
+    <View style={[styles.dock, dockStyle]}>
+      <View style={styles.slot}>
+        <AdSlot onOpenPaywall={() => navigation.navigate('Paywall')} />
+      </View>
     </View>
   );
 }
@@ -39,10 +48,14 @@ export function AdSpacer(): ReactElement | null {
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    height: sizes.adSlot,
-    pointerEvents: 'box-none',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: DOCK_PADDING,
+    paddingHorizontal: DOCK_PADDING,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
   },
-  spacer: { height: sizes.adSlot + spacing.sm },
+  slot: { height: sizes.adSlot },
+  spacer: { height: sizes.adSlot + 2 * DOCK_PADDING },
 });

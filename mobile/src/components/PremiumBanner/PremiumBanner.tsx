@@ -14,19 +14,12 @@ const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 /** The `AdSlot` of phone builds. It is bundled, and makes no request. */
 export function PremiumBanner({ onOpenPaywall }: AdSlotProps): ReactElement {
-  const { colors, shadows } = useTheme();
+  const { colors } = useTheme();
   return (
     <Pressable
       aria-label="Ad: Timepoint Premium. No ads, more colours"
       onPress={() => onOpenPaywall()}
-      style={[
-        styles.banner,
-        {
-          backgroundColor: colors.accentSurface,
-          borderColor: colors.accent,
-          boxShadow: shadows.dragged,
-        },
-      ]}
+      style={[styles.banner, { backgroundColor: colors.accentSurface }]}
     >
       <View style={[styles.tile, { backgroundColor: colors.inverseSurface }]}>
         <Icon icon={Sparkles} color="inverseAccent" size={18} />
@@ -49,17 +42,17 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radii.md + spacing.xs,
+    gap: spacing.md,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+    borderRadius: radii.card,
   },
   tile: {
     width: 36,
     height: 36,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.sm,
+    borderRadius: radii.card - spacing.sm,
   },
   texts: { flex: 1 },
 });

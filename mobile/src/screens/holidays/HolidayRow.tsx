@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton/IconButton';

@@ -9,7 +9,7 @@ import { Sheet } from '../../components/Sheet/Sheet';
 import { TextField } from '../../components/TextField/TextField';
 import { countRangeDays, listDates, shiftDate } from '../../domain/dates';
 import { findFieldError } from '../../domain/fields';
-import { formatCount } from '../../domain/format';
+import { formatCount, joinDetails } from '../../domain/format';
 import {
   countOverwrittenHolidays,
   findHolidayRangeError,
@@ -87,9 +87,7 @@ export function HolidaySheet({ editedRange, today, onClose }: HolidaySheetProps)
   return (
     <Sheet
       title={editedRange ? 'Edit holiday' : 'Add holiday'}
-      subtitle={
-        rangeError ? 'All routes' : `All routes · ${formatCount(countRangeDays(range), 'day')}`
-      }
+      subtitle={joinDetails(!rangeError && formatCount(countRangeDays(range), 'day'), 'all routes')}
       onClose={requestClose}
       footer={
         <Button label="Save" isDisabled={Boolean(rangeError ?? labelError)} onPress={saveRange} />

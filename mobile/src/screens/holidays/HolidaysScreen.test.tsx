@@ -51,7 +51,7 @@ test('a label over 100 characters disables Save', async () => {
   await pressButton('Add holiday');
   fireEvent.changeText(screen.getByLabelText('Label (optional)'), 'x'.repeat(101));
 
-  expect(screen.getByText('A label can have up to 100 characters.')).toBeTruthy();
+  expect(screen.getByText('A label can have up to 100 characters.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
@@ -62,5 +62,5 @@ test('closing the sheet with a typed label asks first', async () => {
   fireEvent.changeText(screen.getByLabelText('Label (optional)'), 'Snow');
   await pressButton('Close');
 
-  expect(screen.getByText('Discard changes?')).toBeTruthy();
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });

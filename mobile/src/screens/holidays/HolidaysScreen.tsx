@@ -2,17 +2,19 @@ import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AdDock, AdSpacer } from '../../components/AdDock/AdDock';
-import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { IconButton } from '../../components/IconButton/IconButton';
 import { getRowPosition, type RowPosition } from '../../components/ListRow/rowPosition';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { Text } from '../../components/Text/Text';
 import { listDates, toIsoDate } from '../../domain/dates';
 import { formatDateRange } from '../../domain/dateText';
-import { formatCount } from '../../domain/format';
+import { formatCount, joinDetails } from '../../domain/format';
 import { groupHolidays, type HolidayRange } from '../../domain/holidays';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useDialog } from '../../hooks/useDialog';
@@ -20,6 +22,7 @@ import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
 import { useSaveAction } from '../../hooks/useSaveAction';
+import { spacing } from '../../theme/tokens';
 import { HolidayRow } from './HolidayRow';
 import { HolidaySheet } from './HolidaySheet';
 
@@ -43,7 +46,7 @@ export function HolidaysScreen(): ReactElement {
   const today = toIsoDate(useNow());
   const dialog = useDialog();
   const runSaveAction = useSaveAction();
-  const contentStyle = useListContentStyle({ hasFooter: true });
+  const contentStyle = useListContentStyle();
   const [sheet, setSheet] = useState<{ editedRange?: HolidayRange } | null>(null);
 
   const items = useMemo(() => {
@@ -78,40 +81,62 @@ export function HolidaysScreen(): ReactElement {
     );
   }
 
-  const isEmpty = items.length === 0;
-  const addButton = <Button label="Add holiday" icon={Plus} onPress={() => setSheet({})} />;
+  const openNewHoliday = (): void => setSheet({});
   return (
     <>
-      <Screen
-        header={
-          <ScreenHeader
-            title="Holidays"
-            subtitle={isEmpty ? undefined : formatCount(holidays.size, 'day')}
-            leading="back"
-          />
-        }
-        layout={isEmpty ? 'scroll' : 'fixed'}
-        footer={!isEmpty && addButton}
-      >
-        {isEmpty ? (
+      {items.length === 0 ? (
+        <Screen header={<ScreenHeader title="Holidays" leading="back" />}>
           <EmptyState icon={CalendarDays} title="No holidays yet" message={EXPLANATION}>
-            {addButton}
+            <Button label="Add holiday" icon={Plus} onPress={openNewHoliday} />
           </EmptyState>
-        ) : (
+        </Screen>
+      ) : (
+        <Screen
+          layout="fixed"
+          header={
+            <ScreenHeader
+              title="Holidays"
+              subtitle={joinDetails(formatCount(holidays.size, 'day'), 'all routes')}
+              leading="back"
+              actions={
+                <IconButton
+                  icon={Plus}
+                  aria-label="Add holiday"
+                  variant="primary"
+                  onPress={openNewHoliday}
+                />
+              }
+            />
+          }
+        >
           <FlashList
             data={items}
             renderItem={renderItem}
             keyExtractor={item => (typeof item === 'string' ? item : item.range.startDate)}
             getItemType={item => typeof item}
             maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={<Banner title="For all your routes" message={EXPLANATION} />}
             contentContainerStyle={contentStyle}
-            ListFooterComponent={AdSpacer}
+            ListFooterComponent={ListFooter}
           />
-        )}
-        {!isEmpty && <AdDock hasFooter />}
-      </Screen>
+          <AdDock />
+        </Screen>
+      )}
       {sheet && <HolidaySheet {...sheet} today={today} onClose={() => setSheet(null)} />}
     </>
   );
 }
+
+function ListFooter(): ReactElement {
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" style={styles.explanation}>
+        {EXPLANATION}
+      </Text>
+      <AdSpacer />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { paddingTop: spacing.md, paddingHorizontal: 6 },
+});
