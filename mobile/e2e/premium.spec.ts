@@ -62,3 +62,13 @@ test('the ad is clear of the last row and of the tab bar', async ({ app, page })
     expect(lastRow.y + lastRow.height).toBeLessThan(ad.y);
   }).toPass();
 });
+
+test('the Paywall’s close button stays in view when the page scrolls', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ data: 'sample' });
+  await app.getButton(AD_LABEL).tap();
+
+  await app.getButton('Terms').scrollIntoViewIfNeeded();
+
+  await expect(app.getButton('Close')).toBeInViewport({ ratio: 1 });
+});

@@ -73,3 +73,12 @@ test('Colour themes and map styles', async ({ app, page }) => {
   await app.getButton(/^Map style/).tap();
   await captureScene(page, 'map-styles');
 });
+
+test('the theme colours for one route', async ({ app, page }) => {
+  await app.open();
+  await app.getButton('Create route').tap();
+
+  await app.getButton('More colours, needs Premium').tap();
+
+  await captureScene(page, 'theme-colours');
+});

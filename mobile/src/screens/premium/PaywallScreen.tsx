@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { BackButton } from '../../components/BackButton/BackButton';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Screen } from '../../components/Screen/Screen';
-import { Title } from '../../components/Title/Title';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
@@ -14,49 +12,32 @@ import { PurchasePanel } from './PurchasePanel';
 import { SubscribedPanel } from './SubscribedPanel';
 
 const LINKED_SCREENS = ['Terms', 'Privacy'] as const;
+/** In points at the default text size. In a shorter window, the hero would push the plans out of view. */
+const MIN_HERO_WINDOW_HEIGHT = 740;
 
 export function PaywallScreen({ navigation }: StackScreenProps<'Paywall'>): ReactElement {
   const isPremium = useIsPremium();
-  const bottomInset = useBottomInset();
+  const { height, fontScale } = useWindowDimensions();
   return (
-    <Screen layout="fixed">
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}>
-        <View style={styles.close}>
-          <BackButton variant="close" />
-        </View>
-        <PaywallHero />
-        <Title style={styles.title}>Timepoint Premium</Title>
-        <BenefitList />
-        {isPremium ? <SubscribedPanel /> : <PurchasePanel />}
-        <View style={styles.links}>
-          {LINKED_SCREENS.map(name => (
-            <Button
-              key={name}
-              label={name}
-              variant="plain"
-              size="medium"
-              onPress={() => navigation.navigate(name)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+    <Screen header={<ScreenHeader title="Timepoint Premium" leading="close" />}>
+      {height / fontScale >= MIN_HERO_WINDOW_HEIGHT && <PaywallHero />}
+      <BenefitList />
+      {isPremium ? <SubscribedPanel /> : <PurchasePanel />}
+      <View style={styles.links}>
+        {LINKED_SCREENS.map(name => (
+          <Button
+            key={name}
+            label={name}
+            variant="plain"
+            size="medium"
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  close: {
-    position: 'absolute',
-    zIndex: 1,
-    top: spacing.lg + spacing.xs,
-    left: spacing.lg + spacing.md,
-  },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
-  title: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
-  links: { flexDirection: 'row', justifyContent: 'center', marginTop: -spacing.md },
+  links: { flexDirection: 'row', justifyContent: 'center', marginVertical: -spacing.md },
 });

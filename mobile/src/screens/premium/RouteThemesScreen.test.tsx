@@ -44,7 +44,7 @@ test('Undo restores the colours', async () => {
   expect(getColors()).toEqual(ORIGINAL_COLORS);
 });
 
-test('a free user gets the Paywall in place of Apply', async () => {
+test('a free user gets the Paywall instead of Apply', async () => {
   const { navigation } = await openThemes({ isSubscribed: false });
   expect(screen.queryByRole('button', { name: /^Apply/ })).toBeNull();
 
