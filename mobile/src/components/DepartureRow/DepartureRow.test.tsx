@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildNetwork, buildRoute } from '../../../test/builders';
+import { buildNetwork, buildRoute, STOP_A } from '../../../test/builders';
 import { renderScreen } from '../../../test/renderApp';
 import { seedNetwork } from '../../../test/seedNetwork';
 
@@ -13,4 +13,17 @@ test('a row with the route’s name as its title shows the direction and has no 
 
   expect(screen.getByText('to the quay')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/Harbour Loop/)).toBeNull();
+});
+
+test('a row for a distant bus names its route only in the badge label', async () => {
+  const route = buildRoute({ weekday: ['11:00 11:20', '12:00 12:20', '13:00 13:20'] });
+
+  await renderScreen(
+    'StopDetail',
+    { stopId: STOP_A.id },
+    seedNetwork(buildNetwork({ routes: [route] })),
+  );
+
+  expect(screen.getAllByLabelText('North Campus').length).toBeGreaterThan(0);
+  expect(screen.queryByText('North Campus')).toBeNull();
 });

@@ -78,7 +78,7 @@ export function DepartureRow({
       title={rowTitle}
       titleColor={isArrival ? 'textSecondary' : 'text'}
       description={isTitledByRoute ? direction : undefined}
-      subtitle={subtitle || route.name}
+      subtitle={subtitle}
       leading={
         <View role="img" aria-label={badgeLabel} aria-hidden={isTitledByRoute}>
           <RouteBadge route={route} />
