@@ -20,7 +20,7 @@ const SHUTTLE_FILE = buildExportFile({
 async function openReminderSheet(app: AppDriver, switches?: OpenOptions['switches']) {
   await app.open({ data: SHUTTLE_FILE, switches });
   await app.openLink(`stop/${deriveId('stop', 'Gate')}`);
-  await app.getButton('Set reminder for the 08:26 Shuttle').first().tap();
+  await app.getButton('Set reminder for the 08:26 Shuttle, today').tap();
 }
 
 async function listDeliveredTitles(app: AppDriver): Promise<string[]> {
@@ -93,4 +93,12 @@ test('a tap on a notification opens its stop from a cold start', async ({ app, p
   await expect(page.getByRole('heading', { name: /^Gate/ })).toBeVisible();
   await app.getButton('Back').tap();
   await expect(app.getButton(/^Next departure/)).toBeVisible();
+});
+
+test('"Set reminder" stays in view when the sheet has to scroll', async ({ app, page }) => {
+  await openReminderSheet(app);
+
+  await page.setViewportSize({ width: 320, height: 420 });
+
+  await expect(app.getButton('Set reminder')).toBeInViewport({ ratio: 1 });
 });

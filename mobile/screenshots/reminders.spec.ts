@@ -8,6 +8,7 @@ import {
   test,
   type AppDriver,
 } from './support';
+import { disableLongTimers } from './support/disableLongTimers';
 
 async function openReminderSheet(app: AppDriver, stopName: string): Promise<void> {
   await app.openLink(`stop/${deriveId('stop', stopName)}`);
@@ -68,6 +69,28 @@ test('the reminder sheet with long names and no permission', async ({ app, page 
   await captureScene(page, 'sheet-denied');
 });
 
+test('the sheet for a bus that is too soon for the lead time', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  await openReminderSheet(app, 'Library Square');
+  await expect(app.getText('Too late for 10 min')).toBeVisible();
+
+  await captureScene(page, 'sheet-too-late');
+});
+
+test('the sheet for a saved reminder, then its deletion', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  await setReminders(app, 'Mill Lane', { reminderCount: 2, repeats: false });
+  await app.getButton('Back').tap();
+  await app.getButton(/^Reminders/).tap();
+  await app.getButton(/^08:25 · Mill Lane/).tap();
+  await captureScene(page, 'sheet-edit');
+
+  await disableLongTimers(page);
+  await app.getButton('Delete reminder').tap();
+  await expect(app.getButton('Undo')).toBeVisible();
+  await captureScene(page, 'deleted');
+});
+
 test('the list after a new holiday cancels a reminder’s bus', async ({ app, page }) => {
   await app.open({ data: 'sample' });
   await setReminders(app, 'Mill Lane', { reminderCount: 1, repeats: false });
@@ -84,8 +107,11 @@ test('the list after a new holiday cancels a reminder’s bus', async ({ app, pa
   await page.evaluate(text => window.previewControls.importText(text), fileText);
   await app.getButton('Review').tap();
   await expect(app.getText('Needs attention')).toBeVisible();
-
   await captureScene(page, 'needs-attention');
+
+  await app.getButton(/^\d+:\d+ · Mill Lane/).tap();
+  await expect(app.getButton('Delete reminder')).toBeVisible();
+  await captureScene(page, 'replacements');
 });
 
 test('the list over the notification limit', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_LEAD_MINUTES } from '../../domain/limits';
 import { spacing } from '../../theme/tokens';
@@ -10,12 +10,22 @@ import { Stepper } from '../Stepper/Stepper';
 const PRESET_MINUTES = [5, 10, 15, 20, 30, 60];
 
 export interface LeadTimeFieldProps {
-  value: number;
+  initialValue: number;
   onChange(leadMin: number): void;
 }
 
-/** A reminder's lead time, as presets and a stepper, for use in a `Sheet`. */
-export function LeadTimeField({ value, onChange }: LeadTimeFieldProps): ReactElement {
+/**
+ * A reminder's lead time, as presets and a stepper. It holds its own value, because the children of
+ * a `Sheet` receive their props one commit late.
+ */
+export function LeadTimeField({ initialValue, onChange }: LeadTimeFieldProps): ReactElement {
+  const [value, setValue] = useState(initialValue);
+
+  function changeValue(leadMin: number): void {
+    setValue(leadMin);
+    onChange(leadMin);
+  }
+
   return (
     <View>
       <ChipRow>
@@ -24,7 +34,7 @@ export function LeadTimeField({ value, onChange }: LeadTimeFieldProps): ReactEle
             key={preset}
             label={`${preset} min`}
             isSelected={preset === value}
-            onPress={() => onChange(preset)}
+            onPress={() => changeValue(preset)}
           />
         ))}
       </ChipRow>
@@ -38,7 +48,7 @@ export function LeadTimeField({ value, onChange }: LeadTimeFieldProps): ReactEle
             min={1}
             max={MAX_LEAD_MINUTES}
             value={value}
-            onChange={onChange}
+            onChange={changeValue}
           />
         }
       />

@@ -68,7 +68,7 @@ export function ReminderFields({
       />
       <View>
         <LeadTimeField
-          value={options.leadMin}
+          initialValue={options.leadMin}
           onChange={leadMin => onChange({ ...options, leadMin })}
         />
         <ListRow

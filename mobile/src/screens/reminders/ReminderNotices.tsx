@@ -27,10 +27,10 @@ export function MovedRemindersBanner({
   const runSaveAction = useSaveAction();
   const reminders = useReminders();
   const text = describeMoves(network, reminders, use24h);
-  const dismiss = (): Promise<boolean> =>
+  const dismissMoves = (): Promise<boolean> =>
     runSaveAction(() => reminderStore.replaceReminders(reminders.map(acknowledgeMove)));
   return text ? (
-    <Banner {...text} icon={BellRing} action={{ label: 'Dismiss', onPress: dismiss }} />
+    <Banner {...text} icon={BellRing} action={{ label: 'Dismiss', onPress: dismissMoves }} />
   ) : null;
 }
 

@@ -25,26 +25,8 @@ export interface ReminderSheetProps {
   onClose(): void;
 }
 
-/** Sets, edits or removes the reminder for one departure. */
-export function ReminderSheet({ reminder, ...formProps }: ReminderSheetProps): ReactElement {
-  const { stops } = useNetwork();
-  const reminders = useReminders();
-  const { departure, onClose } = formProps;
-  const { route, trip } = departure;
-  // Fixed on opening, so that a save does not change the sheet while it slides away.
-  const [savedReminder] = useState(() => reminder ?? findReminder(reminders, departure));
-  return (
-    <Sheet
-      title={savedReminder ? 'Edit reminder' : 'Remind me'}
-      subtitle={joinDetails(route.name, formatDirection(stops, route, trip))}
-      onClose={onClose}
-    >
-      <ReminderForm {...formProps} reminder={savedReminder} />
-    </Sheet>
-  );
-}
-
-function ReminderForm({
+/** Sets, edits or deletes the reminder for one departure. */
+export function ReminderSheet({
   departure,
   reminder,
   onChangeStop,
@@ -52,14 +34,17 @@ function ReminderForm({
 }: ReminderSheetProps): ReactElement {
   const { clock } = useServices();
   const { reminderTask } = useAppTasks();
-  const { holidays } = useNetwork();
+  const { stops, holidays } = useNetwork();
   const { defaultLeadMin } = useSettings();
-  const { permission } = useReminderStatus();
+  const reminders = useReminders();
+  const isDenied = useReminderStatus().permission === 'denied';
   const { saveReminder, deleteReminder } = useReminderActions();
   const now = useNow();
+  // Fixed on opening, so that a save does not change the sheet while it slides away.
+  const [savedReminder] = useState(() => reminder ?? findReminder(reminders, departure));
   const [isSaving, setIsSaving] = useState(false);
   const [options, setOptions] = useState<ReminderOptions>(
-    reminder ?? { leadMin: defaultLeadMin, repeat: false },
+    savedReminder ?? { leadMin: defaultLeadMin, repeat: false },
   );
   const proposal = proposeReminder(holidays, departure, options, now);
 
@@ -71,7 +56,7 @@ function ReminderForm({
     if (
       isPermitted &&
       currentProposal &&
-      (await saveReminder(departure, currentProposal, reminder))
+      (await saveReminder(departure, currentProposal, savedReminder))
     ) {
       onClose();
     } else {
@@ -79,50 +64,57 @@ function ReminderForm({
     }
   }
 
-  async function handleRemove(removed: Reminder): Promise<void> {
-    if (await deleteReminder(removed)) {
+  async function handleDelete(deleted: Reminder): Promise<void> {
+    if (await deleteReminder(deleted)) {
       onClose();
     }
   }
 
   const isShortened = proposal !== undefined && proposal.leadMin < options.leadMin;
-  const saveLabel = reminder ? 'Save' : 'Set reminder';
+  const saveLabel = savedReminder ? 'Save' : 'Set reminder';
+  const footer = isDenied ? (
+    <Button label="Enable in Settings" onPress={reminderTask.openPermissionSettings} />
+  ) : (
+    <Button
+      label={isShortened ? `Remind me ${proposal.leadMin} min before` : saveLabel}
+      isDisabled={!proposal}
+      isLoading={isSaving}
+      onPress={handleSave}
+    />
+  );
+  const { route, trip } = departure;
   return (
-    <>
+    <Sheet
+      title={savedReminder ? 'Edit reminder' : 'Remind me'}
+      subtitle={joinDetails(route.name, formatDirection(stops, route, trip))}
+      footer={footer}
+      onClose={onClose}
+    >
+      {isDenied && (
+        <Banner
+          variant="warning"
+          icon={BellOff}
+          title="Timepoint can’t notify you"
+          message="Give it permission first, then save this reminder."
+        />
+      )}
       <ReminderFields
         departure={departure}
         options={options}
         proposal={proposal}
         now={now}
-        showsOutcome={permission !== 'denied'}
+        showsOutcome={!isDenied}
         onChange={setOptions}
         onChangeStop={onChangeStop}
       />
-      {permission === 'denied' ? (
-        <>
-          <Banner
-            variant="warning"
-            icon={BellOff}
-            title="Timepoint can’t notify you"
-            message="Give it permission first, then save this reminder."
-          />
-          <Button label="Enable in Settings" onPress={reminderTask.openPermissionSettings} />
-        </>
-      ) : (
-        <Button
-          label={isShortened ? `Remind me ${proposal.leadMin} min before` : saveLabel}
-          isDisabled={!proposal}
-          isLoading={isSaving}
-          onPress={handleSave}
-        />
-      )}
-      {reminder && (
+      {savedReminder && (
         <Button
           label="Delete reminder"
           variant="dangerTonal"
-          onPress={() => handleRemove(reminder)}
+          size="medium"
+          onPress={() => handleDelete(savedReminder)}
         />
       )}
-    </>
+    </Sheet>
   );
 }

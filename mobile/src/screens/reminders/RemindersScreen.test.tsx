@@ -11,7 +11,7 @@ const route = buildRoute({
   weekday: ['08:12 08:30', ...[9, 10, 11, 12, 13, 14].map(hour => `${hour}:00 ${hour}:20`)],
 });
 
-async function render(name, params, reminders = [], notifier = undefined) {
+async function renderWithRoute(name, params, reminders = [], notifier = undefined) {
   const { stores } = await renderScreen(name, params, {
     services: notifier && { notifier },
     seedStores({ actions, reminderStore }) {
@@ -27,7 +27,7 @@ async function render(name, params, reminders = [], notifier = undefined) {
 }
 
 function renderList(reminders = [buildReminder(route, { tripIndex: 1 })], notifier = undefined) {
-  return render('Reminders', undefined, reminders, notifier);
+  return renderWithRoute('Reminders', undefined, reminders, notifier);
 }
 
 test('without reminders, the screen says how to set one', async () => {
@@ -111,7 +111,7 @@ test('a failed notification is shown', async () => {
 });
 
 test('Home’s card offers the longest lead time that still fits', async () => {
-  const { getReminders } = await render('Tabs', undefined);
+  const { getReminders } = await renderWithRoute('Tabs', undefined);
 
   await pressButton('Remind me');
   await pressButton('Remind me 5 min before');
@@ -120,7 +120,7 @@ test('Home’s card offers the longest lead time that still fits', async () => {
 });
 
 test('Home reports a moved reminder until it is dismissed', async () => {
-  const { replaceTrips } = await render('Tabs', undefined, [buildReminder(route)]);
+  const { replaceTrips } = await renderWithRoute('Tabs', undefined, [buildReminder(route)]);
   await replaceTrips(['08:15 08:33']);
   expect(screen.getByText('Your 08:12 reminder moved to 08:15')).toBeOnTheScreen();
 
@@ -130,7 +130,7 @@ test('Home reports a moved reminder until it is dismissed', async () => {
 });
 
 test('the confirmation for deleting a route counts its reminders', async () => {
-  await render('RouteDetail', { routeId: route.id }, [buildReminder(route)]);
+  await renderWithRoute('RouteDetail', { routeId: route.id }, [buildReminder(route)]);
 
   await pressButton('More actions');
   await pressButton('Delete');

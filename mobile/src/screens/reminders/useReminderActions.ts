@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/ServicesContext';
 
 export interface ReminderActions {
-  /** Saves a reminder for `departure`, in place of `replaced` if that is set. */
+  /** Saves a reminder for `departure`, replacing `replaced` if that is set. */
   saveReminder(
     departure: Departure,
     proposal: ReminderProposal,
@@ -39,11 +39,15 @@ export function useReminderActions(): ReminderActions {
       ),
 
     deleteReminder(reminder) {
-      const undo = (): Promise<boolean> =>
+      const restoreReminder = (): Promise<boolean> =>
         runSaveAction(() => reminderStore.saveReminder(reminder));
       return runSaveAction(
         () => reminderStore.deleteReminder(reminder.id),
-        () => toast.show({ message: 'Reminder deleted', action: { label: 'Undo', onPress: undo } }),
+        () =>
+          toast.show({
+            message: 'Reminder deleted',
+            action: { label: 'Undo', onPress: restoreReminder },
+          }),
       );
     },
   };

@@ -3,29 +3,26 @@ import { Button } from '../../components/Button/Button';
 import { LeadTimeField } from '../../components/LeadTimeField/LeadTimeField';
 import { Sheet } from '../../components/Sheet/Sheet';
 
-interface LeadTimeFormProps {
+export interface LeadTimeSheetProps {
   initialMinutes: number;
   onSave(minutes: number): void;
-}
-
-export interface LeadTimeSheetProps extends LeadTimeFormProps {
   onClose(): void;
 }
 
-export function LeadTimeSheet({ onClose, ...formProps }: LeadTimeSheetProps): ReactElement {
-  return (
-    <Sheet title="Default reminder" subtitle="how long before the bus leaves" onClose={onClose}>
-      <LeadTimeForm {...formProps} />
-    </Sheet>
-  );
-}
-
-function LeadTimeForm({ initialMinutes, onSave }: LeadTimeFormProps): ReactElement {
+export function LeadTimeSheet({
+  initialMinutes,
+  onSave,
+  onClose,
+}: LeadTimeSheetProps): ReactElement {
   const [minutes, setMinutes] = useState(initialMinutes);
   return (
-    <>
-      <LeadTimeField value={minutes} onChange={setMinutes} />
-      <Button label="Save" onPress={() => onSave(minutes)} />
-    </>
+    <Sheet
+      title="Default reminder"
+      subtitle="how long before the bus leaves"
+      footer={<Button label="Save" onPress={() => onSave(minutes)} />}
+      onClose={onClose}
+    >
+      <LeadTimeField initialValue={initialMinutes} onChange={setMinutes} />
+    </Sheet>
   );
 }
