@@ -1,4 +1,5 @@
 import {
+  buildExportFile,
   buildLongNameNetwork,
   captureScene,
   deriveId,
@@ -24,8 +25,11 @@ test('Stop Detail with long names', async ({ app, page }) => {
   await app.open({ data: buildLongNameNetwork() });
   await app.openLink(`stop/${deriveId('stop', LONG_STOP_NAME)}`);
   await expect(app.getButton('Where to?')).toBeVisible();
-
+  await expect(app.getButton(/^Set reminder for /).first()).toBeInViewport({ ratio: 1 });
   await captureScene(page, 'long-names');
+
+  await app.getButton(/^About this stop/).tap();
+  await captureScene(page, 'about');
 });
 
 test('Stop Detail outside the service dates', async ({ app, page }) => {
@@ -34,4 +38,35 @@ test('Stop Detail outside the service dates', async ({ app, page }) => {
   await expect(app.getText(/^Next service/)).toBeVisible();
 
   await captureScene(page, 'no-service');
+
+  await app.getButton(/^Show \w+ \d/).tap();
+  await expect(app.getButton('Back to today')).toBeVisible();
+  await captureScene(page, 'chosen-date');
+});
+
+test('Stop Detail without a timetable', async ({ app, page }) => {
+  const routes = [{ name: 'Late Bus', stopNames: ['School', 'Station'] }];
+  await app.open({ data: buildExportFile({ routes }) });
+  await app.openLink(`stop/${deriveId('stop', 'School')}`);
+  await expect(app.getButton('Open Late Bus')).toBeVisible();
+
+  await captureScene(page, 'no-timetable');
+});
+
+test('Stop Detail of a deleted stop', async ({ app, page }) => {
+  await app.open();
+  await app.openLink(`stop/${deriveId('stop', 'School')}`);
+  await expect(app.getText(/^This stop is no longer here/)).toBeVisible();
+
+  await captureScene(page, 'deleted');
+});
+
+test('Stop Detail with a reminder', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  await app.openLink(`stop/${deriveId('stop', 'Library Square')}`);
+  await app.getButton('Set reminder for the 08:27 North Campus, today').tap();
+  await app.getButton('Set reminder').tap();
+  await expect(app.getText('08:27 · reminder 08:17')).toBeVisible();
+
+  await captureScene(page, 'reminder-set');
 });

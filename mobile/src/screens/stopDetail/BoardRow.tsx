@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 import { DepartureRow } from '../../components/DepartureRow/DepartureRow';
 import { IconButton } from '../../components/IconButton/IconButton';
 import type { RowPosition } from '../../components/ListRow/rowPosition';
+import { toIsoDate } from '../../domain/dates';
 import type { Departure } from '../../domain/departures';
 import { findRide } from '../../domain/directTrips';
-import { formatClockTime } from '../../domain/format';
+import { formatClockTime, formatRelativeDate } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import { getFireInstant } from '../../domain/reminders/leadTime';
 import { findReminder } from '../../domain/reminders/reminder';
@@ -39,7 +40,8 @@ export function BoardRow({
   const reminder = findReminder(useReminders(), departure);
   // The first or last bus of a line need not be the first or last to the destination.
   const hint = destinationId ? undefined : getDepartureHint(network, departure, now);
-  const busName = `the ${formatClockTime(departure.departsAt, use24h)} ${departure.route.name}`;
+  const dayLabel = formatRelativeDate(toIsoDate(new Date(departure.departsAt)), now);
+  const busName = `the ${formatClockTime(departure.departsAt, use24h)} ${departure.route.name}, ${dayLabel}`;
   return (
     <DepartureRow
       {...rowProps}

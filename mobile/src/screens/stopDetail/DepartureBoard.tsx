@@ -1,13 +1,11 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button/Button';
-import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { toIsoDate } from '../../domain/dates';
 import type { Departure } from '../../domain/departures';
 import { listBoardingRouteNames } from '../../domain/directTrips';
-import { formatDate, formatRelativeDate } from '../../domain/format';
+import { formatRelativeDate } from '../../domain/format';
 import type { IsoDate, Stop } from '../../domain/model';
 import { getRoutesAtStop, type Network } from '../../domain/network';
 import { buildStopBoard } from '../../domain/stopBoard';
@@ -17,6 +15,7 @@ import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { BoardChips } from './BoardChips';
 import { listBoardItems, type BoardItem } from './boardItems';
+import { BoardNotice } from './BoardNotice';
 import { BoardRow } from './BoardRow';
 import { DestinationField } from './DestinationField';
 import { StopCard } from './StopCard';
@@ -67,7 +66,6 @@ export const DepartureBoard = memo(function DepartureBoardView({
   );
   const routeName = routeNames.find(name => name === chosenRouteName);
   const board = buildStopBoard(network, stop.id, { now, limit, routeName, destinationId, date });
-  const { nextDate } = board;
   const items = listBoardItems(board);
 
   function renderItem({ item, target }: ListRenderItemInfo<BoardItem>): ReactElement {
@@ -113,16 +111,11 @@ export const DepartureBoard = memo(function DepartureBoardView({
         />
       )}
       {board.noService && (
-        <NoServiceNotice
-          title={board.noService.title}
-          message={board.noService.nextService ?? 'Open the route to add times for this stop.'}
-        />
-      )}
-      {nextDate && (
-        <Button
-          label={`Show ${formatDate(nextDate)}`}
-          variant="outline"
-          onPress={() => onChangeDate(nextDate)}
+        <BoardNotice
+          noService={board.noService}
+          nextDate={board.nextDate}
+          route={routes.find(route => route.name === routeName) ?? routes[0]}
+          onChangeDate={onChangeDate}
         />
       )}
     </View>

@@ -1,26 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CollapsibleText } from '../../components/CollapsibleText/CollapsibleText';
-import { Icon } from '../../components/Icon/Icon';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { RouteMap } from '../../components/RouteMap/RouteMap';
-import { Text } from '../../components/Text/Text';
 import { fitRegion } from '../../domain/geometry';
 import type { IsoDate, Route, Stop } from '../../domain/model';
 import { getRouteStops, type Network } from '../../domain/network';
 import { useTimetableSharing } from '../../hooks/useTimetableSharing';
 import { spacing } from '../../theme/tokens';
-import { StopRoutesRow } from './StopRoutesRow';
+import { AboutStopRow } from './AboutStopRow';
 
 /** Below this window height, at the default text size, the map shrinks to keep the first departure in view. */
 const MIN_TALL_MAP_WINDOW_HEIGHT = 700;
-/** The header can truncate a longer name, so the card shows it in full. */
-const MAX_HEADER_NAME_LENGTH = 32;
 
 export interface StopCardProps {
   stop: Stop;
@@ -30,7 +24,7 @@ export interface StopCardProps {
   today: IsoDate;
 }
 
-/** Where the stop is, its note, and the way to its routes. */
+/** The stop's map, its actions and its note. */
 export const StopCard = memo(function StopCardView({
   stop,
   routes,
@@ -75,20 +69,7 @@ export const StopCard = memo(function StopCardView({
           />
         </View>
       </View>
-      {stop.name.length > MAX_HEADER_NAME_LENGTH && (
-        <Text variant="label" style={styles.name}>
-          {stop.name}
-        </Text>
-      )}
-      {stop.note ? (
-        <View style={styles.note}>
-          <Icon icon={Info} color="textMuted" size={18} />
-          <View style={styles.noteText}>
-            <CollapsibleText text={stop.note} />
-          </View>
-        </View>
-      ) : null}
-      {routes.length > 0 && <StopRoutesRow routes={routes} stops={stops} today={today} />}
+      <AboutStopRow stop={stop} routes={routes} stops={stops} today={today} />
     </ListGroup>
   );
 });
@@ -103,13 +84,4 @@ const styles = StyleSheet.create({
     right: spacing.sm,
     bottom: spacing.sm,
   },
-  name: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  noteText: { flex: 1 },
 });

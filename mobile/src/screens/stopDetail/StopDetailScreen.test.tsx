@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildNetwork, buildRoute, STOP_A, STOP_B, STOP_C } from '../../../test/builders';
 import { pressButton, renderScreen } from '../../../test/renderApp';
 import { seedNetwork } from '../../../test/seedNetwork';
@@ -32,7 +32,7 @@ test('a route filter hides the other routes and reports its own service', async 
 
 test('the list of routes leads to each route', async () => {
   const { navigation } = await renderStop();
-  await pressButton('Routes at this stop');
+  await pressButton('About this stop');
 
   await pressButton('to C · 2 stops');
 
@@ -90,4 +90,42 @@ test('"Print poster" shares the poster of this stop', async () => {
   await pressButton('Print poster');
 
   expect(shareFiles.mock.calls[0][0][0].name).toBe('B 2027-01-12 poster.html');
+});
+
+test('a link to another stop shows today, not the date chosen for the previous stop', async () => {
+  const { navigation } = await renderStop(STOP_A.id, '2027-01-23');
+
+  await act(async () => navigation.navigate('StopDetail', { stopId: STOP_B.id }));
+
+  expect(screen.getByRole('button', { name: 'Date, Today' })).toBeOnTheScreen();
+});
+
+test('a link to another stop closes the reminder sheet of the previous stop', async () => {
+  const { navigation } = await renderStop(STOP_B.id);
+  await pressButton('Set reminder for the 08:12 North Campus, today');
+
+  await act(async () => navigation.navigate('StopDetail', { stopId: STOP_C.id }));
+
+  expect(screen.queryByRole('heading', { name: 'Remind me' })).toBeNull();
+});
+
+test('a stop without times leads to its route', async () => {
+  const route = buildRoute();
+  const { navigation } = await renderScreen(
+    'StopDetail',
+    { stopId: STOP_A.id },
+    seedNetwork(buildNetwork({ routes: [route] })),
+  );
+
+  await pressButton('Open North Campus');
+
+  expect(navigation.getCurrentRoute().params).toEqual({ routeId: route.id });
+});
+
+test('a reminder button names the day of its bus', async () => {
+  await renderStop();
+
+  expect(
+    screen.getByRole('button', { name: 'Set reminder for the 08:12 North Campus, tomorrow' }),
+  ).toBeOnTheScreen();
 });

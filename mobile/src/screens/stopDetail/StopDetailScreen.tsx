@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
 import { FavoriteButton } from '../../components/FavoriteButton/FavoriteButton';
 import { Screen } from '../../components/Screen/Screen';
@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { toIsoDate } from '../../domain/dates';
 import type { Departure } from '../../domain/departures';
 import { formatCount, joinDetails } from '../../domain/format';
+import type { IsoDate } from '../../domain/model';
 import { getRoutesAtStop } from '../../domain/network';
 import { resolveServiceDay } from '../../domain/serviceDays';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
@@ -16,21 +17,30 @@ import type { StackScreenProps } from '../../navigation/types';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { DepartureBoard } from './DepartureBoard';
 
-export function StopDetailScreen({
+/** A link replaces the parameters of an open Stop Detail, so `stopId` keys all of its state. */
+export function StopDetailScreen(props: StackScreenProps<'StopDetail'>): ReactElement {
+  return <StopDetail key={props.route.params.stopId} {...props} />;
+}
+
+function StopDetail({
+  navigation,
   route: { params },
 }: StackScreenProps<'StopDetail'>): ReactElement {
   const network = useFocusedValue(useNetwork());
   const now = useFocusedValue(useNow());
   const setFavorite = useSetFavorite();
   const [reminderDeparture, setReminderDeparture] = useState<Departure>();
-  const [chosenDate, setChosenDate] = useState(params.date);
+  const changeDate = useCallback(
+    (date: IsoDate | undefined) => navigation.setParams({ date }),
+    [navigation],
+  );
   const stop = network.stops.get(params.stopId);
   if (!stop) {
     return <DeletedRecordScreen kind="stop" />;
   }
 
   const today = toIsoDate(now);
-  const date = chosenDate && chosenDate > today ? chosenDate : undefined;
+  const date = params.date && params.date > today ? params.date : undefined;
   const header = (
     <ScreenHeader
       title={stop.name}
@@ -52,12 +62,11 @@ export function StopDetailScreen({
   return (
     <Screen layout="fixed" header={header}>
       <DepartureBoard
-        key={stop.id}
         network={network}
         stop={stop}
         now={now}
         date={date}
-        onChangeDate={setChosenDate}
+        onChangeDate={changeDate}
         onRemind={setReminderDeparture}
       />
       {reminderDeparture && (
