@@ -27,11 +27,8 @@ const SEPARATED_TIME = /^(\d{1,2}) ?[:.,h] ?(\d\d)(?::[0-5]\d(?:\.\d+)?)?$/;
 const COMPACT_TIME = /^(\d{1,2})(\d\d)$/;
 const HOUR_ONLY = /^(\d{1,2})$/;
 const TIME_SHAPE = /^\d{1,2}(?::\d{1,3}|[.,]\d+$)\S{0,3}$/;
-const TIME_BY_WORD = new Map([
-  ['noon', '12 pm'],
-  ['midday', '12 pm'],
-  ['midnight', '12 am'],
-]);
+const NOON = /^(?:12(?:[:.]00)? ?)?(?:noon|midday)$/;
+const MIDNIGHT = /^(?:12(?:[:.]00)? ?)?midnight$/;
 
 function parseTime(text: string): TimeValue | undefined {
   const clockText = text.replace(EXCEL_NEXT_DAY_PREFIX, '').replace(NEXT_DAY_SUFFIX, '');
@@ -74,6 +71,6 @@ export function parseCellValue(cellText: string): CellValue {
   if (SKIP_PATTERN.test(text)) {
     return { kind: 'skip' };
   }
-  const time = parseTime(TIME_BY_WORD.get(text) ?? text);
+  const time = parseTime(text.replace(NOON, '12 pm').replace(MIDNIGHT, '12 am'));
   return time ?? { kind: TIME_SHAPE.test(text) ? 'invalidTime' : 'text' };
 }

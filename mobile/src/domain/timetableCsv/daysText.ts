@@ -11,6 +11,9 @@ const DAYS_BY_WORD = new Map([
   ['weekend', ALLOWED_DAYS_OF_WEEK.weekend],
 ]);
 
+/** Words that describe a trip beside its days, as in "Wed PM" and "Friday late bus". */
+const TRIP_WORDS = /\b(?:am|pm|morning|afternoon|evening|early|late|bus|trip|service)\b/gi;
+
 function parseDay(word: string): number | undefined {
   return ALL_DAYS.find(
     day => word.length >= MIN_DAY_PREFIX_LENGTH && getDayName(day).toLowerCase().startsWith(word),
@@ -48,11 +51,12 @@ export function parseDaysText(text: string): number[] | undefined {
   return ALL_DAYS.filter(day => listedDays.includes(day) !== isNegated);
 }
 
-/** Like `parseDaysText`, and also finds the days in "Trip 3 (Wed only)" and "3 Wed only". */
+/** Like `parseDaysText`, and also finds the days in "Trip 3 (Wed only)", "3 Wed" and "Wed PM". */
 export function findDaysInLabel(label: string): number[] | undefined {
   if (label.length > MAX_LABEL_LENGTH) {
     return undefined;
   }
-  const days = parseDaysText(/\(([^()]*)\)$/.exec(label)?.[1] ?? label);
-  return days ?? parseDaysText(label.replace(/^\D*\d+\W*/, ''));
+  const text = label.replace(TRIP_WORDS, '').trim();
+  const days = parseDaysText(/\(([^()]*)\)$/.exec(text)?.[1] ?? text);
+  return days ?? parseDaysText(text.replace(/^\D*\d+\W*/, ''));
 }

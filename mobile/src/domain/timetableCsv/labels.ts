@@ -4,20 +4,30 @@ import { findDaysInLabel } from './daysText';
 /** What the heading of a row or column says that it lists. */
 export type HeadingKind = 'stop' | 'trip' | 'days' | 'other';
 
+/** Patterns for the headings of notes and other data. A unit may follow: "Distance (km)". */
+const OTHER_HEADINGS = [
+  'notes?|comments?|remarks?|source|version|total',
+  '(?:last )?(?:updated|printed|issued|published)(?: on| at)?|last (?:update|modified|revised)',
+  '(?:valid|effective) (?:from|until|to)|(?:school|academic) year|(?:office|opening|reception) hours',
+  'duration|(?:travel|journey) time|distance|km|miles|fares?|prices?|cost',
+  'driver|vehicle|seats|capacity|students|pupils|passengers',
+  'phone|address|post ?code|zip(?: code)?|lat(?:itude)?|lng|lon(?:gitude)?',
+  '(?:stop[ _])?(?:id|code|no|number)',
+  String.raw`stops? ?[/\\] ?trips?|trips? ?[/\\] ?stops?`,
+];
+const UNIT = String.raw`\((?:k?m|mi|miles|mins?|minutes|[$£€])\)`;
+
 const HEADING_PATTERNS: readonly [HeadingKind, RegExp][] = [
   [
     'stop',
-    /^(?:(?:bus )?stops?(?:[ _]names?)?|stations|locations?|places?|haltestellen?|arrêts?|paradas?|fermata|pysäkki)$/,
+    /^(?:(?:bus )?stops?(?:[ _]names?)?|pick.?up (?:points?|locations?)|stations|locations?|places?|haltestellen?|arrêts?|paradas?|fermata|pysäkki)$/,
   ],
   [
     'trip',
     /^(?:(?:trip|run|journey|service|bus|route|line|fahrt|viaje)s?(?:[ _]?(?:no|number|id|name|#))?|no|nr|number|#)$/,
   ],
   ['days', /^(?:days?|days of (?:the )?week|runs on)$/],
-  [
-    'other',
-    /^(?:notes?|comments?|remarks?|source|updated|valid (?:from|until)|total|duration|km|miles|driver|vehicle|phone|address|(?:stop[ _])?(?:id|code|no|number)|stops? ?[/\\] ?trips?|trips? ?[/\\] ?stops?)$/,
-  ],
+  ['other', new RegExp(`^(?:${OTHER_HEADINGS.join('|')})(?: ${UNIT})?$`)],
 ];
 
 const TRIP_LABEL_PATTERN =

@@ -1,6 +1,6 @@
 import { getHeadingKind, isTripLabel } from './labels';
 import { findNameLine } from './orientation';
-import type { Cell, Sheet } from './sheet';
+import { isTimeLike, type Cell, type Sheet } from './sheet';
 import { getInnerCells, getLineLabel, type Axis, type TimeBlock } from './timeBlock';
 import type { Orientation } from './timetable';
 
@@ -16,6 +16,8 @@ export interface Layout {
   /** The one-based row or column of each stop in the text. */
   stopLineNumbers: readonly number[];
   labelCellIndexes: readonly number[];
+  /** Those of `labelCellIndexes` with a heading such as "Days" or "Notes". */
+  infoCellIndexes: readonly number[];
   /** The one of `labelCellIndexes` whose heading is "Days". */
   daysCellIndex?: number;
   ignoredRowNumbers: readonly number[];
@@ -126,11 +128,13 @@ export function findLayout(sheet: Sheet, block: TimeBlock, orientation: Orientat
       ({ text, value }) => value.kind === 'text' && !isTripLabel(text),
     ) &&
     !getHeadingKind(getLineLabel(tripAxis, index, stopAxis));
+  const isOtherColumn = (index: number): boolean =>
+    areStopsInRows && getHeadingKind(getLineLabel(tripAxis, index, stopAxis)) === 'other';
   const tripLineIndexes = extendRange(tripAxis, index =>
     index < tripAxis.firstIndex
       ? isLeadingTrip(index)
       : !isDetachedRow(tripAxis, index) && isTableLine(tripAxis, index, stopAxis, false),
-  ).filter(index => !isRepeatedHeader(index));
+  ).filter(index => !isRepeatedHeader(index) && !isOtherColumn(index));
 
   const firstStopIndex = stopCellIndexes[0] ?? 0;
   const infoIndexes = listRange(0, stopAxis.lines.length - 1).filter(isInfoLine);
@@ -139,9 +143,11 @@ export function findLayout(sheet: Sheet, block: TimeBlock, orientation: Orientat
     firstStopIndex - 1,
   ).filter(index => listFilledCells(getInnerCells(stopAxis, index, tripAxis)).length > 0);
   const labelCellIndexes = [...new Set([...leadingIndexes, ...infoIndexes])];
+  const hasUnreadTimes = (index: number): boolean =>
+    index > firstStopIndex && getInnerCells(stopAxis, index, tripAxis).some(isTimeLike);
   const usedRowIndexes = new Set(
     areStopsInRows
-      ? [...stopCellIndexes, ...labelCellIndexes]
+      ? [...stopCellIndexes, ...labelCellIndexes.filter(index => !hasUnreadTimes(index))]
       : [...tripLineIndexes, nameLineIndex],
   );
   return {
@@ -153,6 +159,7 @@ export function findLayout(sheet: Sheet, block: TimeBlock, orientation: Orientat
       index => (areStopsInRows ? sheet.rowNumbers : sheet.columnNumbers)[index] ?? 0,
     ),
     labelCellIndexes,
+    infoCellIndexes: infoIndexes,
     daysCellIndex: infoIndexes.find(index => getHeadingKind(getStopLabel(index)) === 'days'),
     ignoredRowNumbers: sheet.rowNumbers.filter((_, index) => !usedRowIndexes.has(index)),
   };

@@ -24,6 +24,7 @@ test.each([
   ['a year as the title', '2027\nStop,1,2\nGate,7:05,8:05\nDepot,7:15,8:15'],
   ['empty columns', ',Gate,,Depot,\n,7:05,,7:15,\n,8:05,,8:15,'],
   ['trip numbers under "Trip"', 'Trip,Gate,Depot\n101,7:05,7:15\n102,8:05,8:15'],
+  ['trip numbers with a decimal point', 'Trip,Gate,Depot\n1.0,7:05,7:15\n2.0,8:05,8:15'],
   ['trip numbers beside "Trip"', 'Trip,101,102\nGate,7:05,8:05\nDepot,7:15,8:15'],
   ['trip numbers without a corner', ',1001,1002\nGate,0705,0805\nDepot,0715,0815'],
   ['trip names beside "Stop"', 'Stop,Red,Blue\nGate,7:05,8:05\nDepot,7:15,8:15'],
@@ -35,6 +36,14 @@ test.each([
   ['a column of notes', 'Gate,Depot,Notes\n7:05,7:15,busy\n8:05,8:15,'],
   ['names after the times', '1,2,Stop\n7:05,8:05,Gate\n7:15,8:15,Depot'],
   ['a column of days', 'Days,Gate,Depot\nWed,7:05,7:15\n,8:05,8:15'],
+  ['a column of fares', 'Stop,Fare,1,2\nGate,2.50,7:05,8:05\nDepot,3.00,7:15,8:15'],
+  ['a column of prices', 'Gate,Depot,Price\n7:05,7:15,12.50\n8:05,8:15,12.50'],
+  ['a column with a unit', 'Stop,Distance (km),1,2\nGate,0.00,7:05,8:05\nDepot,1.25,7:15,8:15'],
+  ['a column between trips', 'Stop,1,Travel time,2\nGate,7:05,0:00,8:05\nDepot,7:15,0:10,8:15'],
+  ['coordinates', 'Stop,Lat,Lng,1,2\nGate,48.85,2.29,7:05,8:05\nDepot,48.86,2.35,7:15,8:15'],
+  ['postcodes', 'Pick-up point,Postcode,1,2\nGate,CB1 2AB,7:05,8:05\nDepot,CB2 3CD,7:15,8:15'],
+  ['a note that mentions pm', 'Gate,7:05,8:05\nDepot,7:15,8:15\nNote:,The office closes at 5 pm'],
+  ['a row of office hours', 'Gate,7:05,8:05\nDepot,7:15,8:15\nOffice hours,8:00,18:00'],
   ['a repeated header', 'Gate,Depot\n7:05,7:15\nGate,Depot\n8:05,8:15'],
 ])('%s gives the clean result', (_, text) => {
   expect(summarizeTimetable(text)).toEqual({
@@ -57,6 +66,8 @@ test.each([
   ['7pm', 1140],
   ['12:00 am', 0],
   ['noon', 720],
+  ['12 noon', 720],
+  ['12:00 midnight', 0],
   ['25:10', 1510],
   ['1:10 +1', 1510],
   ['01/01/1900 01:10:00', 1510],
@@ -72,11 +83,13 @@ test.each([
   ['a short row', 'A,B,C\n7:05,7:10,7:15\n8:05,8:10', '425,430,435 485,490,'],
   ['a first stop without times', 'A,-,-\nB,7:05,8:05\nC,7:15,8:15', ',425,435 ,485,495'],
   ['a stop called Bus', 'Station,Bus\n7:05,7:15', '425,435'],
+  ['00:05 after 23:59', 'A,B\n23:59,00:05', '1439,1445'],
   ['a trip past midnight', 'A,B\n23:50:00,1:10:00', '1430,1510'],
   ['a trip after midnight', 'A,B\n23:30,23:40\n0:15,0:25', '1410,1420 1455,1465'],
   ['pm on the first cell', 'A,B\n7:05 pm,7:15', '1145,1155'],
   ['pm on the last cell', 'A,B,C\n11:50,12:05,1:05 pm', '710,725,785'],
   ['pm on one trip', 'A,B\n7:05,7:15\n3:05 pm,3:15\n4:05,4:15', '425,435 905,915 965,975'],
+  ['PM as a trip’s note', 'A,B,Notes\n3:30,3:45,PM', '930,945'],
   ['AM and PM as trip names', 'Stop,AM,PM\nA,7:30,3:30\nB,7:45,3:45', '450,465 930,945'],
 ])('%s', (_, text, expectedTimes) => {
   const { trips, problems } = parseText(text);
@@ -135,6 +148,13 @@ test('trip labels give the days of the week', () => {
   expect(trips.map(trip => trip.daysOfWeek)).toEqual([undefined, [3], [1, 2, 3, 4, 6, 7]]);
 });
 
+test.each(['Wed PM', 'PM Wed only', 'Wednesday late bus'])(
+  'the label "%s" gives its day',
+  label => {
+    expect(parseText(`Stop,${label}\nA,15:05\nB,15:15`).trips[0].daysOfWeek).toEqual([3]);
+  },
+);
+
 test('the route’s stop names decide an ambiguous orientation', () => {
   const text = ',Red,Blue\nGate,7:05,8:05\nDepot,7:15,8:15';
 
@@ -152,4 +172,8 @@ test('a cell edit replaces the text of that cell', () => {
 
 test('title and note rows are reported by number', () => {
   expect(parseText('Title\n\nA,B\n7:05,7:15\n\nNo dogs').ignoredRowNumbers).toEqual([1, 6]);
+});
+
+test('a row of durations is reported by number', () => {
+  expect(parseText('A,7:05,8:05\nB,7:15,8:15\nDuration,0:10,0:10').ignoredRowNumbers).toEqual([3]);
 });

@@ -6,6 +6,7 @@ import type { Steps } from '../steps';
 import { unescapeStopName } from './labels';
 import { findLayout, type Layout } from './layout';
 import { listLayoutProblems } from './layoutProblems';
+import { listNoteProblems, removeNoteRows } from './noteRows';
 import { selectOrientation } from './orientation';
 import { readTrips } from './readTrips';
 import { readSheet, type CellEdits } from './sheet';
@@ -64,9 +65,10 @@ function* readTimetable(text: string, options: ParseOptions): Steps<Timetable> {
   if (textError) {
     throw new TimetableError(textError);
   }
-  const sheet = yield* readSheet(text, options.cellEdits ?? new Map());
+  const { routeStopNames = [], cellEdits = new Map() } = options;
+  const { sheet, noteRowNumbers } = removeNoteRows(yield* readSheet(text, cellEdits));
   const block = findTimeBlock(sheet);
-  const orientation = options.orientation ?? selectOrientation(block, options.routeStopNames ?? []);
+  const orientation = options.orientation ?? selectOrientation(block, routeStopNames);
   const layout = findLayout(sheet, block, orientation);
   const stopCount = layout.stopCellIndexes.length;
   if (stopCount > MAX_STOPS_PER_ROUTE) {
@@ -80,13 +82,15 @@ function* readTimetable(text: string, options: ParseOptions): Steps<Timetable> {
   if (trips.length === 0) {
     throw new TimetableError('No trips found. Each trip needs at least one time, such as 7:05.');
   }
+  const stopRowNumbers = orientation === 'stopsInRows' ? layout.stopLineNumbers : [];
+  const noteProblems = listNoteProblems(sheet, stopRowNumbers, routeStopNames);
   return {
     orientation,
     stopCount,
     stopNames,
     trips,
-    ignoredRowNumbers: layout.ignoredRowNumbers,
-    problems: listLayoutProblems(layout).concat(nameProblems, problems),
+    ignoredRowNumbers: [...noteRowNumbers, ...layout.ignoredRowNumbers].sort((a, b) => a - b),
+    problems: noteProblems.concat(listLayoutProblems(layout), nameProblems, problems),
   };
 }
 

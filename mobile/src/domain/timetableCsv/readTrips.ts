@@ -1,6 +1,6 @@
 import type { Steps } from '../steps';
 import { findDaysInLabel, parseDaysText } from './daysText';
-import { getLabelMeridiem } from './labels';
+import { getLabelMeridiem, isTripLabel } from './labels';
 import type { Layout } from './layout';
 import { createSecondTableProblem } from './layoutProblems';
 import { EMPTY_CELL, type Cell } from './sheet';
@@ -18,7 +18,11 @@ type TripDays = Pick<TimetableTrip, 'daysOfWeek' | 'daysCell'>;
 
 function readTripLine(layout: Layout, lineIndex: number): TripLine {
   const line = layout.tripAxis.lines[lineIndex] ?? [];
-  const labels = layout.labelCellIndexes.map(index => line[index]?.text);
+  const labels = layout.labelCellIndexes.map(index => {
+    const text = line[index]?.text ?? '';
+    // A note such as "The office closes at 5 pm" does not describe the trip in its line.
+    return layout.infoCellIndexes.includes(index) && !isTripLabel(text) ? '' : text;
+  });
   return {
     lineIndex,
     cells: layout.stopCellIndexes.map(index => line[index] ?? EMPTY_CELL),

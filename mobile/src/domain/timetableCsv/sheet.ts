@@ -32,6 +32,10 @@ const INVISIBLE_CHARACTERS = /[\ufeff\u200b\u00ad]/g;
 /** Rows or columns for titles, labels and notes, beyond the limits on trips and stops. */
 const EXTRA_LINE_COUNT = 100;
 
+export function isTimeLike({ value }: Cell): boolean {
+  return value.kind === 'time' || value.kind === 'invalidTime';
+}
+
 function getColumnName(columnNumber: number): string {
   const index = columnNumber - 1;
   const prefix = index >= 26 ? getColumnName(Math.floor(index / 26)) : '';

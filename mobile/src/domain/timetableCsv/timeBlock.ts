@@ -1,6 +1,6 @@
 import { formatMinutes } from '../format';
 import { getHeadingKind } from './labels';
-import { EMPTY_CELL, getCellName, type Cell, type Sheet } from './sheet';
+import { EMPTY_CELL, getCellName, isTimeLike, type Cell, type Sheet } from './sheet';
 import { quoteText, TimetableError, type NamedCell } from './timetable';
 
 /** The sheet's rows or its columns, so that one rule serves both orientations. */
@@ -22,12 +22,13 @@ export interface TimeBlock {
 /** How many rows or columns of numeric labels can lie on each side of the times. */
 const MAX_LABEL_LINE_COUNT = 4;
 
-function isTimeLike({ value }: Cell): boolean {
-  return value.kind === 'time' || value.kind === 'invalidTime';
-}
-
 function isInteger({ value }: Cell): boolean {
   return value.kind === 'time' && value.isInteger;
+}
+
+/** Some tools write the trip number 3 as "3.0". */
+function isLabelNumber(cell: Cell): boolean {
+  return isInteger(cell) || /^\d+[.,]0$/.test(cell.text);
 }
 
 /** Returns the cells of line `lineIndex` that lie within the range of `crossAxis`. */
@@ -58,7 +59,6 @@ function isLabelLine(axis: Axis, index: number, innerIndex: number, crossAxis: A
   const cells = getInnerCells(axis, index, crossAxis);
   const label = getLineLabel(axis, index, crossAxis);
   const innerLabel = getLineLabel(axis, innerIndex, crossAxis);
-  const areAllIntegers = cells.filter(isTimeLike).every(isInteger);
   // A title row, such as a year, can widen the block over the column of labels.
   const headingKind = getHeadingKind(label || (cells[0]?.text ?? ''));
   const innerCells = getInnerCells(axis, innerIndex, crossAxis);
@@ -67,11 +67,14 @@ function isLabelLine(axis: Axis, index: number, innerIndex: number, crossAxis: A
     const repeatsInnerTimes = innerCells.every(
       (cell, cellIndex) => !isTimeLike(cell) || cell.text === cells[cellIndex]?.text,
     );
-    return areAllIntegers || (repeatsInnerTimes && index < innerIndex);
+    return (
+      cells.filter(isTimeLike).every(isLabelNumber) || (repeatsInnerTimes && index < innerIndex)
+    );
   }
   if (headingKind) {
     return true;
   }
+  const areAllIntegers = cells.filter(isTimeLike).every(isInteger);
   const hasInnerText = innerLabel !== '' || innerCells[0]?.value.kind === 'text';
   const isTitle = crossAxis.lines.some(
     line => line[index]?.text === label && line.filter(cell => cell.text !== '').length === 1,

@@ -22,6 +22,9 @@ export interface TripTimes {
 
 /** Trips that are out of order by up to this much are unsorted, not afternoon trips without "pm". */
 const MAX_UNSORTED_MINUTES = 90;
+/** The reading nearest to this is from 11:00 on: an afternoon trip can start shortly before noon. */
+const AFTERNOON_REFERENCE_MINUTES = 17 * 60;
+const MINUTES_PER_QUARTER_DAY = MINUTES_PER_HALF_DAY / 2;
 
 function isCertain({ clock }: TimeValue): boolean {
   return clock === 'meridiem' || clock === '24h';
@@ -53,8 +56,7 @@ export function findCertainStart(
     return selectNearestReading(first.minutes, markedTime.minutes);
   }
   if (labelMeridiem === 'pm' && !times.some(isCertain)) {
-    // An afternoon trip can start shortly before noon.
-    return selectNearestReading(first.minutes, 17 * 60);
+    return selectNearestReading(first.minutes, AFTERNOON_REFERENCE_MINUTES);
   }
   return labelMeridiem || times.some(isCertain) ? first.minutes : undefined;
 }
@@ -95,7 +97,7 @@ function findTimeError(text: string, minutes: number, previous: number): string 
   if (minutes >= previous) {
     return undefined;
   }
-  const isMissingPm = minutes >= 60 && previous - minutes > MINUTES_PER_HALF_DAY / 2;
+  const isMissingPm = minutes >= 60 && previous - minutes > MINUTES_PER_QUARTER_DAY;
   const hint = isMissingPm ? ' Add “pm” if it is in the afternoon.' : '';
   return `${quoteText(text)} is earlier than the stop before it (${formatServiceTime(previous, true)}).${hint}`;
 }
@@ -114,7 +116,8 @@ export function readTripTimes(cells: readonly Cell[], context: TripContext): Tri
   }
 
   function readLaterTime(value: TimeValue, previousMinutes: number): number {
-    const isLiteral = value.minutes >= previousMinutes && value.minutes - previousMinutes < 6 * 60;
+    const isLiteral =
+      value.minutes >= previousMinutes && value.minutes - previousMinutes < MINUTES_PER_QUARTER_DAY;
     return usesTwelveHourClock && !isCertain(value) && !isLiteral
       ? selectNearestReading(value.minutes, previousMinutes)
       : continuePastMidnight(value.minutes, previousMinutes);

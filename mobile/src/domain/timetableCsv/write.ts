@@ -11,7 +11,9 @@ function formatCell(minutes: number | null | undefined): string {
   if (minutes === null || minutes === undefined) {
     return '-';
   }
-  return [Math.floor(minutes / 60), minutes % 60].map(n => String(n).padStart(2, '0')).join(':');
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
 }
 
 function formatDays({ daysOfWeek }: Trip, dayType: DayType): string {
