@@ -5,7 +5,7 @@ export const MAX_SERVICE_MINUTES = 1679;
 export const MIN_SCHEDULED_STOP_COUNT = 2;
 export const MAX_STOPS_PER_ROUTE = 300;
 export const MAX_TRIPS_PER_SCHEDULE = 2_000;
-/** Keeps the export of any one route under `MAX_FILE_BYTES`. */
+/** Keeps the schedules of any one route under `MAX_FILE_BYTES` in an export. */
 export const MAX_STOP_TIMES_PER_ROUTE = 50_000;
 
 export const MAX_GENERATED_TRIPS = 300;

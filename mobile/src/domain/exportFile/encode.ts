@@ -6,7 +6,7 @@ interface EncodedVisit {
   stopIndex?: number;
 }
 
-/** A route and its schedules as export files and sync records spell them. */
+/** A route and its schedules in the form of export files and sync records. */
 export interface EncodedRoute {
   route: Omit<Route, 'schedules' | 'stopIds' | 'serviceRanges'> & {
     stopIds: string[];
@@ -86,6 +86,19 @@ export function encodeRoute({ schedules, ...route }: Route): EncodedRoute {
         : [],
     ),
   };
+}
+
+/** Removes each `stopIndex` that a reader infers by matching the visits in order. */
+export function omitImpliedStopIndexes<Entry extends EncodedVisit>(
+  entries: readonly Entry[],
+  stopIds: readonly string[],
+): Entry[] {
+  let previousIndex = -1;
+  return entries.map(entry => {
+    const impliedIndex = stopIds.indexOf(entry.stopId, previousIndex + 1);
+    previousIndex = entry.stopIndex ?? impliedIndex;
+    return entry.stopIndex === impliedIndex ? { ...entry, stopIndex: undefined } : entry;
+  });
 }
 
 export function encodeStop(stop: Stop): Stop & { deleted: boolean } {

@@ -5,7 +5,7 @@ import { exportNetwork, readExportText, toImportContent } from '../../../test/ex
 import { applyChanges, EMPTY_NETWORK } from '../network';
 import { setTrips } from '../scheduleEdits';
 import { planImport } from './importPlan';
-import { countUtf8Bytes } from './write';
+import { countUtf8Bytes, describeOversizedFiles } from './write';
 
 function importTexts(texts) {
   const options = { clashResolution: 'keepBoth', includesHolidays: true };
@@ -38,6 +38,41 @@ test('only a file with a single route can exceed the size limit', () => {
     expect(oversizedFiles.filter(text => JSON.parse(text).routes.length > 1)).toEqual([]);
   });
   fc.assert(property, SEEDED);
+});
+
+describe('a route that does not fit a file', () => {
+  const stops = [STOP_A, STOP_B, STOP_A, STOP_B];
+  const routes = [buildRoute({ stops, weekday: ['- - 07:20 07:30'] })];
+
+  test('keeps only the stop indexes that the order does not imply', () => {
+    const [text] = exportNetwork(buildNetwork({ routes }), 100);
+
+    expect(JSON.parse(text).schedules[0].trips[0].stopTimes).toEqual([
+      { stopId: STOP_A.id, minutes: 440, stopIndex: 2 },
+      { stopId: STOP_B.id, minutes: 450 },
+    ]);
+  });
+
+  test('leaves the holidays to another file', () => {
+    const texts = exportNetwork(buildNetwork({ routes, holidays: [{ date: '2027-02-15' }] }), 200);
+
+    expect(texts.map(readExportText)).toMatchObject([
+      { routes: [{ name: 'North Campus' }], holidays: [] },
+      { routes: [], holidays: [{ date: '2027-02-15' }] },
+    ]);
+  });
+
+  test('is named in a warning', () => {
+    const texts = exportNetwork(buildNetwork({ routes }), 100);
+
+    expect(describeOversizedFiles(texts, 100)).toContain('“North Campus” won’t import');
+  });
+});
+
+test('an export within the size limit has no warning', () => {
+  const texts = exportNetwork(buildNetwork({ routes: [buildRoute()] }));
+
+  expect(describeOversizedFiles(texts)).toBeUndefined();
 });
 
 test('a generator rule survives the round trip', () => {

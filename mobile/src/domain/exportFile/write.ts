@@ -1,9 +1,10 @@
+import { formatNameList } from '../format';
 import { sortHolidays } from '../holidays';
 import { MAX_FILE_BYTES } from '../limits';
 import type { Route, Stop } from '../model';
 import { getRouteStops, UNKNOWN_STOP_NAME, type Network } from '../network';
 import type { Steps } from '../steps';
-import { encodeRoute, encodeStop } from './encode';
+import { encodeRoute, encodeStop, omitImpliedStopIndexes, type EncodedRoute } from './encode';
 import { FORMAT_VERSION } from './schema';
 
 /** The records of one file, each already serialised, so that each is serialised only once. */
@@ -16,6 +17,13 @@ interface FileParts {
 
 function createFileParts(): FileParts {
   return { routes: [], stops: new Map(), schedules: [], generatorRules: [] };
+}
+
+function appendParts(parts: FileParts, added: FileParts): void {
+  parts.routes.push(...added.routes);
+  parts.schedules.push(...added.schedules);
+  parts.generatorRules.push(...added.generatorRules);
+  added.stops.forEach((json, id) => parts.stops.set(id, json));
 }
 
 export function countUtf8Bytes(text: string): number {
@@ -43,8 +51,20 @@ function listExportedStops(stops: Network['stops'], route: Route): Stop[] {
   return route.stopIds.map(id => stops.get(id) ?? { id, ...placeholder });
 }
 
-function serializeRoute(network: Network, route: Route): FileParts {
+/** Saves up to 16 bytes for each time at a stop that repeats. */
+function encodeCompactRoute(route: Route): EncodedRoute {
   const encoded = encodeRoute(route);
+  const schedules = encoded.schedules.map(schedule => ({
+    ...schedule,
+    trips: schedule.trips.map(trip => ({
+      ...trip,
+      stopTimes: omitImpliedStopIndexes(trip.stopTimes, route.stopIds),
+    })),
+  }));
+  return { ...encoded, schedules };
+}
+
+function serializeRoute(network: Network, route: Route, encoded: EncodedRoute): FileParts {
   const serializeRecord = (record: { id: string }): string =>
     stringifyEscaped({ ...record, isFavorite: network.favorites.has(record.id) });
   return {
@@ -71,7 +91,9 @@ function serializeFile(parts: FileParts, holidaysJson: string, now: Date): strin
 
 /**
  * Returns the minified export of `routes`, split by route into files of at most `maxFileBytes`.
- * Each file imports alone: it has its routes' stops and all holidays.
+ * Each file imports alone: it has its routes' stops and all holidays. A route that is too large for
+ * that gets a compact file without holidays, which can still exceed the limit: check the result
+ * with `describeOversizedFiles`.
  */
 export function* writeExportFiles(
   network: Network,
@@ -85,9 +107,10 @@ export function* writeExportFiles(
   const files: string[] = [];
   let parts = createFileParts();
   let byteCount = emptyFileBytes;
+  let areHolidaysUnwritten = network.holidays.size > 0;
   for (const [index, route] of routes.entries()) {
     yield index / routes.length;
-    const added = serializeRoute(network, route);
+    const added = serializeRoute(network, route, encodeRoute(route));
     const routeBytes = countItemBytes([
       ...added.routes,
       ...added.schedules,
@@ -97,13 +120,34 @@ export function* writeExportFiles(
     byteCount += routeBytes + countItemBytes(newStops.map(([, json]) => json));
     if (byteCount > maxFileBytes && parts.routes.length > 0) {
       files.push(serializeFile(parts, holidaysJson, now));
+      areHolidaysUnwritten = false;
       parts = createFileParts();
       byteCount = emptyFileBytes + routeBytes + countItemBytes(added.stops.values());
     }
-    parts.routes.push(...added.routes);
-    parts.schedules.push(...added.schedules);
-    parts.generatorRules.push(...added.generatorRules);
-    added.stops.forEach((json, id) => parts.stops.set(id, json));
+    if (byteCount > maxFileBytes) {
+      const compactParts = serializeRoute(network, route, encodeCompactRoute(route));
+      files.push(serializeFile(compactParts, '[]', now));
+      byteCount = emptyFileBytes;
+    } else {
+      appendParts(parts, added);
+    }
   }
-  return [...files, serializeFile(parts, holidaysJson, now)];
+  if (parts.routes.length > 0 || areHolidaysUnwritten || files.length === 0) {
+    files.push(serializeFile(parts, holidaysJson, now));
+  }
+  return files;
+}
+
+/** Returns the warning for those of the exported `files` that an import would refuse, if any. */
+export function describeOversizedFiles(
+  files: readonly string[],
+  maxFileBytes: number = MAX_FILE_BYTES,
+): string | undefined {
+  const names = files
+    .filter(text => countUtf8Bytes(text) > maxFileBytes)
+    .flatMap(text => (JSON.parse(text) as { routes: EncodedRoute['route'][] }).routes)
+    .map(route => `“${route.name}”`);
+  return names.length > 0
+    ? `${formatNameList(names)} won’t import, because a file holds up to 5 MB. Shorten the stop notes or remove some trips, then export again.`
+    : undefined;
 }
