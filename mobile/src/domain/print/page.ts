@@ -2,6 +2,7 @@ import { formatDateRange, formatDateWithYear } from '../dateText';
 import { formatNameList, getBadgeText } from '../format';
 import type { DayType, IsoDate, Route } from '../model';
 import type { Network } from '../network';
+import { listServiceRanges } from '../serviceRanges';
 import { html, type Html } from './html';
 import { PRINT_STYLES } from './styles';
 
@@ -25,7 +26,7 @@ export const DAY_TYPE_HEADINGS: Record<DayType, string> = {
 export const NEXT_DAY_MARK = html`<sup>+1</sup>`;
 export const NEXT_DAY_NOTE = html`<b>+1</b> After midnight, on the next day. `;
 
-/** Paper outlasts the current year. No date is in the year of this one, so each shows its own. */
+/** Passed as `today`, this makes every date show its year: a printout may be read in a later one. */
 const NO_CURRENT_YEAR: IsoDate = '0000-01-01';
 const MAX_HOLIDAY_COUNT = 8;
 
@@ -38,9 +39,9 @@ export function getStopClass(index: number, stopCount: number): string {
   return `stop${index === 0 ? ' first' : ''}${index === stopCount - 1 ? ' last' : ''}`;
 }
 
-export function renderServiceDates({ serviceRanges }: Route): Html | undefined {
-  const texts = serviceRanges?.map(range => formatDateRange(range, NO_CURRENT_YEAR));
-  return texts && html`<p class="note"><b>Runs only</b> ${texts.join('; ')}</p>`;
+export function renderServiceDates(route: Route): Html | false {
+  const texts = listServiceRanges(route).map(range => formatDateRange(range, NO_CURRENT_YEAR));
+  return texts.length > 0 && html`<p class="note"><b>Runs only</b> ${texts.join('; ')}</p>`;
 }
 
 /** "No weekend or holiday service." */

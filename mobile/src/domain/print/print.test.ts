@@ -49,6 +49,17 @@ describe.each([
     expect(extractText(printRoute(SCHOOL_ROUTE, false))).toContain('12:30 PM');
   });
 
+  test('lists imported service dates in date order', () => {
+    const serviceRanges = ['2027-03-01', '2027-02-01'].map(date => ({
+      startDate: date,
+      endDate: date,
+    }));
+
+    expect(extractText(printRoute({ ...SCHOOL_ROUTE, serviceRanges }))).toContain(
+      'Runs only Mon 1 Feb 2027; Mon 1 Mar 2027',
+    );
+  });
+
   test('refers to no other resource', () => {
     expect(printRoute(SCHOOL_ROUTE)).not.toMatch(/url\(|src=|href=|@import|<script/);
   });

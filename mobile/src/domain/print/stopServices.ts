@@ -2,6 +2,7 @@ import { formatDaysOfWeek } from '../daysOfWeek';
 import type { DayType, Route, Trip } from '../model';
 import { getRoutesAtStop, getStopName, type Network } from '../network';
 import { compareByName } from '../text';
+import { findStopIndexes } from '../timeIndex';
 import { findLastStopIndex, isArrivalIndex, listAllTrips } from '../trips';
 
 export interface PosterTime {
@@ -84,8 +85,8 @@ export function listStopServices(network: Network, stopId: string): StopService[
   const listServices = (isArrival: boolean): StopService[] =>
     routes
       .flatMap(route =>
-        route.stopIds.flatMap((id, stopIndex) =>
-          id === stopId ? buildService(network, route, stopIndex, isArrival) : [],
+        findStopIndexes(route, stopId).map(stopIndex =>
+          buildService(network, route, stopIndex, isArrival),
         ),
       )
       .filter(service => service.times.length > 0);
