@@ -31,7 +31,7 @@ export function parseDegrees(text: string, axis: Axis): DegreesResult {
   }
   const [, sign, digits, letter] = DEGREES_PATTERN.exec(normalized) ?? [];
   const isLetterValid =
-    !letter || (!sign && [positiveLetter, negativeLetter].some(l => l === letter));
+    !letter || (!sign && (letter === positiveLetter || letter === negativeLetter));
   if (!digits || !isLetterValid) {
     return { error: `Enter the ${label} as a number, such as ${example}.` };
   }

@@ -8,6 +8,7 @@ import {
   getDurationMinutes,
   getSchedule,
   getStartMinutes,
+  getTripKey,
   listTimes,
   sortTrips,
 } from './trips';
@@ -37,11 +38,6 @@ export function setTrips(
     type === dayType ? schedule : (getSchedule(route, type) ?? []),
   );
   return { ...route, schedules: schedules.filter(item => item.trips.length > 0) };
-}
-
-/** Returns a key that is equal for trips with the same times on the same days. */
-function getTripKey(trip: Trip): string {
-  return `${trip.stopMinutes.join()} ${trip.daysOfWeek?.join() ?? ''}`;
 }
 
 /** Adds the `newTrips` that `trips` does not already have. */

@@ -35,6 +35,11 @@ export function getDurationMinutes(trip: Trip): number {
   return (trip.stopMinutes[findLastStopIndex(trip)] ?? 0) - getStartMinutes(trip);
 }
 
+/** Returns a key that is equal for trips with the same times on the same days. */
+export function getTripKey({ stopMinutes, daysOfWeek }: Omit<Trip, 'id'>): string {
+  return `${stopMinutes.join()} ${daysOfWeek?.join() ?? ''}`;
+}
+
 export function sortTrips(trips: readonly Trip[]): Trip[] {
   return [...trips].sort((first, second) => getStartMinutes(first) - getStartMinutes(second));
 }

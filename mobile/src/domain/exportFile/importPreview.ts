@@ -52,7 +52,6 @@ function findChangedStops(
   });
 }
 
-/** Every line of the preview's "what would change" list starts here, as a `RouteChange`. */
 function previewRoute(
   network: Network,
   content: ImportContent,
@@ -81,7 +80,7 @@ function getSortRank({ changes, isNew }: RoutePreview): number {
   return isNew ? 1 : 2;
 }
 
-/** Works out what importing `content` would do to `network` and `reminders`, one route per step. */
+/** Computes what importing `content` would do to `network` and `reminders`, one route per step. */
 export function* buildImportPreview(
   network: Network,
   content: ImportContent,

@@ -2,7 +2,7 @@ import { measureDistance } from '../geometry';
 import { DAY_TYPES } from '../model';
 import type { DateRange, DayType, GeneratorRule, Route, Stop, Trip } from '../model';
 import { hasSameServiceDates } from '../serviceRanges';
-import { getSchedule, getTrips } from '../trips';
+import { getSchedule, getTripKey, getTrips } from '../trips';
 
 /** One difference that replacing a route with the file's version would make. */
 export type RouteChange =
@@ -67,8 +67,9 @@ function compareVisits(routes: Versions<Route>, visits: Versions<number[]>): Rou
   ];
 }
 
-function getTripKey(trip: Trip, stopIndexes: readonly number[]): string {
-  return `${stopIndexes.map(index => trip.stopMinutes[index]).join()}/${trip.daysOfWeek ?? ''}`;
+function getTripKeyAtVisits(trip: Trip, stopIndexes: readonly number[]): string {
+  const stopMinutes = stopIndexes.map(index => trip.stopMinutes[index] ?? null);
+  return getTripKey({ stopMinutes, daysOfWeek: trip.daysOfWeek });
 }
 
 /** Pairs the trips that have equal days and equal times at `visits`, and returns the others. */
@@ -78,12 +79,12 @@ function findUnmatchedTrips(
 ): Versions<Trip[]> {
   const localTripsByKey = new Map<string, Trip[]>();
   for (const trip of trips.local) {
-    const key = getTripKey(trip, visits.local);
+    const key = getTripKeyAtVisits(trip, visits.local);
     localTripsByKey.set(key, [...(localTripsByKey.get(key) ?? []), trip]);
   }
   const incoming: Trip[] = [];
   for (const trip of trips.incoming) {
-    const localTrip = localTripsByKey.get(getTripKey(trip, visits.incoming))?.shift();
+    const localTrip = localTripsByKey.get(getTripKeyAtVisits(trip, visits.incoming))?.shift();
     if (!localTrip) {
       incoming.push(trip);
     }
