@@ -21,6 +21,18 @@ test('the next departure is not an earlier arrival at another favourite stop', (
   expect(buildHomeSummary(network, NOW).nextDeparture.minutes).toBe(490);
 });
 
+test('at 10:05, a hotel loop that returns at 10:25 and leaves at 10:30 shows 10:30', () => {
+  const loop = buildRoute({
+    stops: [STOP_A, STOP_B, STOP_A],
+    weekday: ['10:00 10:10 10:25', '10:30 10:40 10:55'],
+  });
+  const network = buildNetwork({ routes: [loop], favoriteIds: [STOP_A.id] });
+
+  const { favoriteStops } = buildHomeSummary(network, new Date('2027-01-12T10:05'));
+
+  expect(favoriteStops[0].departures[0].minutes).toBe(630);
+});
+
 test('without favourite stops, favourite routes come first and the rest by time', () => {
   const late = buildRoute({ name: 'Late', weekday: ['20:00 20:10'] });
   const noon = buildRoute({ name: 'Noon', weekday: ['12:00 12:10'] });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { SEEDED } from '../../test/arbitraries';
 import { buildNetwork, buildRoute, buildStop, STOP_A, STOP_B, STOP_C } from '../../test/builders';
 import { EMPTY_NETWORK, type Network } from './network';
 import type { Route } from './model';
@@ -146,6 +147,6 @@ test('after any edits, visits match stopIds and have unique keys', () => {
       expect(visits.map(visit => visit.stopId)).toEqual(route.stopIds);
       expect(new Set(visits.map(visit => visit.key)).size).toBe(visits.length);
     }),
-    { seed: 3 },
+    SEEDED,
   );
 });

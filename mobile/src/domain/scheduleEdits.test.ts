@@ -130,12 +130,17 @@ test.each([
   expect(findShiftError(trips, minuteCount)).toBe(expected);
 });
 
-test('findTripConflict allows the same times on other days only', () => {
+test('findTripConflict refuses the same times on the same days', () => {
   const trips = [buildTrip('07:00 07:10')];
 
   expect(findTripConflict(trips, buildTrip('07:00 07:10'))).toBe(
     'The schedule already has this trip.',
   );
+});
+
+test('findTripConflict allows the same times on other days', () => {
+  const trips = [buildTrip('07:00 07:10')];
+
   expect(findTripConflict(trips, buildTrip('07:00 07:10', { daysOfWeek: [3] }))).toBeUndefined();
 });
 

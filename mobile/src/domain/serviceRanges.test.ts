@@ -48,30 +48,41 @@ test('findServiceRangeError rejects a range that ends before it starts', () => {
   );
 });
 
-test('findServiceRangeError rejects more ranges than an export file accepts', () => {
+describe('with as many ranges as an export file accepts', () => {
   const ranges = Array.from({ length: 366 }, (_, index) =>
     buildRange(shiftDate('2027-01-01', 2 * index)),
   );
 
-  expect(findServiceRangeError(buildRange('2030-01-01'), ranges)).toMatch(/too many periods/);
-  expect(findServiceRangeError(buildRange('2027-01-02'), ranges)).toBeUndefined();
+  test('findServiceRangeError rejects another range', () => {
+    expect(findServiceRangeError(buildRange('2030-01-01'), ranges)).toMatch(/too many periods/);
+  });
+
+  test('findServiceRangeError accepts a range that joins two others', () => {
+    expect(findServiceRangeError(buildRange('2027-01-02'), ranges)).toBeUndefined();
+  });
 });
 
-test('findJoinedRange returns the union only for a range that touches another', () => {
-  const terms = [FIRST_TERM, SECOND_TERM];
+test('findJoinedRange returns the union for a range that touches others', () => {
+  const range = buildRange('2027-02-13', '2027-02-21');
 
-  expect(findJoinedRange(buildRange('2027-02-13', '2027-02-21'), terms)).toEqual(
+  expect(findJoinedRange(range, [FIRST_TERM, SECOND_TERM])).toEqual(
     buildRange('2027-01-04', '2027-03-26'),
   );
-  expect(findJoinedRange(buildRange('2027-02-15'), terms)).toBeUndefined();
+});
+
+test('findJoinedRange returns undefined for a range that touches no other', () => {
+  expect(findJoinedRange(buildRange('2027-02-15'), [FIRST_TERM, SECOND_TERM])).toBeUndefined();
 });
 
 test('suggestServiceRange starts a week after the last range', () => {
   expect(suggestServiceRange([FIRST_TERM], '2027-01-12').startDate).toBe('2027-02-20');
 });
 
-test('setRangeStart moves the end only when the start passes it', () => {
+test('setRangeStart keeps the end for a start before it', () => {
   expect(setRangeStart(FIRST_TERM, '2027-02-01').endDate).toBe('2027-02-12');
+});
+
+test('setRangeStart moves the whole range for a start after its end', () => {
   expect(setRangeStart(FIRST_TERM, '2027-03-01').endDate).toBe('2027-04-09');
 });
 

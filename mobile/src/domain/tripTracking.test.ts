@@ -24,8 +24,11 @@ function replaceTimes(route, stopMinutes) {
   return setTrips(route, 'weekday', [{ ...route.schedules[0].trips[0], stopMinutes }]);
 }
 
-test('a reference has a stopIndex only for a repeated stop', () => {
+test('a reference to a repeated stop has a stopIndex', () => {
   expect(createReference(LOOP, 2).stopIndex).toBe(2);
+});
+
+test('a reference to a stop with one visit has no stopIndex', () => {
   expect(createReference(LOOP, 1)).not.toHaveProperty('stopIndex');
 });
 

@@ -31,6 +31,11 @@ test('07:30 becomes 07:35 under a new id: a lead of 10 fires at 07:25', () => {
 
   const { notifications } = planNotifications(edited, [moved], { now, use24h: true, maxCount: 1 });
   expect(new Date(notifications[0].fireAt)).toEqual(new Date('2027-01-12T07:25'));
+});
+
+test('a moved reminder records its previous time', () => {
+  const moved = followTrip(buildEditedNetwork({ weekday: ['07:35 07:50'] }), reminder);
+
   expect(moved.movedFrom).toMatchObject({ minutes: 450 });
 });
 
@@ -116,20 +121,41 @@ test('removing one visit of a repeated stop loses no reminder', () => {
   expect([0, 1].map(index => countRemindersLostByRemoval(reminders, loop, index))).toEqual([0, 1]);
 });
 
-test('after any replacement, a reminder stays with its stop, reports a move, and is stable', () => {
+describe('after any replacement of the timetable', () => {
   const scheduledRoute = createRouteArbitrary().filter(item => listAllTrips(item).length > 0);
-  fc.assert(
-    fc.property(scheduledRoute, createRouteArbitrary(), fc.boolean(), (before, after, repeat) => {
+  const scenarioArbitrary = fc
+    .tuple(scheduledRoute, createRouteArbitrary(), fc.boolean())
+    .map(([before, after, repeat]) => {
       const original = buildReminder(before, { repeat });
       const edited = buildNetwork({ routes: [replaceTimetable(before, after)] });
+      return { original, edited, followed: followTrip(edited, original) };
+    });
 
-      const followed = followTrip(edited, original);
-
+  test('a reminder stays with its stop', () => {
+    const property = fc.property(scenarioArbitrary, ({ original, followed }) => {
       expect(followed.stopId).toBe(original.stopId);
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test('a reminder moves by at most 15 minutes', () => {
+    const property = fc.property(scenarioArbitrary, ({ original, followed }) => {
       expect(Math.abs(followed.minutes - original.minutes)).toBeLessThanOrEqual(15);
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test('a reminder keeps its original time or records it', () => {
+    const property = fc.property(scenarioArbitrary, ({ original, followed }) => {
       expect((followed.movedFrom ?? followed).minutes).toBe(original.minutes);
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test('followTrip is idempotent', () => {
+    const property = fc.property(scenarioArbitrary, ({ edited, followed }) => {
       expect(followTrip(edited, followed)).toBe(followed);
-    }),
-    SEEDED,
-  );
+    });
+    fc.assert(property, SEEDED);
+  });
 });

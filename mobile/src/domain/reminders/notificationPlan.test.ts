@@ -114,7 +114,17 @@ describe('for any network', () => {
 
         expect(limited.notifications).toEqual(all.slice(0, limit));
         expect(limited.coveredUntil !== undefined).toBe(all.length > limit);
-        expect(new Set(all.map(({ id }) => id)).size).toBe(all.length);
+      }),
+      { ...SEEDED, numRuns: 50 },
+    );
+  });
+
+  test('notification ids are unique', () => {
+    fc.assert(
+      fc.property(createNetworkArbitrary(), network => {
+        const { notifications } = buildPlan(network, listReminders(network), NOW, Infinity);
+
+        expect(new Set(notifications.map(({ id }) => id)).size).toBe(notifications.length);
       }),
       { ...SEEDED, numRuns: 50 },
     );
