@@ -21,7 +21,10 @@ export function useSaveAction(): RunSaveAction {
     async (action, onSaved) => {
       let result;
       try {
-        result = await action();
+        const outcome = action();
+        // Without an `await`, React commits the save and the navigation of `onSaved` together, so
+        // an editor does not render again just before it closes.
+        result = outcome instanceof Promise ? await outcome : outcome;
       } catch (error) {
         void dialog.inform({
           title: 'Nothing was saved',
