@@ -6,6 +6,8 @@ import { MapDrawerContext } from './MapDrawerContext';
 
 /** In viewport heights. The default of 21 mounts every route or stop after the first frame. */
 const WINDOW_SIZE = 3;
+/** The default of 10 blocks JavaScript for several frames. */
+const ROWS_PER_BATCH = 4;
 
 export type MapDrawerListProps<Item> = Pick<
   FlatListProps<Item>,
@@ -25,6 +27,7 @@ export function MapDrawerList<Item>(props: MapDrawerListProps<Item>): ReactEleme
   const listProps = {
     ...props,
     windowSize: WINDOW_SIZE,
+    maxToRenderPerBatch: ROWS_PER_BATCH,
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: { paddingBottom: bottomInset + spacing.lg },
   };

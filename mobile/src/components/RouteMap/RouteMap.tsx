@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { fitRegion, type Region } from '../../domain/geometry';
 import { useMapStyle } from '../../hooks/useMapStyle';
 import type { MapHandle, MapMarker, MapViewProps } from '../../services/mapView';
@@ -51,6 +52,7 @@ export function RouteMap({
   hasLargePinTargets = false,
   padding = NO_PADDING,
   style,
+  onMarkerPress,
   ...handlers
 }: RouteMapProps): ReactElement {
   const { MapView } = useServices();
@@ -58,6 +60,8 @@ export function RouteMap({
   const theme = getMapTheme(mapStyle, useTheme().isDark);
   const mapRef = useRef<MapHandle>(null);
   useImperativeHandle(ref, () => ({ showRegion: next => mapRef.current?.showRegion(next) }), []);
+  // A stable handler lets the map skip the markers that have not changed.
+  const handleMarkerPress = useLatestCallback((markerId: string) => onMarkerPress?.(markerId));
 
   const lines = useMemo(() => toMapLines(paths, theme), [paths, theme]);
   const markers = useMemo(
@@ -101,6 +105,7 @@ export function RouteMap({
             palette={theme.mapPalette}
             padding={padding}
             isInteractive={isInteractive}
+            onMarkerPress={handleMarkerPress}
           />
         ) : (
           <>

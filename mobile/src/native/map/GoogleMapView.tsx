@@ -115,7 +115,7 @@ export function GoogleMapView({
         onPoiClick={({ nativeEvent }) => onPress?.(fromLatLng(nativeEvent.coordinate))}
       >
         {lines.map((line, index) => (
-          <CasedLine key={line.id} line={line} index={index} />
+          <CasedLine key={line.id} {...line} index={index} />
         ))}
         {markers.map((marker, index) => (
           <RasterizedMarker

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import type { MapMarker } from '../../services/mapView';
@@ -13,7 +13,11 @@ export interface RasterizedMarkerProps {
 }
 
 /** Stops redrawing its content after the first layout, so new content needs a new `key`. */
-export function RasterizedMarker({ marker, zIndex, onPress }: RasterizedMarkerProps): ReactElement {
+export const RasterizedMarker = memo(function RasterizedMarkerView({
+  marker,
+  zIndex,
+  onPress,
+}: RasterizedMarkerProps): ReactElement {
   const [hasLayout, setHasLayout] = useState(false);
   return (
     <Marker
@@ -31,4 +35,4 @@ export function RasterizedMarker({ marker, zIndex, onPress }: RasterizedMarkerPr
       </View>
     </Marker>
   );
-}
+});

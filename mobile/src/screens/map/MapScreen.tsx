@@ -1,12 +1,13 @@
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { MapDrawer } from '../../components/MapDrawer/MapDrawer';
 import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import type { Coordinate, Stop } from '../../domain/model';
+import type { Network } from '../../domain/network';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useLocateUser } from '../../hooks/useLocateUser';
@@ -25,7 +26,11 @@ import { useMapSelection } from './useMapSelection';
 import { useVisibleFeatures } from './useVisibleFeatures';
 
 export function MapScreen(): ReactElement {
-  const network = useFocusedValue(useNetwork());
+  return <MapTab network={useFocusedValue(useNetwork())} />;
+}
+
+/** Memoised, so that neither a change of focus nor an edit on another screen renders the map. */
+const MapTab = memo(function MapTabView({ network }: { network: Network }): ReactElement {
   const hasMap = useServices().MapView !== null;
   const { isLocating, locateUser } = useLocateUser();
   const [userCoordinate, setUserCoordinate] = useState<Coordinate>();
@@ -140,7 +145,7 @@ export function MapScreen(): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

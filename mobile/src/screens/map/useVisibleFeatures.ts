@@ -48,19 +48,17 @@ export function useVisibleFeatures(
   const indexedStops = viewport && isMapMounted ? stops : NO_STOPS;
   const getIndex = indexedStops.length === network.stops.size ? getFullIndex : getFilteredIndex;
   const clusterIndex = useMemo(() => getIndex(indexedStops), [getIndex, indexedStops]);
-  const shapes = useMemo(
-    () => content.routes.map(route => getRouteShape(network.stops, route)),
-    [network.stops, content.routes],
-  );
-
-  return useMemo(
-    () => ({
-      shapes: viewport ? findShapesInBounds(shapes, viewport.bounds) : shapes,
-      markers: viewport
+  const markers = useMemo(
+    () =>
+      viewport
         ? findStopMarkers(clusterIndex, viewport)
         : { stops, clusters: [], stopCount: stops.length },
-      clusterIndex,
-    }),
-    [shapes, stops, clusterIndex, viewport],
+    [stops, clusterIndex, viewport],
   );
+  const shapes = useMemo(() => {
+    const allShapes = content.routes.map(route => getRouteShape(network.stops, route));
+    return viewport ? findShapesInBounds(allShapes, viewport.bounds) : allShapes;
+  }, [network.stops, content.routes, viewport]);
+
+  return { shapes, markers, clusterIndex };
 }
