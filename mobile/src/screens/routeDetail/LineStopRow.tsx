@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
+import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { Pressable } from '../../components/Pressable/Pressable';
 import { Text } from '../../components/Text/Text';
 import { formatMinutes, formatServiceTime, isNextDay } from '../../domain/format';
-import type { Route } from '../../domain/model';
-import { getStopName, type Network } from '../../domain/network';
-import type { TripOption } from '../../domain/routeDay';
 import { useSettings } from '../../hooks/useSettings';
 import { getLineColor } from '../../theme/contrast';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -19,19 +17,21 @@ const SKIPPED_MARKER_SIZE = 10;
 const LINE_WIDTH = 4;
 
 export interface LineStopRowProps {
-  network: Network;
-  route: Route;
-  stopIndex: number;
-  /** The trip whose time to show. */
-  option: TripOption | undefined;
+  stopId: string;
+  name: string;
+  isFavorite: boolean;
+  routeColor: string;
+  position: RowPosition;
+  /** `null` when the trip skips the stop, and `undefined` without a trip. */
+  minutes: number | null | undefined;
+  isFromLastNight: boolean;
 }
 
 function formatStopTime(
-  { trip, isFromLastNight }: TripOption,
-  stopIndex: number,
+  minutes: number | null,
+  isFromLastNight: boolean,
   use24h: boolean,
 ): { text: string; spokenText: string } {
-  const minutes = trip.stopMinutes[stopIndex] ?? null;
   if (minutes === null) {
     return { text: 'no stop', spokenText: 'no stop on this trip' };
   }
@@ -41,21 +41,26 @@ function formatStopTime(
   return { text, spokenText: isNextDay(minutes) && !isFromLastNight ? `${text} day` : text };
 }
 
-/** One stop of the line diagram. */
-export function LineStopRow({ network, route, stopIndex, option }: LineStopRowProps): ReactElement {
+/** One stop of the line diagram. Its props are values, so an edit renders only the changed rows. */
+export const LineStopRow = memo(function LineStopRowView({
+  stopId,
+  name,
+  isFavorite,
+  routeColor,
+  position,
+  minutes,
+  isFromLastNight,
+}: LineStopRowProps): ReactElement {
   const navigation = useNavigation();
   const theme = useTheme();
   const { use24h } = useSettings();
 
-  const stopId = route.stopIds[stopIndex] ?? '';
-  const name = getStopName(network.stops, stopId);
-  const isFavorite = network.favorites.has(stopId);
-  const isFirst = stopIndex === 0;
-  const isLast = stopIndex === route.stopIds.length - 1;
-  const isSkipped = option?.trip.stopMinutes[stopIndex] === null;
-  const isTerminus = (isFirst || isLast) && !isSkipped;
-  const time = option && formatStopTime(option, stopIndex, use24h);
-  const lineColor = getLineColor(route.color, theme);
+  const isFirst = position === 'first' || position === 'only';
+  const isLast = position === 'last' || position === 'only';
+  const isSkipped = minutes === null;
+  const isTerminus = position !== 'middle' && !isSkipped;
+  const time = minutes === undefined ? undefined : formatStopTime(minutes, isFromLastNight, use24h);
+  const lineColor = getLineColor(routeColor, theme);
   const lineStyle = { backgroundColor: lineColor };
   const textColor = isSkipped ? 'textMuted' : 'text';
 
@@ -101,7 +106,7 @@ export function LineStopRow({ network, route, stopIndex, option }: LineStopRowPr
       )}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -2,12 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CollapsibleText } from '../../components/CollapsibleText/CollapsibleText';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
+import { getRowPosition } from '../../components/ListRow/rowPosition';
 import { MapDrawer } from '../../components/MapDrawer/MapDrawer';
 import { MapDrawerList } from '../../components/MapDrawer/MapDrawerList';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
 import { MIN_SCHEDULED_STOP_COUNT } from '../../domain/limits';
 import type { Route } from '../../domain/model';
-import type { Network } from '../../domain/network';
+import { getStopName, type Network } from '../../domain/network';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
@@ -101,8 +102,16 @@ const RouteDetail = memo(function RouteDetailView({
       <MapDrawerList
         data={route.stopIds}
         keyExtractor={(_, stopIndex) => String(stopIndex)}
-        renderItem={({ index }) => (
-          <LineStopRow network={network} route={route} stopIndex={index} option={option} />
+        renderItem={({ item: stopId, index }) => (
+          <LineStopRow
+            stopId={stopId}
+            name={getStopName(network.stops, stopId)}
+            isFavorite={network.favorites.has(stopId)}
+            routeColor={route.color}
+            position={getRowPosition(index, route.stopIds.length)}
+            minutes={option?.trip.stopMinutes[index]}
+            isFromLastNight={option?.isFromLastNight ?? false}
+          />
         )}
         initialNumToRender={INITIAL_ROW_COUNT}
         ListHeaderComponent={header}
