@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -6,18 +6,21 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 import { formatMinutes } from '../../domain/format';
 import type { Trip } from '../../domain/model';
 import { useSettings } from '../../hooks/useSettings';
 import { sizes, spacing } from '../../theme/tokens';
 import { Card } from '../Card/Card';
 import { MAX_FONT_SCALE } from '../Text/Text';
-import { computeGridLayout, listMountedIndexes } from './gridLayout';
+import { computeGridLayout, getFirstTripIndex, listMountedIndexes } from './gridLayout';
 import { StopColumn } from './StopColumn';
 import { TripColumn } from './TripColumn';
 
 const DEFAULT_MAX_HEIGHT_FRACTION = 0.5;
 const SCROLL_EVENT_INTERVAL_MS = 16;
+/** Rows and columns mounted beyond each edge of the viewport. */
+const OVERSCAN_COUNT = 3;
 
 export interface TimetableGridProps {
   /** One name per entry of `Trip.stopMinutes`. */
@@ -55,13 +58,13 @@ export function TimetableGrid({
   const windowSize = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const [firstStopIndex, setFirstStopIndex] = useState(0);
-  const [firstTripIndex, setFirstTripIndex] = useState(0);
   const horizontalRef = useRef<ScrollView>(null);
   const scrollX = useRef(0);
   const scrollY = useSharedValue(0);
 
   const gridWidth = measuredWidth ?? Math.min(windowSize.width, sizes.column) - 2 * spacing.lg;
   const captions = useMemo(() => trips.map(trip => getCaption?.(trip)), [trips, getCaption]);
+  const captionLength = Math.max(0, ...captions.map(caption => caption?.length ?? 0));
   const layout = useMemo(
     () =>
       computeGridLayout({
@@ -69,9 +72,9 @@ export function TimetableGrid({
         fontScale: Math.min(windowSize.fontScale, MAX_FONT_SCALE),
         tripCount: trips.length,
         timeLength: formatMinutes(0, use24h).length,
-        captionLength: Math.max(0, ...captions.map(caption => caption?.length ?? 0)),
+        captionLength,
       }),
-    [gridWidth, windowSize.fontScale, trips.length, use24h, captions],
+    [gridWidth, windowSize.fontScale, trips.length, use24h, captionLength],
   );
   const { columnWidth, rowHeight } = layout;
   const contentHeight = layout.headerHeight + stopNames.length * rowHeight;
@@ -81,14 +84,25 @@ export function TimetableGrid({
   );
   const viewportWidth = gridWidth - layout.stopColumnWidth;
 
+  const highlightedIndex = trips.findIndex(trip => trip.id === highlightedTripId);
+  const [firstTripIndex, setFirstTripIndex] = useState(() =>
+    getFirstTripIndex(highlightedIndex, viewportWidth, columnWidth),
+  );
+  // The first frame has only the visible cells. The others follow in an interruptible render.
+  const overscanCount = useDeferredValue(OVERSCAN_COUNT, 0);
+  const visibleRowCount = Math.ceil(height / rowHeight);
   const stopIndexes = useMemo(
-    () => listMountedIndexes(firstStopIndex, Math.ceil(height / rowHeight), stopNames.length),
-    [firstStopIndex, height, rowHeight, stopNames.length],
+    () => listMountedIndexes(firstStopIndex, visibleRowCount, stopNames.length, overscanCount),
+    [firstStopIndex, visibleRowCount, stopNames.length, overscanCount],
   );
   const tripIndexes = listMountedIndexes(
     firstTripIndex,
     Math.ceil(viewportWidth / columnWidth),
     trips.length,
+    overscanCount,
+  );
+  const handleCellPress = useLatestCallback((trip: Trip, stopIndex: number) =>
+    onPressCell?.(trip, stopIndex),
   );
 
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateY: scrollY.get() }] }));
@@ -100,16 +114,15 @@ export function TimetableGrid({
     scrollY.set(contentOffset.y);
   });
 
-  const highlightedIndex = trips.findIndex(trip => trip.id === highlightedTripId);
+  // A scroll view can ignore `scrollTo` before its first layout, so this runs again after it.
   const isMeasured = measuredWidth !== undefined;
   useEffect(() => {
     const left = highlightedIndex * columnWidth;
     const isInView =
       left >= scrollX.current && left + columnWidth <= scrollX.current + viewportWidth;
-    if (isMeasured && highlightedIndex !== -1 && !isInView) {
+    if (highlightedIndex !== -1 && !isInView) {
       // The viewport starts on a column boundary, so that the stop names hide no part of a time.
-      const precedingColumnCount = Math.floor(Math.max(0, viewportWidth / columnWidth - 1) / 2);
-      const tripIndex = Math.max(0, highlightedIndex - precedingColumnCount);
+      const tripIndex = getFirstTripIndex(highlightedIndex, viewportWidth, columnWidth);
       setFirstTripIndex(tripIndex);
       horizontalRef.current?.scrollTo({ x: tripIndex * columnWidth, animated: false });
     }
@@ -171,7 +184,7 @@ export function TimetableGrid({
                       stickyStyle={stickyStyle}
                       getInvalidText={getInvalidText}
                       onPressTrip={onPressTrip}
-                      onPressCell={onPressCell}
+                      onPressCell={onPressCell && handleCellPress}
                     />
                   )
                 );

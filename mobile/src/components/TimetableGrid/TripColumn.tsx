@@ -1,12 +1,12 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { formatMinutes, isNextDay } from '../../domain/format';
 import type { Trip } from '../../domain/model';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text/Text';
 import { GridCell } from './GridCell';
 import type { GridLayout } from './gridLayout';
+import { TimeCell } from './TimeCell';
 
 interface TripColumnProps {
   trip: Trip;
@@ -33,7 +33,7 @@ export const TripColumn = memo(function TripColumnContent({
   isHighlighted,
   stopNames,
   stopIndexes,
-  layout: { columnWidth, headerHeight, rowHeight },
+  layout,
   use24h,
   stickyStyle,
   getInvalidText,
@@ -41,50 +41,9 @@ export const TripColumn = memo(function TripColumnContent({
   onPressCell,
 }: TripColumnProps): ReactElement {
   const { colors } = useTheme();
+  const { columnWidth, headerHeight } = layout;
   const tripName = `Trip ${tripIndex + 1}`;
   const backgroundColor = isHighlighted ? colors.accentSurface : colors.surface;
-  const timeColor = isHighlighted ? 'accentText' : 'text';
-
-  function renderCell(stopIndex: number): ReactElement {
-    const minutes = trip.stopMinutes[stopIndex] ?? null;
-    const timeText = minutes === null ? undefined : formatMinutes(minutes, use24h);
-    const dayText = minutes !== null && isNextDay(minutes) ? ' +1 day' : '';
-    const invalidText = getInvalidText?.(tripIndex, stopIndex);
-    const spokenText = invalidText ? `error, ${invalidText}` : (timeText ?? 'does not stop');
-    return (
-      <GridCell
-        key={stopIndex}
-        aria-label={`${tripName}, ${stopNames[stopIndex]}, ${spokenText}${dayText}`}
-        onPress={onPressCell && (() => onPressCell(trip, stopIndex))}
-        style={[
-          styles.cell,
-          { top: headerHeight + stopIndex * rowHeight, height: rowHeight },
-          stopIndex < stopNames.length - 1 && styles.divider,
-          { borderColor: colors.border },
-          invalidText !== undefined && { backgroundColor: colors.dangerSurface },
-        ]}
-      >
-        {invalidText ? (
-          <Text variant="timeStrong" color="danger" numberOfLines={1} style={styles.invalid}>
-            {invalidText}
-          </Text>
-        ) : (
-          <Text
-            variant={isHighlighted ? 'timeStrong' : 'time'}
-            color={timeText ? timeColor : 'textMuted'}
-            numberOfLines={1}
-          >
-            {timeText ?? '–'}
-          </Text>
-        )}
-        {dayText !== '' && (
-          <Text variant="meta" color="textSecondary" style={styles.nextDay}>
-            +1
-          </Text>
-        )}
-      </GridCell>
-    );
-  }
 
   return (
     <View
@@ -121,7 +80,21 @@ export const TripColumn = memo(function TripColumnContent({
           ) : null}
         </GridCell>
       </Animated.View>
-      {stopIndexes.map(renderCell)}
+      {stopIndexes.map(stopIndex => (
+        <TimeCell
+          key={stopIndex}
+          trip={trip}
+          tripName={tripName}
+          stopIndex={stopIndex}
+          stopName={stopNames[stopIndex]}
+          invalidText={getInvalidText?.(tripIndex, stopIndex)}
+          isHighlighted={isHighlighted}
+          hasDivider={stopIndex < stopNames.length - 1}
+          layout={layout}
+          use24h={use24h}
+          onPress={onPressCell}
+        />
+      ))}
     </View>
   );
 });
@@ -131,8 +104,5 @@ const styles = StyleSheet.create({
   header: { zIndex: 1 },
   fill: { flex: 1 },
   link: { textDecorationLine: 'underline' },
-  invalid: { maxWidth: '100%', textDecorationLine: 'line-through' },
-  cell: { position: 'absolute', left: 0, right: 0 },
   divider: { borderBottomWidth: 1 },
-  nextDay: { marginTop: -4 },
 });

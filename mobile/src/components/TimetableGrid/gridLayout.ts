@@ -4,8 +4,6 @@ import { sizes, spacing, typography } from '../../theme/tokens';
 const MONO_GLYPH_WIDTH = 0.6;
 const MAX_STOP_COLUMN_FRACTION = 0.4;
 const MAX_STOP_COLUMN_WIDTH = 180;
-/** Rows and columns mounted beyond each edge of the viewport. */
-const OVERSCAN_COUNT = 3;
 /** A caption longer than this wraps to a second line. */
 const MAX_CAPTION_LINE_LENGTH = 10;
 
@@ -52,15 +50,29 @@ export function computeGridLayout({
   };
 }
 
-/** Returns the indexes to mount when the item at `firstVisibleIndex` starts the viewport. */
+/** Returns the first column of a viewport that has the trip at `tripIndex` near its centre. */
+export function getFirstTripIndex(
+  tripIndex: number,
+  viewportWidth: number,
+  columnWidth: number,
+): number {
+  const precedingColumnCount = Math.floor(Math.max(0, viewportWidth / columnWidth - 1) / 2);
+  return Math.max(0, tripIndex - precedingColumnCount);
+}
+
+/**
+ * Returns the indexes to mount when the item at `firstVisibleIndex` starts the viewport, with
+ * `overscanCount` more beyond each edge.
+ */
 export function listMountedIndexes(
   firstVisibleIndex: number,
   visibleCount: number,
   itemCount: number,
+  overscanCount: number,
 ): number[] {
   // The scroll position can be past the end for a moment after items are removed.
   const firstIndex = Math.min(firstVisibleIndex, itemCount - visibleCount);
-  const startIndex = Math.max(0, firstIndex - OVERSCAN_COUNT);
-  const endIndex = Math.min(itemCount, firstIndex + visibleCount + 1 + OVERSCAN_COUNT);
+  const startIndex = Math.max(0, firstIndex - overscanCount);
+  const endIndex = Math.min(itemCount, firstIndex + visibleCount + 1 + overscanCount);
   return Array.from({ length: endIndex - startIndex }, (_, index) => startIndex + index);
 }
