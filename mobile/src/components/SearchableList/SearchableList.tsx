@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { getRowPosition, type RowPosition } from '../ListRow/rowPosition';
 import { SearchField } from '../SearchField/SearchField';
+import { VirtualList } from '../VirtualList/VirtualList';
 
 export interface SearchableListProps<Item> {
   items: readonly Item[];
@@ -35,12 +35,10 @@ export function SearchableList<Item extends { id: string; name: string }>({
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderRow(item, getRowPosition(index, matches.length))}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyState icon={SearchX} title={emptyTitle} message={emptyMessage} />}
       />
     </>

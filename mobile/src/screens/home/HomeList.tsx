@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Star from 'lucide-react-native/icons/star';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AdDock, AdSpacer } from '../../components/AdDock/AdDock';
 import { Banner } from '../../components/Banner/Banner';
 import { DeviceProblemBanner } from '../../components/DeviceProblemBanner/DeviceProblemBanner';
 import { NoServiceNotice } from '../../components/NoServiceNotice/NoServiceNotice';
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList/VirtualList';
 import type { Departure } from '../../domain/departures';
 import { buildHomeSummary, describeHomeNoService, type HomeSummary } from '../../domain/home';
 import type { Network } from '../../domain/network';
@@ -32,20 +32,19 @@ export const HomeList = memo(function HomeListView({
   banner,
   onRemind,
 }: HomeListProps): ReactElement {
-  const listRef = useRef<FlashListRef<HomeItem>>(null);
+  const listRef = useRef<VirtualListRef<HomeItem>>(null);
   useScrollToTop(listRef);
   const contentStyle = useListContentStyle();
   const summary = buildHomeSummary(network, now);
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={listHomeItems(summary)}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         renderItem={({ item }) => <HomeRow item={item} network={network} now={now} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
         ListFooterComponent={AdSpacer}
         ListHeaderComponent={

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Text } from '../../components/Text/Text';
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList/VirtualList';
 import { formatInteger } from '../../domain/format';
 import { searchNetwork } from '../../domain/mapContent';
 import type { Network } from '../../domain/network';
@@ -36,7 +36,7 @@ export function SearchResults({ network, query, actions }: SearchResultsProps): 
   const items = listSearchItems(result);
   useAnnouncement(items.length === 0 ? EMPTY_TITLE : undefined);
 
-  const listRef = useRef<FlashListRef<SearchItem>>(null);
+  const listRef = useRef<VirtualListRef<SearchItem>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   function renderItem({ item }: { item: SearchItem }): ReactElement {
@@ -70,15 +70,12 @@ export function SearchResults({ network, query, actions }: SearchResultsProps): 
       behavior="padding"
       style={[frameStyle, { backgroundColor: colors.background }]}
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         ListEmptyComponent={
           <EmptyState

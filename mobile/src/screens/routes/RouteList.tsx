@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList/VirtualList';
 import { formatCount, formatDirection, joinDetails } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import { describeNextTrip } from '../../domain/routeSummary';
@@ -29,7 +29,7 @@ export const RouteList = memo(function RouteListView({
   network,
   now,
 }: RouteListProps): ReactElement {
-  const listRef = useRef<FlashListRef<RouteListItem>>(null);
+  const listRef = useRef<VirtualListRef<RouteListItem>>(null);
   useScrollToTop(listRef);
   const contentStyle = useListContentStyle();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -80,15 +80,12 @@ export const RouteList = memo(function RouteListView({
         onChangeText={changeQuery}
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         onScroll={() => setSwipedRouteId(null)}
         contentContainerStyle={contentStyle}
         ListFooterComponent={AdSpacer}

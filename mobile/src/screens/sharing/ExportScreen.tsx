@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -13,6 +12,7 @@ import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { formatCount, formatInteger } from '../../domain/format';
 import { compareByName, filterByName } from '../../domain/text';
 import { SHARING_FAILURE } from '../../hooks/sharingFailure';
@@ -117,14 +117,11 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         data={matches}
         extraData={selectedIds}
         keyExtractor={item => item.id}
         contentContainerStyle={contentStyle}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
