@@ -1,9 +1,6 @@
 package main
 
 import (
-	"crypto/tls"
-	"encoding/pem"
-	"net/http/httptest"
 	"os"
 	"path/filepath"
 	"runtime"
@@ -85,12 +82,8 @@ func TestReleaseBinary(t *testing.T) {
 			if runtime.GOOS != "linux" {
 				t.Skip("SSL_CERT_FILE adds a trusted certificate only on Linux")
 			}
-			certificateSource := httptest.NewTLSServer(nil)
-			certificateSource.Close()
-			certificate := pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: certificateSource.Certificate().Raw})
-			smtp := testkit.StartSMTPServer(t, testkit.SMTPOptions{
-				TLSConfig: &tls.Config{Certificates: certificateSource.TLS.Certificates}, IsImplicitTLS: mode == "tls", Password: "secret",
-			})
+			tlsConfig, certificate := testkit.NewTLSConfig()
+			smtp := testkit.StartSMTPServer(t, testkit.SMTPOptions{TLSConfig: tlsConfig, IsImplicitTLS: mode == "tls", Password: "secret"})
 			server := release.Serve(
 				"SMTP_TLS="+mode, "SMTP_PORT="+strconv.Itoa(smtp.Settings.Port), "SMTP_USERNAME=timepoint", "SMTP_PASSWORD=secret",
 				"SSL_CERT_FILE="+writeFile(t, "certificate.pem", certificate),

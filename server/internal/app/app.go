@@ -1,4 +1,4 @@
-// Package app assembles the features into a server. Entry points hand in what differs between them.
+// Package app assembles the features into a server. Each entry point injects its own Options.
 package app
 
 import (

@@ -45,7 +45,7 @@ func TestAddressAllowsTwentyConcurrentFailures(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusUnauthorized: 20, http.StatusTooManyRequests: 20}, counts)
 }
 
-func TestTwentyFailuresBlockTheRightCodeForADay(t *testing.T) {
+func TestTwentyFailuresBlockTheCorrectCodeForADay(t *testing.T) {
 	server := testkit.StartServer(t)
 	verifyConcurrently(server, wrongCode, 20)
 

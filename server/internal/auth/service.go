@@ -69,7 +69,7 @@ func (s *Service) RequestCode(ctx context.Context, emailInput, clientAddress str
 		return err
 	}
 	if err := s.mailer.SendCode(ctx, email, code); err != nil {
-		// A mail outage must not use up the address's quota, even if it outlasted ctx.
+		// A mail outage must not exhaust the address's quota, even if it outlasted ctx.
 		refundCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), refundTimeout)
 		defer cancel()
 		return errors.Join(errMailUnavailable, err, s.refundHit(refundCtx, s.limits.codesPerEmail, email))

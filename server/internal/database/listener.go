@@ -12,7 +12,7 @@ import (
 
 const (
 	reconnectDelay = time.Second
-	// pingInterval bounds how long a connection that died silently goes unnoticed.
+	// pingInterval bounds the time to detect a half-open connection.
 	pingInterval = 20 * time.Second
 )
 

@@ -57,19 +57,32 @@ func TestConcurrentEditsKeepTheNewestAndEveryLoser(t *testing.T) {
 	assert.ElementsMatch(t, edits[:7], listLosers(t, page))
 }
 
-func TestPushInterruptedInTheDatabaseStoresNothingAndCanBeRepeated(t *testing.T) {
-	server, client := startSignedIn(t)
+// sendInterruptedPush terminates the push's database connection after it has inserted its records.
+func sendInterruptedPush(t *testing.T, server *testkit.Server, client *testkit.Client, pushed ...testkit.Record) testkit.Response {
 	// The push inserts its records, then waits to update the account.
 	lock := server.LockTable("accounts")
+	defer lock.Rollback()
 	interrupted := make(chan testkit.Response)
-	go func() { interrupted <- client.SendPush("", library, school) }()
-
+	go func() { interrupted <- client.SendPush("", pushed...) }()
 	require.NoError(t, lock.Exec("SELECT pg_terminate_backend(?)", server.WaitForBlockedBackend()).Error)
+	return <-interrupted
+}
 
-	testkit.AssertError(t, <-interrupted, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
-	lock.Rollback()
+func TestPushInterruptedInTheDatabaseStoresNothing(t *testing.T) {
+	server, client := startSignedIn(t)
+
+	response := sendInterruptedPush(t, server, client, library, school)
+
+	testkit.AssertError(t, response, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 	assert.Zero(t, server.CountRows("records"))
+}
+
+func TestPushInterruptedInTheDatabaseCanBeRepeated(t *testing.T) {
+	server, client := startSignedIn(t)
+	sendInterruptedPush(t, server, client, library, school)
+
 	client.Push("", library, school)
+
 	assert.Equal(t, records{library, school}, client.Pull("").Records)
 }
 

@@ -159,7 +159,7 @@ func sendChanged(conn *websocket.Conn) error {
 	return conn.WriteJSON(api.SyncEvent{Type: api.SyncEventTypeChanged})
 }
 
-// sendClose ignores a failure, since the client may have gone.
+// sendClose ignores a failure, since the client may have disconnected.
 func sendClose(conn *websocket.Conn, closeCode int) {
 	_ = conn.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(socketWriteTimeout))
 }

@@ -72,7 +72,7 @@ func TestNewerRecordReplacesTheStoredOne(t *testing.T) {
 	assert.Equal(t, records{renamedLibrary}, client.Pull("").Records)
 }
 
-func TestRecordThatIsNotNewerGetsTheStoredVersionBack(t *testing.T) {
+func TestRecordThatIsNotNewerIsAnsweredWithTheStoredVersion(t *testing.T) {
 	_, client := startSignedIn(t)
 	cursor := client.Push("", renamedLibrary).Cursor
 
@@ -118,7 +118,7 @@ func TestDeletedRecordCanBeRestored(t *testing.T) {
 	assert.Equal(t, records{renamedLibrary}, client.Pull("").Records)
 }
 
-func TestDataComesBackUnchanged(t *testing.T) {
+func TestPullReturnsDataUnchanged(t *testing.T) {
 	_, client := startSignedIn(t)
 	const data = `{"z":"a\u0000b \ud83d 🚌 \\ \" ' ? % $1 <a&b>","futureField":[12345678901234567890.10,{}],"a":null}`
 

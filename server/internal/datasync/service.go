@@ -80,7 +80,7 @@ func (s *Service) PurgeExpired(ctx context.Context) error {
 }
 
 // ResetAfterRestore invalidates every cursor and session. A restored database reuses version numbers
-// and brings back revoked sessions.
+// and contains sessions that were revoked after the backup.
 func ResetAfterRestore(ctx context.Context, db *gorm.DB) error {
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Exec("UPDATE accounts SET sync_epoch = gen_random_uuid()").Error; err != nil {

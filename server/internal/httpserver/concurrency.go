@@ -7,7 +7,7 @@ import (
 	"timepoint/server/internal/apierror"
 )
 
-// Budget is a resource that requests share. They wait for it in order, until their timeout.
+// Budget is a weighted semaphore that requests share. They wait in FIFO order, until their timeout.
 type Budget struct {
 	units *semaphore.Weighted
 }

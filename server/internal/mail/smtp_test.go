@@ -1,8 +1,6 @@
 package mail_test
 
 import (
-	"crypto/tls"
-	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -68,9 +66,7 @@ func TestSendCodeNeverFallsBackFromStartTLSToPlainText(t *testing.T) {
 }
 
 func TestSendCodeRefusesAnUntrustedCertificate(t *testing.T) {
-	certificateSource := httptest.NewTLSServer(nil)
-	certificateSource.Close()
-	tlsConfig := &tls.Config{Certificates: certificateSource.TLS.Certificates}
+	tlsConfig, _ := testkit.NewTLSConfig()
 
 	for _, mode := range []string{config.TLSStartTLS, config.TLSImplicit} {
 		t.Run(mode, func(t *testing.T) {

@@ -7,7 +7,7 @@ import (
 	"github.com/paulmach/osm"
 )
 
-// anchor is the pair of nodes whose midpoint stands for a way or relation. Keeping only these bounds memory.
+// anchor is the pair of nodes whose midpoint locates a way or relation. Keeping only these bounds memory.
 type anchor [2]osm.NodeID
 
 // getWayAnchor returns two opposite nodes of an outline, or the middle node of a line. way has nodes.

@@ -16,7 +16,7 @@ import (
 
 const maxIdleConnections = 256
 
-// Client calls a server, and fails the test on a 500 or on a response that breaks the contract.
+// Client calls a server, and fails the test on a 500 or on a response that violates the contract.
 // Goroutines may share it.
 type Client struct {
 	BaseURL   string
@@ -151,7 +151,7 @@ func AssertError(t testing.TB, response Response, status int, code api.ErrorCode
 	return body.Message
 }
 
-// EncodeJSON panics on a value that JSON cannot represent, which is a mistake in the test.
+// EncodeJSON panics on a value that JSON cannot represent, which is a bug in the test.
 func EncodeJSON(value any) json.RawMessage {
 	encoded, err := json.Marshal(value)
 	if err != nil {

@@ -2,10 +2,12 @@ package testkit
 
 import (
 	"crypto/tls"
+	"encoding/pem"
 	"errors"
 	"io"
 	"log"
 	"net"
+	"net/http/httptest"
 	"regexp"
 	"sync"
 	"testing"
@@ -37,6 +39,13 @@ type SMTPServer struct {
 	mutex    sync.Mutex
 	options  SMTPOptions
 	messages map[string]string
+}
+
+// NewTLSConfig returns a server configuration with a self-signed certificate for 127.0.0.1, and that certificate.
+func NewTLSConfig() (tlsConfig *tls.Config, certificatePEM []byte) {
+	source := httptest.NewTLSServer(nil)
+	defer source.Close()
+	return &tls.Config{Certificates: source.TLS.Certificates}, pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: source.Certificate().Raw})
 }
 
 // StartSMTPServer starts a server that stops when the test ends.
