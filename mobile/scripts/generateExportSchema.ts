@@ -1,9 +1,8 @@
 // Writes docs/export-file.schema.json from the zod schema that Import uses.
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { format, resolveConfig } from 'prettier';
 import { z } from 'zod';
 import { exportFileSchema } from '../src/domain/exportFile/schema';
+import { writeJsonFile } from './writeJsonFile';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../docs/export-file.schema.json');
 
@@ -14,8 +13,7 @@ async function writeSchema(): Promise<void> {
   });
   // The input side allows unknown fields, as Import does.
   const jsonSchema = z.toJSONSchema(schema, { io: 'input', target: 'draft-7' });
-  const options = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
-  await writeFile(OUTPUT_PATH, await format(JSON.stringify(jsonSchema), options));
+  await writeJsonFile(OUTPUT_PATH, jsonSchema);
 }
 
 void writeSchema();

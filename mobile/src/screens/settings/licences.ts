@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import about from './about.gen.json';
 
 export interface Licence {
@@ -31,6 +32,8 @@ const DATA_CREDITS: Licence[] = [
   },
 ];
 
+const NATIVE_LIBRARIES = about.nativeLibraries[Platform.OS === 'ios' ? 'ios' : 'android'];
+
 function toLicence({ name, licence, paragraphIndexes }: (typeof about.fonts)[number]): Licence {
   return {
     name,
@@ -42,5 +45,6 @@ function toLicence({ name, licence, paragraphIndexes }: (typeof about.fonts)[num
 export const LICENCE_GROUPS: readonly LicenceGroup[] = [
   { title: 'Place data', licences: DATA_CREDITS },
   { title: 'Fonts', licences: about.fonts.map(toLicence) },
-  { title: 'Libraries', licences: about.libraries.map(toLicence) },
+  { title: 'Native libraries', licences: NATIVE_LIBRARIES.map(toLicence) },
+  { title: 'JavaScript libraries', licences: about.libraries.map(toLicence) },
 ];
