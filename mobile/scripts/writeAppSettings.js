@@ -1,15 +1,10 @@
 // Writes the file that react-native-config compiles into the app. Gradle and Xcode run this script.
-const { existsSync, mkdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { mkdirSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
-const { parseEnv } = require('node:util');
 const { selectAppSettings } = require('./appSettings');
+const { readRootEnvFile } = require('./readRootEnvFile');
 
 const USAGE = 'Usage: node scripts/writeAppSettings.js android|ios debug|release OUTPUT_PATH';
-
-function readRootEnvFile(fileName) {
-  const filePath = path.join(__dirname, '../..', fileName);
-  return existsSync(filePath) ? parseEnv(readFileSync(filePath, 'utf8')) : {};
-}
 
 const [platform, buildType, outputPath] = process.argv.slice(2);
 if (

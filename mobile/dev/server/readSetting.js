@@ -1,13 +1,4 @@
-const fs = require('node:fs');
-const path = require('node:path');
-const { parseEnv } = require('node:util');
-
-const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
-
-function readEnvFile(fileName) {
-  const filePath = path.join(ROOT_DIRECTORY, fileName);
-  return fs.existsSync(filePath) ? parseEnv(fs.readFileSync(filePath, 'utf8')) : {};
-}
+const { readRootEnvFile } = require('../../scripts/readRootEnvFile');
 
 /**
  * Returns a development setting from the environment, then `.env`, then `.env.example`.
@@ -16,7 +7,7 @@ function readEnvFile(fileName) {
  * @returns {string}
  */
 function readSetting(name) {
-  return process.env[name] || readEnvFile('.env')[name] || readEnvFile('.env.example')[name];
+  return process.env[name] || readRootEnvFile('.env')[name] || readRootEnvFile('.env.example')[name];
 }
 
 module.exports = { readSetting };
