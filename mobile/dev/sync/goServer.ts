@@ -14,7 +14,7 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 /** Allows for a build with an empty Go cache. */
 export const SERVER_START_TIMEOUT_MS = 300_000;
 
-const runFile = promisify(execFile);
+const runExecutable = promisify(execFile);
 
 export interface GoServer extends Backend {
   /** Ends the process and drops its database. */
@@ -28,7 +28,17 @@ function getDatabaseUrl(databaseName: string): string {
 }
 
 async function runSql(databaseName: string, sql: string): Promise<void> {
-  await runFile('psql', ['--no-psqlrc', '--command', sql, getDatabaseUrl(databaseName)]);
+  await runExecutable('psql', ['--no-psqlrc', '--command', sql, getDatabaseUrl(databaseName)]);
+}
+
+/** `WITH (FORCE)` would need a superuser whenever an autovacuum worker is in the database. */
+async function dropDatabase(databaseName: string): Promise<void> {
+  await runSql(
+    'postgres',
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${databaseName}' AND usename = current_user AND backend_type = 'client backend'`,
+  );
+  await runSql('postgres', `DROP DATABASE IF EXISTS ${databaseName}`);
 }
 
 async function findFreePort(): Promise<number> {
@@ -105,11 +115,11 @@ export async function startGoServer(): Promise<GoServer> {
     if (serverProcess?.kill('SIGKILL')) {
       await once(serverProcess, 'close');
     }
-    await runSql('postgres', `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+    await dropDatabase(databaseName);
   }
 
   try {
-    await runFile('go', ['build', '-o', binaryPath, './dev'], { cwd: SERVER_DIRECTORY });
+    await runExecutable('go', ['build', '-o', binaryPath, './dev'], { cwd: SERVER_DIRECTORY });
     const port = await findFreePort();
     serverProcess = spawn(binaryPath, {
       cwd: SERVER_DIRECTORY,
