@@ -9,10 +9,11 @@ export function resolveUserPath(path: string): string {
 }
 
 async function openFile(path: string): Promise<IncomingFile> {
-  const { size } = await stat(path).catch(() => {
-    throw new InputError(`Cannot open ${path}.`);
-  });
-  return { name: basename(path), byteCount: size, readText: () => readFile(path, 'utf8') };
+  const stats = await stat(path).catch(() => undefined);
+  if (!stats || stats.isDirectory()) {
+    throw new InputError(`FILE ${path} is not a readable file.`);
+  }
+  return { name: basename(path), byteCount: stats.size, readText: () => readFile(path, 'utf8') };
 }
 
 /** Runs a tool on the file that the command line names. Refused input exits with status 1. */
