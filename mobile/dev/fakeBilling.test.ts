@@ -9,25 +9,47 @@ beforeEach(() => {
   billing = createFakeBilling(clock);
 });
 
-test('after a reinstall the user is free until a restore', async () => {
+test('after a reinstall the user is free', async () => {
   await billing.purchase('monthly');
 
   await billing.simulateReinstall();
 
   expect(await billing.entitlement()).toEqual({ entitlement: 'free' });
+});
+
+test('restore returns the subscription from before a reinstall', async () => {
+  await billing.purchase('monthly');
+  await billing.simulateReinstall();
+
   expect(await billing.restore()).toMatchObject({ expiry: '2027-02-12T08:00:00.000Z' });
 });
 
-test('a pending purchase is reported and granted on approval', async () => {
-  const listener = jest.fn();
-  billing.subscribe(listener);
-  billing.switches.purchaseOutcome = 'pending';
-  expect(await billing.purchase('yearly')).toEqual({ outcome: 'pending', entitlement: 'free' });
+describe('a pending purchase', () => {
+  beforeEach(() => {
+    billing.switches.purchaseOutcome = 'pending';
+  });
 
-  await billing.approvePendingPurchase();
+  test('leaves the user free', async () => {
+    expect(await billing.purchase('yearly')).toEqual({ outcome: 'pending', entitlement: 'free' });
+  });
 
-  expect(listener).toHaveBeenCalledTimes(1);
-  expect(await billing.entitlement()).toMatchObject({ entitlement: 'premium' });
+  test('grants premium on approval', async () => {
+    await billing.purchase('yearly');
+
+    await billing.approvePendingPurchase();
+
+    expect(await billing.entitlement()).toMatchObject({ entitlement: 'premium' });
+  });
+
+  test('notifies subscribers on approval', async () => {
+    const listener = jest.fn();
+    billing.subscribe(listener);
+    await billing.purchase('yearly');
+
+    await billing.approvePendingPurchase();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
 });
 
 test.each([

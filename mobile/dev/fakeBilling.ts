@@ -9,10 +9,10 @@ export interface BillingSwitches {
   renewsSubscription: boolean;
 }
 
-/** What happens in the store, outside the app. */
+/** Simulates store events that occur outside the app. */
 export interface StoreControls {
   approvePendingPurchase(): Promise<void>;
-  /** Ends the subscription at once. The app learns of it when it next asks. */
+  /** Ends the subscription at once. The app sees this at its next `entitlement` call. */
   expireSubscription(): Promise<void>;
   /** The account keeps its subscription, but `entitlement` is free until `restore`. */
   simulateReinstall(): Promise<void>;

@@ -15,7 +15,7 @@ export const useLiveActivities = create<{ activities: RunningActivity[] }>()(
   }),
 );
 
-function assertWorking(): void {
+function assertRequestsSucceed(): void {
   if (getSwitches().failsLiveActivities) {
     throw new Error('The request failed: the failsLiveActivities switch is on.');
   }
@@ -25,7 +25,7 @@ export function getRunningActivities(): RunningActivity[] {
   return useLiveActivities.getState().activities;
 }
 
-/** Removes an activity without telling the app, as a swipe on the Lock Screen does. */
+/** Removes an activity without notifying the app, as a swipe on the Lock Screen does. */
 export function dismissLiveActivity(activityId: string): void {
   const activities = getRunningActivities().filter(({ id }) => id !== activityId);
   useLiveActivities.setState({ activities });
@@ -39,7 +39,7 @@ export function clearLiveActivities(): void {
 export const liveActivities: LiveActivities = {
   requestPermission: async () => getSwitches().allowsLiveActivities,
   async start(content) {
-    assertWorking();
+    assertRequestsSucceed();
     if (!getSwitches().allowsLiveActivities || !lifecycle.isForeground()) {
       throw new Error('An activity starts only in the foreground, with allowsLiveActivities on.');
     }
@@ -48,13 +48,13 @@ export const liveActivities: LiveActivities = {
     return id;
   },
   async update(id, content) {
-    assertWorking();
+    assertRequestsSucceed();
     useLiveActivities.setState({
       activities: getRunningActivities().map(other => (other.id === id ? { id, content } : other)),
     });
   },
   async end(id) {
-    assertWorking();
+    assertRequestsSucceed();
     dismissLiveActivity(id);
   },
   listActiveIds: async () => getRunningActivities().map(({ id }) => id),

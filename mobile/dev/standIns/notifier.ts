@@ -41,10 +41,10 @@ function deliverDueNotifications(): void {
   const due = pending.filter(({ fireAtMs }) => fireAtMs <= clock.getNow().getTime());
   if (due.length > 0) {
     const isAllowed = getSwitches().notificationPermission === 'granted';
-    const kept = delivered.filter(({ id }) => !due.some(notification => notification.id === id));
+    const earlier = delivered.filter(({ id }) => !due.some(notification => notification.id === id));
     useNotifications.setState({
       pending: pending.filter(notification => !due.includes(notification)),
-      delivered: isAllowed ? [...kept, ...sortByFireTime(due)] : delivered,
+      delivered: isAllowed ? [...earlier, ...sortByFireTime(due)] : delivered,
     });
   }
 }

@@ -22,7 +22,7 @@ export type Interceptor = (
 
 /** A phone without screens: the app's stores and sync task, on fake services. */
 export class TestDevice {
-  /** The device's time. Changing it is the passing of time, not a clock event. */
+  /** The device's time. Assigning it notifies no clock subscriber. */
   now = START_TIME;
   readonly lifecycle = createFakeLifecycle();
   readonly tokenStorage = createFakeTokenStorage();

@@ -67,7 +67,7 @@ describe.each([
       });
     });
 
-    test('refuses the right code after five wrong ones', async () => {
+    test('refuses the correct code after five incorrect ones', async () => {
       const email = createTestEmail();
       await requestCode(getClient(), email);
 
@@ -100,19 +100,33 @@ describe.each([
   });
 
   describe('merge', () => {
-    test('a pushed record is stored as sent, in its own account only', async () => {
-      const [account, otherAccount] = [await signIn(), await signIn()];
+    test('a pushed record is stored as sent', async () => {
+      const { pushRecords, pullPage } = await signIn();
 
-      const result = await account.pushRecords('', [buildRecord(1)]);
+      await pushRecords('', [buildRecord(1)]);
+
+      expect((await pullPage('')).records).toEqual([buildRecord(1)]);
+    });
+
+    test('a pushed record is not returned to its sender', async () => {
+      const { pushRecords, pullPage } = await signIn();
+
+      const result = await pushRecords('', [buildRecord(1)]);
 
       expect(result).toMatchObject({ records: [], rejected: [], hasMore: false });
-      expect((await account.pullPage('')).records).toEqual([buildRecord(1)]);
-      expect((await account.pullPage(result.cursor)).records).toEqual([]);
+      expect((await pullPage(result.cursor)).records).toEqual([]);
+    });
+
+    test('a pushed record is not visible to another account', async () => {
+      const [account, otherAccount] = [await signIn(), await signIn()];
+
+      await account.pushRecords('', [buildRecord(1)]);
+
       expect((await otherAccount.pullPage('')).records).toEqual([]);
     });
 
     test.each([1, 2])(
-      'a record of second %i gets back the stored one of second 2',
+      'a record of second %i is answered with the stored one of second 2',
       async second => {
         const { pushRecords } = await signIn();
         const { cursor } = await pushRecords('', [buildRecord(2)]);
@@ -223,11 +237,16 @@ describe.each([
       expect((await pullPage('')).records).toEqual([]);
     });
 
-    test('a malformed cursor and another account’s are invalid', async () => {
+    test('a malformed cursor is invalid', async () => {
+      const { pullPage } = await signIn();
+
+      await expect(pullPage('malformed')).rejects.toMatchObject({ code: 'cursor_invalid' });
+    });
+
+    test('another account’s cursor is invalid', async () => {
       const { pullPage } = await signIn();
       const { cursor } = await (await signIn()).pullPage('');
 
-      await expect(pullPage('malformed')).rejects.toMatchObject({ code: 'cursor_invalid' });
       await expect(pullPage(cursor)).rejects.toMatchObject({ code: 'cursor_invalid' });
     });
 

@@ -8,7 +8,7 @@ export class LiveActivityDriver {
     return this.page.evaluate(() => window.previewControls.getLiveActivities());
   }
 
-  /** Removes the activity without telling the app, as a swipe on the Lock Screen does. */
+  /** Removes the activity without notifying the app, as a swipe on the Lock Screen does. */
   async dismiss(activityId: string): Promise<void> {
     await this.page.evaluate(id => window.previewControls.dismissLiveActivity(id), activityId);
   }

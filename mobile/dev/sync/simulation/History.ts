@@ -18,18 +18,18 @@ function getTimetableKey(route: Route): string {
   return JSON.stringify([getVersionKey(route), route.stopIds, times]);
 }
 
-/** What the users did and saw, independent of the sync protocol. It judges the final state. */
+/** What the users did and saw, independent of the sync protocol. It checks the final state. */
 export class History {
   private readonly writtenVersions = new Set<string>();
   /** The versions that a user overwrote while seeing them, or that Recently deleted has held. */
-  private readonly releasedVersions = new Set<string>();
+  private readonly supersededVersions = new Set<string>();
   private readonly timetableKeys = new Set<string>();
   private deletions: { key: string; record: StoredRecord }[] = [];
   /** The records that may outlive a purged deletion: a known limit. */
   private readonly unacknowledgedKeys = new Set<string>();
   private hasRestoredDatabase = false;
 
-  /** Runs a user's `edit` on `device`. An edit of a stale draft releases only `seenVersions`. */
+  /** Runs a user's `edit` on `device`. An edit of a stale draft supersedes only `seenVersions`. */
   recordEdit(device: TestDevice, edit: () => void, seenVersions?: readonly string[]): void {
     const previousVersions = listVersionKeys(device.network);
     const previousRecords: RecordMap = new Map(device.stores.networkStore.records);
@@ -37,14 +37,14 @@ export class History {
     const versions = new Set(listVersionKeys(device.network));
     (seenVersions ?? previousVersions)
       .filter(version => !versions.has(version))
-      .forEach(version => this.releasedVersions.add(version));
+      .forEach(version => this.supersededVersions.add(version));
 
     for (const [key, record] of device.stores.networkStore.records) {
       const previous = previousRecords.get(key);
       if (record === previous) {
         continue;
       }
-      // An edit withdraws a deletion that has not left the device.
+      // An edit cancels a deletion that was never pushed.
       this.deletions = this.deletions.filter(
         deletion =>
           !(
@@ -58,7 +58,7 @@ export class History {
       }
       if (record.kind === 'stop') {
         // A stop is deleted with its last route, whichever version of it the user saw.
-        const versionSet = record.deleted ? this.releasedVersions : this.writtenVersions;
+        const versionSet = record.deleted ? this.supersededVersions : this.writtenVersions;
         versionSet.add(getVersionKey(record.data));
       } else if (record.kind === 'route' && !record.deleted) {
         this.writtenVersions.add(getVersionKey(record.data));
@@ -70,7 +70,7 @@ export class History {
   recordRecentlyDeleted(device: TestDevice): void {
     for (const entry of device.stores.deletedRoutesStore.getState().entries) {
       const id = entry.kind === 'route' ? entry.routeId : entry.stop.id;
-      this.releasedVersions.add(getVersionKey({ id, name: entry.name }));
+      this.supersededVersions.add(getVersionKey({ id, name: entry.name }));
     }
   }
 
@@ -86,7 +86,7 @@ export class History {
     this.hasRestoredDatabase = true;
   }
 
-  /** Returns a description of each invariant that the settled `devices` break. */
+  /** Returns a description of each invariant that the settled `devices` violate. */
   findViolations(devices: readonly [TestDevice, ...TestDevice[]]): string[] {
     const [{ network, stores }] = devices;
     const routes = [...network.routes.values()];
@@ -100,34 +100,34 @@ export class History {
         .map(route => `Route ${route.name} refers to a missing stop.`),
       ...routes
         .filter(route => !this.timetableKeys.has(getTimetableKey(route)))
-        .map(route => `Route ${route.name} has stops and times that nobody saved together.`),
+        .map(route => `Route ${route.name} has stops and times that no edit saved together.`),
     ];
-    // A known limit: a restore can bring back a deleted record, or lose a concurrent edit.
+    // A known limit: a restore can revert a deletion, or lose a concurrent edit.
     return this.hasRestoredDatabase
       ? violations
       : [
           ...violations,
           ...this.findLostEdits(network),
-          ...this.findRevivals(stores.networkStore.records),
+          ...this.findRevertedDeletions(stores.networkStore.records),
         ];
   }
 
   private findLostEdits(network: Network): string[] {
     const versions = new Set(listVersionKeys(network));
     return [...this.writtenVersions]
-      .filter(version => !versions.has(version) && !this.releasedVersions.has(version))
+      .filter(version => !versions.has(version) && !this.supersededVersions.has(version))
       .map(version => `Edit ${version} is lost, and was never in Recently deleted.`);
   }
 
   /** A stop is exempt, because a route that uses it restores it. */
-  private findRevivals(records: RecordMap): string[] {
+  private findRevertedDeletions(records: RecordMap): string[] {
     return this.deletions
       .filter(({ key, record }) => record.kind !== 'stop' && !this.unacknowledgedKeys.has(key))
       .filter(({ key, record }) => {
         const final = records.get(key);
         return final && !final.deleted && final.updatedAt < record.updatedAt;
       })
-      .map(({ key }) => `Deleted ${key} has returned without a later edit.`);
+      .map(({ key }) => `The deletion of ${key} is reverted without a later edit.`);
   }
 }
 

@@ -63,7 +63,7 @@ export class SimulatedUser {
       editHoliday: () => this.editHoliday(device),
       importFile: () => this.importFile(device),
       restoreEntry: () => this.restoreEntry(device),
-      useDraft: () => this.useDraft(device, route),
+      openOrSaveDraft: () => this.openOrSaveDraft(device, route),
     };
     const name = random.pickItem([
       ...Object.keys(edits),
@@ -72,7 +72,8 @@ export class SimulatedUser {
       'editRoute',
     ]) as keyof typeof edits;
     const draft = this.drafts.get(device);
-    const seenVersions = name === 'useDraft' && draft ? [getVersionKey(draft.route)] : undefined;
+    const seenVersions =
+      name === 'openOrSaveDraft' && draft ? [getVersionKey(draft.route)] : undefined;
     history.recordEdit(device, edits[name], seenVersions);
     return name;
   }
@@ -122,8 +123,7 @@ export class SimulatedUser {
     this.saveRoute(device, editedRoute ?? route, [...draftStops, stop]);
   }
 
-  /** Opens an editor, or saves the one that is open. */
-  private useDraft(device: TestDevice, route: Route | undefined): void {
+  private openOrSaveDraft(device: TestDevice, route: Route | undefined): void {
     const draft = this.drafts.get(device);
     if (draft) {
       this.drafts.delete(device);
@@ -145,9 +145,9 @@ export class SimulatedUser {
   }
 
   private importFile(device: TestDevice): void {
-    const isNewEdition = this.random.getInteger(2) === 0;
+    const isNewVersion = this.random.getInteger(2) === 0;
     const routes = SHARED_FILE.routes.map(route =>
-      isNewEdition
+      isNewVersion
         ? { ...route, name: this.createName(), updatedAt: device.now.toISOString() }
         : route,
     );

@@ -10,11 +10,12 @@ import { createRandom, type Random } from './random';
 import { SimulatedUser } from './SimulatedUser';
 
 const STEP_COUNT = 50;
+const MAX_SYNC_ROUND_COUNT = 10;
 const ABSENCE_DAYS = 40;
 const MAX_SKEW_MINUTES = 90;
 /** One seed in this many has a database restore, which suspends two of the invariants. */
 const RESTORE_SEED_INTERVAL = 8;
-/** Small, so that responses span several pages and pushes meet `retry`. */
+/** Small, so that responses span several pages and pushes are rejected with `retry`. */
 const MAX_PAGE_SIZE = 12;
 
 export interface SimulationResult {
@@ -43,7 +44,7 @@ class Simulation {
     this.user = new SimulatedUser(random, this.history);
   }
 
-  async run(hasRestore: boolean): Promise<void> {
+  async runHistory(hasRestore: boolean): Promise<void> {
     for (const device of this.devices) {
       this.skewClock(device);
       this.editData(device);
@@ -69,7 +70,7 @@ class Simulation {
       ...Array(3).fill(this.editDuringRequest),
       ...Array(2).fill(this.killDuringCommit),
       ...Array(2).fill(this.skewClock),
-      this.stayAway,
+      this.simulateAbsence,
     ] as ((device: TestDevice) => unknown)[];
     for (let index = 0; index < stepCount; index += 1) {
       const device = this.random.pickItem(this.devices) ?? this.devices[0];
@@ -153,8 +154,8 @@ class Simulation {
     });
   }
 
-  /** The other devices go on without `device`, until the server has purged their tombstones. */
-  private async stayAway(device: TestDevice): Promise<void> {
+  /** Keeps `device` offline while the others edit and sync, until the server purges their tombstones. */
+  private async simulateAbsence(device: TestDevice): Promise<void> {
     const otherDevices = this.devices.filter(item => item !== device);
     otherDevices.forEach(item => this.editData(item));
     await this.syncUntilSettled(otherDevices);
@@ -168,7 +169,7 @@ class Simulation {
   private async syncUntilSettled(devices: readonly TestDevice[]): Promise<void> {
     const getCursors = (): string =>
       devices.map(({ stores }) => stores.syncStore.getState().cursor).join();
-    for (let roundIndex = 0; roundIndex < 10; roundIndex += 1) {
+    for (let roundIndex = 0; roundIndex < MAX_SYNC_ROUND_COUNT; roundIndex += 1) {
       const previousCursors = getCursors();
       for (const device of devices) {
         await this.syncDevice(device);
@@ -177,7 +178,7 @@ class Simulation {
         return;
       }
     }
-    throw new Error('The devices still exchange changes after 10 rounds.');
+    throw new Error(`The cursors still change after ${MAX_SYNC_ROUND_COUNT} sync rounds.`);
   }
 }
 
@@ -189,7 +190,7 @@ export async function runSimulation(
   const simulation = new Simulation(createRandom(seed), backend);
   const { steps, history, devices } = simulation;
   try {
-    await simulation.run(seed % RESTORE_SEED_INTERVAL === 0);
+    await simulation.runHistory(seed % RESTORE_SEED_INTERVAL === 0);
     return { steps, violations: history.findViolations(devices) };
   } catch (error) {
     return { steps, violations: [String((error as Error).stack)] };

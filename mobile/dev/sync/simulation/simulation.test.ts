@@ -18,11 +18,11 @@ async function findFailure(
   return '';
 }
 
-test.each([1, 51, 101, 151])('50 seeds from %i hold on the in-memory server', async firstSeed => {
+test.each([1, 51, 101, 151])('50 seeds from %i pass on the in-memory server', async firstSeed => {
   expect(await findFailure(firstSeed, 50)).toBe('');
 });
 
-test('the simulation detects a server that withholds conflict records', async () => {
+test('the simulation detects a server that omits conflict records', async () => {
   const server = createMemoryServer();
   const fetch = async (request: Request): Promise<Response> => {
     const response = await server.fetch(request);
@@ -47,7 +47,7 @@ describe('the Go server', () => {
   }, SERVER_START_TIMEOUT_MS);
   afterAll(() => goServer?.stop());
 
-  test('holds for seeds 201 to 208', async () => {
+  test('passes seeds 201 to 208', async () => {
     expect(await findFailure(201, 8, goServer)).toBe('');
   });
 });
