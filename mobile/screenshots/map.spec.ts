@@ -1,4 +1,5 @@
 import {
+  buildExportFile,
   buildLongNameNetwork,
   captureScene,
   expect,
@@ -35,6 +36,31 @@ test('a search and a highlighted route, with long names', async ({ app, page }) 
   await app.getButton(new RegExp(`^${LONG_ROUTE_NAME} to `)).tap();
   await expect(page.getByRole('heading', { name: LONG_ROUTE_NAME })).toBeVisible();
   await captureScene(page, 'highlighted-route');
+});
+
+test('the map with location access denied', async ({ app, page }) => {
+  await openMap(app, { data: 'sample', switches: { locationStatus: 'denied' } });
+  await app.getButton('Centre on me').tap();
+  await expect(page.getByRole('heading', { name: 'Location access is off' })).toBeVisible();
+
+  await captureScene(page, 'location-denied');
+});
+
+test('the map filtered to favourites, without any', async ({ app, page }) => {
+  const routes = [{ name: 'Shuttle', stopNames: ['Gate', 'Depot'] }];
+  await openMap(app, { data: buildExportFile({ routes }) });
+  await app.getButton('Favourites only').tap();
+  await expect(app.getButton('Show all routes')).toBeVisible();
+
+  await captureScene(page, 'no-favourites');
+});
+
+test('a search without results', async ({ app, page }) => {
+  await openMap(app, { data: 'sample' });
+  await page.getByRole('searchbox').fill('tram');
+  await expect(page.getByRole('heading', { name: 'Nothing found' })).toBeVisible();
+
+  await captureScene(page, 'no-results');
 });
 
 test('the drawing in a build without a map key', async ({ app, page }) => {
