@@ -12,7 +12,6 @@ import { MapDrawerContext } from './MapDrawerContext';
 
 /** The height of one row of `topControls` with its margins. The expanded drawer stops under it. */
 const TOP_ROW_HEIGHT = spacing.md + sizes.control + spacing.sm;
-const DEFAULT_COLLAPSED_FRACTION = 0.56;
 const MAX_COLLAPSED_FRACTION = 0.65;
 
 export interface MapDrawerProps {
@@ -22,8 +21,8 @@ export interface MapDrawerProps {
   topControls?: ReactNode;
   /** Icon buttons, stacked at the bottom right of the visible map. */
   cornerControls?: ReactNode;
-  /** The collapsed drawer's height above the tab bar or the footer, at the default text size. */
-  peekHeight?: number;
+  /** The collapsed drawer's height above the tab bar or the footer. */
+  peekHeight: number;
   /** Buttons for the bottom bar. */
   footer?: ReactNode;
   /** A `MapDrawerList`. */
@@ -42,16 +41,14 @@ export function MapDrawer({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const screenBottomInset = useBottomInset();
-  const { isTablet, fontScale } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   const [mapHeight, setMapHeight] = useState(0);
 
   const bottomInset = footer ? 0 : screenBottomInset;
   const top = insets.top + TOP_ROW_HEIGHT;
-  const requestedHeight =
-    peekHeight === undefined
-      ? mapHeight * DEFAULT_COLLAPSED_FRACTION
-      : peekHeight * Math.max(1, fontScale) + bottomInset;
-  const collapsedHeight = Math.round(Math.min(requestedHeight, mapHeight * MAX_COLLAPSED_FRACTION));
+  const collapsedHeight = Math.round(
+    Math.min(peekHeight + bottomInset, mapHeight * MAX_COLLAPSED_FRACTION),
+  );
   const bottom = isTablet ? screenBottomInset : collapsedHeight;
 
   const padding = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon/Icon';
@@ -26,6 +27,7 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const { colors, shadows } = useTheme();
+  const { isLargeText } = useWindowLayout();
   const surfaceStyle =
     variant === 'floating'
       ? { backgroundColor: colors.surface, boxShadow: shadows.floating }
@@ -35,7 +37,7 @@ export function SearchField({
       {isLoading ? (
         <ActivityIndicator aria-label="Searching" color={colors.accent} />
       ) : (
-        <Icon icon={Search} color="textSecondary" />
+        !isLargeText && <Icon icon={Search} color="textSecondary" />
       )}
       <TextInput
         role="searchbox"

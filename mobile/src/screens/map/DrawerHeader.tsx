@@ -7,13 +7,20 @@ import { Title } from '../../components/Title/Title';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sizes, spacing } from '../../theme/tokens';
 
-/** The height of the drawer's handle and of a `DrawerHeader` with one row of controls. */
-export const PEEK_HEIGHT = 138;
 const HANDLE_HEIGHT = spacing.xl;
+/** A `DrawerHeader` with one row of controls, at the default text size. */
+const HEADER_HEIGHT = 114;
+/** What the header gains from 150% text on, where its title stops growing. */
+const HEADER_GROWTH = 28;
 
 /** Returns the height that the collapsed drawer leaves for its header. */
 export function getHeaderHeight(fontScale: number): number {
-  return PEEK_HEIGHT * Math.max(1, fontScale) - HANDLE_HEIGHT;
+  return HEADER_HEIGHT + HEADER_GROWTH * Math.min(1, Math.max(0, fontScale - 1) * 2);
+}
+
+/** Returns the height of the collapsed drawer. */
+export function getPeekHeight(fontScale: number): number {
+  return HANDLE_HEIGHT + getHeaderHeight(fontScale);
 }
 
 export interface DrawerHeaderProps {

@@ -12,11 +12,12 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useLocateUser } from '../../hooks/useLocateUser';
 import { useNetwork } from '../../hooks/useNetwork';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useServices } from '../../services/ServicesContext';
 import { MapStyleSheet } from '../premium/MapStyleSheet';
 import { DrawerBehavior } from './DrawerBehavior';
 import { DrawerContent } from './DrawerContent';
-import { PEEK_HEIGHT } from './DrawerHeader';
+import { getPeekHeight } from './DrawerHeader';
 import { MapControls } from './MapControls';
 import { describeStop } from './MapRows';
 import { NetworkMap } from './NetworkMap';
@@ -32,6 +33,7 @@ export function MapScreen(): ReactElement {
 /** Memoised, so that neither a change of focus nor an edit on another screen renders the map. */
 const MapTab = memo(function MapTabView({ network }: { network: Network }): ReactElement {
   const hasMap = useServices().MapView !== null;
+  const { fontScale } = useWindowLayout();
   const { isLocating, locateUser } = useLocateUser();
   const [userCoordinate, setUserCoordinate] = useState<Coordinate>();
   const [listedStops, setListedStops] = useState<readonly Stop[]>();
@@ -67,7 +69,7 @@ const MapTab = memo(function MapTabView({ network }: { network: Network }): Reac
   return (
     <View style={styles.fill}>
       <MapDrawer
-        peekHeight={PEEK_HEIGHT}
+        peekHeight={getPeekHeight(fontScale)}
         renderMap={padding => (
           <NetworkMap
             network={network}

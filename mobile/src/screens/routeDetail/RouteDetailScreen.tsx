@@ -12,6 +12,7 @@ import { getStopName, type Network } from '../../domain/network';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { StackScreenProps } from '../../navigation/types';
 import { sizes, spacing } from '../../theme/tokens';
 import { LineStopRow } from './LineStopRow';
@@ -61,6 +62,7 @@ const RouteDetail = memo(function RouteDetailView({
   now,
   initialTrip,
 }: RouteDetailProps): ReactElement {
+  const { fontScale } = useWindowLayout();
   const selection = useTripSelection(network, route, now, initialTrip);
   const { option } = selection;
   const peekRowCount = Math.min(route.stopIds.length, MAX_PEEK_ROW_COUNT);
@@ -88,7 +90,7 @@ const RouteDetail = memo(function RouteDetailView({
         <RouteDetailMap route={route} stops={network.stops} padding={padding} />
       )}
       topControls={<RouteControls route={route} isFavorite={network.favorites.has(route.id)} />}
-      peekHeight={HEADER_HEIGHT + peekRowCount * sizes.touchTarget}
+      peekHeight={(HEADER_HEIGHT + peekRowCount * sizes.touchTarget) * Math.max(1, fontScale)}
       footer={
         <RouteActions
           network={network}
