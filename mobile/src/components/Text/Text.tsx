@@ -19,13 +19,14 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** A theme colour. For any other colour, set `style.color`. */
   color?: ColorName;
+  /** The default also keeps a name in a right-to-left script beside its badge and subtitle. */
   align?: 'left' | 'center' | 'right';
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
-  align,
+  align = 'left',
   style,
   ...textProps
 }: TextProps): ReactElement {
