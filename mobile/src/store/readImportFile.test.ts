@@ -1,4 +1,6 @@
-import { readImportFile } from './readImportFile';
+import { buildNetwork, buildRoute } from '../../test/builders';
+import { exportNetwork } from '../../test/exportFiles';
+import { openDeletedRoute, readImportFile } from './readImportFile';
 
 test('an oversized file is refused without being read', async () => {
   const readText = jest.fn();
@@ -16,4 +18,13 @@ test('a file that cannot be decoded is refused with its cause', async () => {
   await expect(readImportFile({ name: 'a.json', byteCount: 9, readText })).rejects.toThrow(
     'couldn’t be read as text',
   );
+});
+
+test('a deleted route is read even when its copy is oversized', async () => {
+  const [text] = exportNetwork(buildNetwork({ routes: [buildRoute({ name: 'Shuttle' })] }));
+  const store = { getState: () => ({ entries: [] }), readExport: () => text.padEnd(6e6) };
+
+  const { routes } = await readImportFile(openDeletedRoute(store, 'entry-id'));
+
+  expect(routes.map(route => route.name)).toEqual(['Shuttle']);
 });
