@@ -27,3 +27,14 @@ test('a row for a distant bus names its route only in the badge label', async ()
   expect(screen.getAllByLabelText('North Campus').length).toBeGreaterThan(0);
   expect(screen.queryByText('North Campus')).toBeNull();
 });
+
+test.each(['North Campus', 'in 6 minutes'])(
+  'the view labelled "%s" is not flattened on a phone',
+  async label => {
+    const routes = [buildRoute({ weekday: ['08:12 08:30'] })];
+
+    await renderScreen('StopDetail', { stopId: STOP_A.id }, seedNetwork(buildNetwork({ routes })));
+
+    expect(screen.getAllByLabelText(label)[0]).toHaveProp('collapsable', false);
+  },
+);

@@ -71,6 +71,7 @@ export function DepartureRow({
       ? `in ${formatCount(countdown.minuteCount, 'minute')}`
       : formatSpokenTime(departsAt, now, use24h);
 
+  // Without `collapsable={false}`, a phone flattens a layout-only view and loses its label.
   return (
     <ListRow
       {...rowProps}
@@ -80,12 +81,12 @@ export function DepartureRow({
       description={isTitledByRoute ? direction : undefined}
       subtitle={subtitle}
       leading={
-        <View role="img" aria-label={badgeLabel} aria-hidden={isTitledByRoute}>
+        <View collapsable={false} role="img" aria-label={badgeLabel} aria-hidden={isTitledByRoute}>
           <RouteBadge route={route} />
         </View>
       }
       trailing={
-        <View role="img" aria-label={countdownLabel} style={styles.time}>
+        <View collapsable={false} role="img" aria-label={countdownLabel} style={styles.time}>
           <Countdown value={countdown} color={isArrival ? colors.textSecondary : colors.text} />
           {showsDay && isClock && countdown.dayLabel !== undefined && (
             <Text variant="meta" color="textMuted">
