@@ -72,3 +72,15 @@ test('the Paywall’s close button stays in view when the page scrolls', async (
 
   await expect(app.getButton('Close')).toBeInViewport({ ratio: 1 });
 });
+
+test('a toast is clear of the ad', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+
+  await app.getButton('Remove Library Square from favourites').tap();
+
+  const ad = (await app.getButton(AD_LABEL).boundingBox())!;
+  await expect(async () => {
+    const toast = (await page.getByRole('status').boundingBox())!;
+    expect(toast.y + toast.height).toBeLessThan(ad.y);
+  }).toPass();
+});

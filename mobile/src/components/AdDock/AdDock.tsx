@@ -9,6 +9,8 @@ import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 const DOCK_PADDING = spacing.sm;
+/** Without the bottom inset. */
+const DOCK_HEIGHT = sizes.adSlot + 2 * DOCK_PADDING;
 
 /**
  * An opaque panel at the bottom of a fixed `Screen`, with the `AdSlot`, for free users. It extends
@@ -23,7 +25,10 @@ export function AdDock(): ReactElement | null {
   const bottomInset = useBottomInset();
 
   useFocusEffect(
-    useCallback(() => (isPremium ? undefined : toast.raiseAboveAd()), [isPremium, toast]),
+    useCallback(
+      () => (isPremium ? undefined : toast.reserveBottomInset(DOCK_HEIGHT + bottomInset)),
+      [bottomInset, isPremium, toast],
+    ),
   );
 
   const dockStyle = {
@@ -57,5 +62,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   slot: { height: sizes.adSlot },
-  spacer: { height: sizes.adSlot + 2 * DOCK_PADDING },
+  spacer: { height: DOCK_HEIGHT },
 });

@@ -10,15 +10,18 @@ import { Text } from '../Text/Text';
 import type { ToastOptions } from './ToastContext';
 
 export interface ToastProps extends ToastOptions {
-  /** Leaves room for the ad slot. */
-  isRaised: boolean;
+  /** From `reserveBottomInset`, or 0. */
+  reservedInset: number;
   onClose(): void;
 }
 
 /** The view behind `useToast`. It floats above the tab bar, or a footer with one row. */
-export function Toast({ message, action, isRaised, onClose }: ToastProps): ReactElement {
+export function Toast({ message, action, reservedInset, onClose }: ToastProps): ReactElement {
   const { colors, shadows } = useTheme();
-  const bottom = useTabBarOffset() + sizes.tabBar + spacing.xl + (isRaised ? sizes.adSlot : 0);
+  const bottom = Math.max(
+    useTabBarOffset() + sizes.tabBar + spacing.xl,
+    reservedInset + spacing.sm,
+  );
   const progress = useSharedValue(0);
   useAnnouncement(message);
 

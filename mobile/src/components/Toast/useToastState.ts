@@ -5,7 +5,7 @@ const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 10_000;
 
 export interface ToastState {
-  toast: (ToastOptions & { isRaised: boolean }) | null;
+  toast: (ToastOptions & { reservedInset: number }) | null;
   toastApi: ToastApi;
   closeToast(): void;
 }
@@ -13,14 +13,15 @@ export interface ToastState {
 /** Holds the current toast, and clears it after its timeout. */
 export function useToastState(): ToastState {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  // A count, because one screen's ad can appear before the previous screen's has gone.
-  const [adCount, setAdCount] = useState(0);
+  // A list, because one screen can gain focus before the previous screen releases its inset.
+  const [reservations, setReservations] = useState<readonly { height: number }[]>([]);
   const toastApi = useMemo<ToastApi>(
     () => ({
       show: setToast,
-      raiseAboveAd() {
-        setAdCount(count => count + 1);
-        return () => setAdCount(count => count - 1);
+      reserveBottomInset(height) {
+        const reservation = { height };
+        setReservations(current => [...current, reservation]);
+        return () => setReservations(current => current.filter(other => other !== reservation));
       },
     }),
     [],
@@ -36,7 +37,7 @@ export function useToastState(): ToastState {
   }, [toast]);
 
   return {
-    toast: toast && { ...toast, isRaised: adCount > 0 },
+    toast: toast && { ...toast, reservedInset: reservations.at(-1)?.height ?? 0 },
     toastApi,
     closeToast: () => setToast(null),
   };
