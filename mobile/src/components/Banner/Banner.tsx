@@ -67,7 +67,7 @@ export function Banner({
             aria-label={action.label}
             feedback="fade"
             onPress={() => action.onPress()}
-            style={styles.action}
+            style={[styles.action, !isLargeText && styles.compactAction]}
           >
             <Text variant="label" color={content} style={styles.actionLabel}>
               {action.label}
@@ -82,7 +82,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    marginBottom: -spacing.sm,
   },
+  compactAction: { marginBottom: -spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

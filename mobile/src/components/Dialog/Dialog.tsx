@@ -13,30 +13,33 @@ export interface DialogProps extends DialogText {
   onDismiss(): void;
 }
 
-/** The view behind `useDialog`. */
+/** The view behind `useDialog`. Long text scrolls, and the buttons stay in view. */
 export function Dialog({ title, message, buttons, onDismiss }: DialogProps): ReactElement {
   useAnnouncement(title);
   return (
     <Overlay placement="center" onRequestClose={onDismiss}>
-      <ScrollView
-        role="alertdialog"
-        aria-label={title}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        <Title variant="sheetTitle">{title}</Title>
-        {message ? <Text color="textSecondary">{message}</Text> : null}
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView
+          // Lets a keyboard scroll the text.
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.texts}
+        >
+          <Title variant="sheetTitle">{title}</Title>
+          {message ? <Text color="textSecondary">{message}</Text> : null}
+        </ScrollView>
         <View style={styles.buttons}>
           {buttons.map(button => (
             <Button key={button.label} {...button} />
           ))}
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.xl },
-  buttons: { gap: spacing.sm, marginTop: spacing.md },
+  dialog: { flexShrink: 1 },
+  texts: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 });
