@@ -2,6 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Sheet } from '../../components/Sheet/Sheet';
 import type { Departure } from '../../domain/departures';
 import { formatDirection, joinDetails } from '../../domain/format';
@@ -72,7 +73,7 @@ export function ReminderSheet({
 
   const isShortened = proposal !== undefined && proposal.leadMin < options.leadMin;
   const saveLabel = savedReminder ? 'Save' : 'Set reminder';
-  const footer = isDenied ? (
+  const primaryButton = isDenied ? (
     <Button label="Enable in Settings" onPress={reminderTask.openPermissionSettings} />
   ) : (
     <Button
@@ -87,7 +88,19 @@ export function ReminderSheet({
     <Sheet
       title={savedReminder ? 'Edit reminder' : 'Remind me'}
       subtitle={joinDetails(route.name, formatDirection(stops, route, trip))}
-      footer={footer}
+      footer={
+        <ButtonRow>
+          {savedReminder && (
+            <Button
+              label="Delete"
+              aria-label="Delete reminder"
+              variant="dangerTonal"
+              onPress={() => handleDelete(savedReminder)}
+            />
+          )}
+          {primaryButton}
+        </ButtonRow>
+      }
       onClose={onClose}
     >
       {isDenied && (
@@ -107,14 +120,6 @@ export function ReminderSheet({
         onChange={setOptions}
         onChangeStop={onChangeStop}
       />
-      {savedReminder && (
-        <Button
-          label="Delete reminder"
-          variant="dangerTonal"
-          size="medium"
-          onPress={() => handleDelete(savedReminder)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ const route = buildRoute({
 });
 
 async function renderWithRoute(name, params, reminders = [], notifier = undefined) {
-  const { stores } = await renderScreen(name, params, {
+  const { stores, navigation } = await renderScreen(name, params, {
     services: notifier && { notifier },
     seedStores({ actions, reminderStore }) {
       actions.saveRoute(route, [STOP_A, STOP_B, STOP_C]);
@@ -20,6 +20,7 @@ async function renderWithRoute(name, params, reminders = [], notifier = undefine
     },
   });
   return {
+    navigation,
     getReminders: () => stores.reminderStore.getState().reminders,
     replaceTrips: weekday =>
       act(async () => stores.actions.saveRoute(replaceTimetable(route, buildRoute({ weekday })))),
@@ -89,6 +90,19 @@ test('a reminder that needs attention can move to another bus', async () => {
   await pressButton('Save');
 
   expect(getReminders()).toMatchObject([{ minutes: 570, repeat: true }]);
+});
+
+test('a reminder that needs attention leads to the departures of its stop', async () => {
+  const { navigation, replaceTrips } = await renderList();
+  await replaceTrips(['09:30 09:50']);
+  await pressButton(/^09:00 · A/);
+
+  await pressButton('See all buses at this stop');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'StopDetail',
+    params: { stopId: STOP_A.id },
+  });
 });
 
 test('a revoked permission offers the system settings', async () => {

@@ -64,7 +64,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
       case 'attention':
         return (
           <View style={styles.attention}>
-            <View role="heading">
+            <View accessible role="heading">
               <Tag label="Needs attention" tone="warning" />
             </View>
             <Text variant="caption" color="textSecondary" style={styles.advice}>

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Bus from 'lucide-react-native/icons/bus';
+import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { OptionSheet, type SheetOption } from '../../components/OptionSheet/OptionSheet';
@@ -27,6 +29,7 @@ export function ReplacementSheet({
   onDelete,
   onClose,
 }: ReplacementSheetProps): ReactElement {
+  const navigation = useNavigation();
   const { use24h } = useSettings();
   const stopName = getStopName(network.stops, reminder.stopId);
   const options: SheetOption<() => void>[] = [
@@ -36,6 +39,11 @@ export function ReplacementSheet({
       icon: Bus,
       value: () => onSelect(departure),
     })),
+    {
+      label: 'See all buses at this stop',
+      icon: Clock,
+      value: () => navigation.navigate('StopDetail', { stopId: reminder.stopId }),
+    },
     { label: 'Delete reminder', icon: Trash, isDestructive: true, value: onDelete },
   ];
   return (
