@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { Text } from '../../components/Text/Text';
 import { MILLISECONDS_PER_MINUTE } from '../../domain/departures';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTasks } from '../../hooks/useAppTasks';
 import { useServices } from '../../services/ServicesContext';
 import type { VerifiedSession } from '../../tasks/sync/planAccountChange';
@@ -17,6 +18,7 @@ import { useRequest } from './useRequest';
 
 /** An address gets few codes an hour, and each new one cancels the one in transit. */
 const RESEND_COOLDOWN_MILLISECONDS = 30_000;
+const RESENT_TITLE = 'New code sent';
 
 export interface CodeStepProps {
   email: string;
@@ -40,8 +42,12 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactEle
   const { isRunning, failure, runRequest } = useRequest();
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
-  const [issue, setIssue] = useState(() => ({ sentAt: clock.getNow().getTime(), attemptCount: 0 }));
+  const [sentCode, setSentCode] = useState(() => ({
+    sentAt: clock.getNow().getTime(),
+    attemptCount: 0,
+  }));
   const [resendState, setResendState] = useState<'ready' | 'sending' | 'sent'>('ready');
+  useAnnouncement(resendState === 'sent' ? RESENT_TITLE : undefined);
 
   useEffect(() => {
     if (resendState !== 'sent') {
@@ -58,9 +64,9 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactEle
       if (!hasErrorCode(error, 'invalid_code')) {
         throw error;
       }
-      const attemptCount = issue.attemptCount + 1;
-      setIssue({ ...issue, attemptCount });
-      setCodeError(describeRefusal(clock.getNow().getTime() - issue.sentAt, attemptCount));
+      const attemptCount = sentCode.attemptCount + 1;
+      setSentCode({ ...sentCode, attemptCount });
+      setCodeError(describeRefusal(clock.getNow().getTime() - sentCode.sentAt, attemptCount));
       setCode('');
     }
   }
@@ -73,7 +79,7 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactEle
       setResendState('ready');
       throw error;
     }
-    setIssue({ sentAt: clock.getNow().getTime(), attemptCount: 0 });
+    setSentCode({ sentAt: clock.getNow().getTime(), attemptCount: 0 });
     setCode('');
     setCodeError(undefined);
     setResendState('sent');
@@ -101,16 +107,16 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactEle
     >
       {failure && <Banner variant="danger" {...failure} />}
       <Card>
+        <CodeInput value={code} isInvalid={codeError !== undefined} onChange={changeCode} />
+        {codeError && <FieldError message={codeError} />}
         <Text color="textSecondary">
           Enter the code that we sent to <Text variant="bodyStrong">{email}</Text>. It works for{' '}
           {CODE_LIFETIME_MINUTES} minutes.
         </Text>
-        <CodeInput value={code} isInvalid={codeError !== undefined} onChange={changeCode} />
-        {codeError && <FieldError message={codeError} />}
       </Card>
       {resendState === 'sent' ? (
         <Banner
-          title="New code sent"
+          title={RESENT_TITLE}
           message="Earlier codes no longer work. If nothing arrives, check your spam folder."
         />
       ) : (

@@ -50,19 +50,15 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     }
   }
 
-  const submit = (): Promise<void> => runRequest(sendCode);
+  const submitEmail = (): Promise<void> => runRequest(sendCode);
 
   return (
     <Screen
       header={<ScreenHeader title="Sign in" subtitle="for cloud sync" leading="close" />}
-      footer={<Button label="Send code" isLoading={isRunning} onPress={submit} />}
+      footer={<Button label="Send code" isLoading={isRunning} onPress={submitEmail} />}
     >
       {failure && <Banner variant="danger" {...failure} />}
       <Card>
-        <Text color="textSecondary">
-          We’ll email you a six-digit code. There’s no password, and your first sign-in creates your
-          account.
-        </Text>
         <TextField
           label="Email"
           value={text}
@@ -79,8 +75,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
             setText(newText);
             setIsInvalid(false);
           }}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitEmail}
         />
+        <Text color="textSecondary">
+          We’ll email you a six-digit code. There’s no password, and your first sign-in creates your
+          account.
+        </Text>
       </Card>
       <SectionLabel>How sync works</SectionLabel>
       <ListGroup>

@@ -61,7 +61,7 @@ export function LocalDataStep({
       <Text color="textSecondary" style={styles.question}>
         This device has {contents} from <Text variant="bodyStrong">{origin}</Text>.
       </Text>
-      <View role="radiogroup" style={styles.options}>
+      <View role="radiogroup" aria-label="This device’s data" style={styles.options}>
         {OPTIONS.map(({ value, title, description }) => (
           <RadioCard
             key={value}

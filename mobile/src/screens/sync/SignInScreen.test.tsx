@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createMemoryServer } from '../../../dev/sync/memoryServer';
 import { createFakeSyncServer } from '../../../test/fakeSyncServer';
 import { pressButton, renderScreen } from '../../../test/renderApp';
@@ -78,6 +79,16 @@ test('after five wrong codes, a new code signs in', async () => {
   await enterCode('123456');
 
   expect(await screen.findByText('Signed in. Cloud sync is on')).toBeOnTheScreen();
+});
+
+test('a screen reader announces a new code', async () => {
+  await openSignIn();
+  await submitEmail();
+
+  await pressButton('Send a new code');
+  await screen.findByText('New code sent');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('New code sent');
 });
 
 test.each([

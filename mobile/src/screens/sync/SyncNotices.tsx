@@ -14,7 +14,7 @@ export function SyncNotices(): null {
   const { notices } = useSyncState();
   const isSyncing = useSyncStatus().syncState === 'syncing';
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  // A notice stays stored if the disk is full, and must not reopen its dialog for ever.
+  // A notice stays stored if the disk is full, and must not reopen its dialog indefinitely.
   const [shownNotices] = useState(() => new WeakSet<SyncNotice>());
 
   useEffect(() => {
