@@ -13,6 +13,16 @@ test('Settings', async ({ app, page }) => {
   await captureScene(page, 'appearance');
 });
 
+test('the end of Settings', async ({ app, page }) => {
+  await captureScene(page, 'bottom', { scrollTo: app.getText('Version') });
+});
+
+test('the default reminder', async ({ app, page }) => {
+  await app.getButton(/^Default reminder/).tap();
+
+  await captureScene(page, 'default-reminder');
+});
+
 test('Privacy', async ({ app, page }) => {
   await app.getButton('Privacy').tap();
   await expect(app.getText('No tracking by us')).toBeVisible();

@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SyncSection } from '../sync/SyncSection';
@@ -10,8 +12,10 @@ import { SubscriptionSection } from './SubscriptionSection';
 import { TimetablesSection } from './TimetablesSection';
 
 export function SettingsScreen(): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
-    <Screen header={<ScreenHeader title="Settings" />}>
+    <Screen header={<ScreenHeader title="Settings" />} scrollRef={scrollRef}>
       <PremiumCard />
       <SyncSection />
       <TimetablesSection />

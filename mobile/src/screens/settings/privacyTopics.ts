@@ -5,16 +5,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { IconComponent } from '../../components/Icon/Icon';
-
-export interface PrivacyTopic {
-  icon: IconComponent;
-  title: string;
-  paragraphs: readonly string[];
-}
+import type { TopicCardProps } from '../../components/TopicCard/TopicCard';
 
 /** `docs/privacy.md` has the same text; a test compares the two. */
-export const PRIVACY_TOPICS: readonly PrivacyTopic[] = [
+export const PRIVACY_TOPICS: readonly TopicCardProps[] = [
   {
     icon: ChartNoAxesColumn,
     title: 'No tracking by us',
