@@ -39,8 +39,10 @@ test('Stop Detail outside the service dates', async ({ app, page }) => {
 
   await captureScene(page, 'no-service');
 
-  await app.getButton(/^Show \w+ \d/).tap();
-  await expect(app.getButton('Back to today')).toBeVisible();
+  await app.getButton('Date, Today').tap();
+  await app.pickDate('2027-01-14');
+  await app.getButton('Done').tap();
+  await expect(app.getButton('Show Sat 16 Jan')).toBeVisible();
   await captureScene(page, 'chosen-date');
 });
 

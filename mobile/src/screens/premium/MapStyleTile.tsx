@@ -14,7 +14,7 @@ import { ThemeContext, useTheme } from '../../theme/useTheme';
 import { buildIllustrationPaths } from './illustration';
 
 const PATHS = buildIllustrationPaths([FREE_ROUTE_COLORS[0].hex]);
-const PADDING = { top: spacing.sm, right: 0, bottom: spacing.sm, left: 0 };
+const PADDING = { top: spacing.sm, right: spacing.sm, bottom: spacing.sm, left: spacing.sm };
 
 export interface MapStyleTileProps {
   mapStyle: MapStyleId;

@@ -51,10 +51,10 @@ export function AboutStopSheet({
             key={route.id}
             isNamedByContent
             title={route.name}
-            description={describeServiceRanges(route, today)}
+            description={formatDirection(stops, route)}
             subtitle={joinDetails(
-              formatDirection(stops, route),
               formatCount(route.stopIds.length, 'stop'),
+              describeServiceRanges(route, today),
             )}
             leading={<RouteBadge route={route} />}
             position={getRowPosition(index, routes.length)}

@@ -41,7 +41,7 @@ export function DestinationSheet({
   return (
     <Sheet
       title="Where to?"
-      subtitle={`Direct from ${origin.name}`}
+      subtitle={`direct rides from ${origin.name}`}
       layout="fixed"
       onClose={onClose}
     >

@@ -34,7 +34,7 @@ test('the list of routes leads to each route', async () => {
   const { navigation } = await renderStop();
   await pressButton('About this stop');
 
-  await pressButton('to C · 2 stops');
+  await pressButton('to C');
 
   expect(navigation.getCurrentRoute().params).toEqual({ routeId: festival.id });
 });

@@ -10,6 +10,7 @@ import type { IsoDate } from '../../domain/model';
 import { getRoutesAtStop } from '../../domain/network';
 import { resolveServiceDay } from '../../domain/serviceDays';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
 import { useSetFavorite } from '../../hooks/useSetFavorite';
@@ -28,6 +29,7 @@ function StopDetail({
 }: StackScreenProps<'StopDetail'>): ReactElement {
   const network = useFocusedValue(useNetwork());
   const now = useFocusedValue(useNow());
+  const isCompact = useIsCompact();
   const setFavorite = useSetFavorite();
   const [reminderDeparture, setReminderDeparture] = useState<Departure>();
   const changeDate = useCallback(
@@ -45,7 +47,7 @@ function StopDetail({
     <ScreenHeader
       title={stop.name}
       subtitle={joinDetails(
-        formatCount(getRoutesAtStop(network, stop.id).length, 'route'),
+        !isCompact && formatCount(getRoutesAtStop(network, stop.id).length, 'route'),
         `${resolveServiceDay(date ?? today, network.holidays).dayType} service`,
       )}
       leading="back"
