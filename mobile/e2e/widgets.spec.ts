@@ -7,10 +7,6 @@ const DATA = buildExportFile({
   ],
 });
 
-async function openRouteDetail(app: AppDriver): Promise<void> {
-  await app.openRoute('Shuttle');
-}
-
 /** Changes the 08:10 from Gate in the Schedule Editor, starting on Route Detail. */
 async function changeDeparture(app: AppDriver, time: string): Promise<void> {
   await app.getButton(/weekday schedule$/).tap();
@@ -35,7 +31,7 @@ test('acceptance check 11: widget', async ({ app }) => {
   await app.open({ data: DATA });
   await expect.poll(() => getWidgetTime(app)).toBe('08:10');
 
-  await openRouteDetail(app);
+  await app.openRoute('Shuttle');
   await changeDeparture(app, '08:14');
 
   await expect.poll(() => getWidgetTime(app)).toBe('08:14');
@@ -43,7 +39,7 @@ test('acceptance check 11: widget', async ({ app }) => {
 
 test('a failed widget write keeps the edit, and Home offers a retry', async ({ app }) => {
   await app.open({ data: DATA });
-  await openRouteDetail(app);
+  await app.openRoute('Shuttle');
   await app.setSwitches({ failsWidgetWrites: true });
   await changeDeparture(app, '08:14');
   await app.getButton('Back').tap();
@@ -61,7 +57,7 @@ test('a Live Activity from Home survives a relaunch, follows an edit and ends', 
 
   await app.getButton('Follow live').tap();
   await expect.poll(() => listLiveTimes(app)).toEqual(['08:10']);
-  await openRouteDetail(app);
+  await app.openRoute('Shuttle');
   await expect(app.getButton('Stop live countdown')).toBeVisible();
   await changeDeparture(app, '08:14');
   await expect.poll(() => listLiveTimes(app)).toEqual(['08:14']);
@@ -72,7 +68,7 @@ test('a Live Activity from Home survives a relaunch, follows an edit and ends', 
 
 test('Route Detail starts and stops a Live Activity', async ({ app }) => {
   await app.open({ data: DATA });
-  await openRouteDetail(app);
+  await app.openRoute('Shuttle');
 
   await app.getButton('Follow live').tap();
   await expect.poll(() => listLiveTimes(app)).toEqual(['08:10']);
