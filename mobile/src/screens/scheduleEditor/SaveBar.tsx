@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { FieldError } from '../../components/FieldError/FieldError';
 import { Text } from '../../components/Text/Text';
-import { formatCount, formatNameList } from '../../domain/format';
-import type { DayType } from '../../domain/model';
+import { formatCount, formatInteger, formatNameList } from '../../domain/format';
+import type { DayType, Route } from '../../domain/model';
 import type { SavePlan } from '../../domain/scheduleDraft';
 import { getTrips } from '../../domain/trips';
 import { spacing } from '../../theme/tokens';
@@ -12,12 +12,18 @@ import { MergeModeControl } from './MergeModeControl';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { EditorProps } from './useScheduleEditor';
 
-/** "Saves 9 weekday trips. Deletes the weekend schedule." */
-function describeSavePlan({ route, dayTypes }: SavePlan): string {
+/** "Saves 9 weekday trips instead of 60. Deletes the weekend schedule." */
+function describeSavePlan({ route, dayTypes }: SavePlan, savedRoute: Route): string {
   const countTrips = (dayType: DayType): number => getTrips(route, dayType).length;
   const savedItems = dayTypes
     .filter(dayType => countTrips(dayType) > 0)
-    .map(dayType => formatCount(countTrips(dayType), `${dayType} trip`));
+    .map(dayType => {
+      const savedCount = getTrips(savedRoute, dayType).length;
+      const text = formatCount(countTrips(dayType), `${dayType} trip`);
+      return countTrips(dayType) < savedCount
+        ? `${text} instead of ${formatInteger(savedCount)}`
+        : text;
+    });
   const deletedItems = dayTypes
     .filter(dayType => countTrips(dayType) === 0)
     .map(dayType => `the ${dayType} schedule`);
@@ -30,11 +36,12 @@ function describeSavePlan({ route, dayTypes }: SavePlan): string {
 }
 
 interface SaveBarProps extends EditorProps {
+  savedRoute: Route;
   onSave(): void;
 }
 
 /** States what the save button will write, across all day types. */
-export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
+export function SaveBar({ editor, savedRoute, onSave }: SaveBarProps): ReactElement {
   const { generatorResult, savePlan } = editor;
   const isKeyboardVisible = useIsKeyboardVisible();
   const isPlanEmpty = savePlan.dayTypes.length === 0;
@@ -55,7 +62,7 @@ export function SaveBar({ editor, onSave }: SaveBarProps): ReactElement {
           maxFontSizeMultiplier={1.4}
           style={styles.summary}
         >
-          {describeSavePlan(savePlan) + duplicateText}
+          {describeSavePlan(savePlan, savedRoute) + duplicateText}
         </Text>
       )}
       <Button

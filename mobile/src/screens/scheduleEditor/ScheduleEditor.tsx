@@ -111,7 +111,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
         isPasting ? (
           <PasteBar editor={editor} />
         ) : (
-          <SaveBar editor={editor} onSave={saveSchedules} />
+          <SaveBar editor={editor} savedRoute={route} onSave={saveSchedules} />
         )
       }
     >

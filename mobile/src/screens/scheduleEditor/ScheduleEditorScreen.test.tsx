@@ -67,6 +67,15 @@ describe('Repeat', () => {
     expect([getSavedTrips().length, getSavedTrips('weekend').length]).toEqual([9, 5]);
   });
 
+  test('the summary names the saved trip count when Apply would lower it', async () => {
+    await openEditor(LISTED_ROUTE);
+
+    await pressButton('Repeat');
+    typeInterval('240');
+
+    expect(screen.getByText('Saves 1 weekday trip instead of 2.')).toBeTruthy();
+  });
+
   test('the previewed trips can be taken into the list', async () => {
     await openEditor(buildRoute());
 
