@@ -30,6 +30,19 @@ test.each<[string, Partial<IncomingFile>, string]>([
   expect(screen.getByText(message)).toBeTruthy();
 });
 
+test('another file replaces the route name that the previous file gave', async () => {
+  const readText = async () => 'A,B\n7:05,7:15';
+  const { services } = await openScreen({ name: 'Draft.csv', readText });
+  await pressButton('Choose a file');
+  jest
+    .spyOn(services.files, 'pickFile')
+    .mockResolvedValue({ name: 'School 2.csv', byteCount: 1, readText });
+
+  await pressButton('Choose another file');
+
+  expect(screen.getByLabelText('Route name')).toHaveDisplayValue('School 2');
+});
+
 test('a timetable without stop names cannot continue', async () => {
   await openScreen();
 

@@ -37,12 +37,16 @@ export interface ImportedRoute {
   areDetailsValid: boolean;
   updateDetails(changes: Partial<RouteDetails>): void;
   setDayType(dayType: DayType): void;
-  /** Also names the route after the file, unless it has a name. */
+  /** Also names the route after the file, unless the user has typed a name. */
   pickFile(): Promise<void>;
   setNewStop(key: string, fields: StopFields): void;
   setExistingStop(key: string, stop: Stop): void;
   /** Returns the records to save, or `undefined` while a stop has no position. */
   buildRecords(): { route: Route; newStops: Stop[] } | undefined;
+}
+
+function removeExtension(fileName: string): string {
+  return fileName.replace(/\.\w+$/, '');
 }
 
 /** The unsaved state of a route that is being created from a timetable. */
@@ -75,8 +79,15 @@ export function useImportedRoute(initialDetails?: RouteDetails): ImportedRoute {
   }
 
   async function pickFile(): Promise<void> {
-    const name = (await input.pickFile())?.replace(/\.\w+$/, '') ?? '';
-    setDetails(current => ({ ...current, name: current.name || name }));
+    const previousName = removeExtension(input.fileName ?? '');
+    const fileName = await input.pickFile();
+    if (fileName !== undefined) {
+      setDetails(current =>
+        current.name === '' || current.name === previousName
+          ? { ...current, name: removeExtension(fileName) }
+          : current,
+      );
+    }
   }
 
   function buildRecords(): ReturnType<ImportedRoute['buildRecords']> {
