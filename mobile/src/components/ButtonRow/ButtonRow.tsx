@@ -27,5 +27,5 @@ export function ButtonRow({ isCompact = false, children }: ButtonRowProps): Reac
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
+  cell: { flexGrow: 1, justifyContent: 'center', minWidth: '30%', maxWidth: '100%' },
 });

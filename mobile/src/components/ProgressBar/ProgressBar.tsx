@@ -22,11 +22,19 @@ export function ProgressBar({ 'aria-label': ariaLabel, progress }: ProgressBarPr
       aria-valuenow={percentage}
       style={[styles.bar, { backgroundColor: colors.border }]}
     >
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.accent }]} />
+      <View
+        style={[
+          styles.bar,
+          styles.fill,
+          { width: `${percentage}%`, backgroundColor: colors.accent },
+        ]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: spacing.sm, borderRadius: radii.pill, overflow: 'hidden' },
+  // At 0%, the track alone would be too faint to read as a progress bar.
+  fill: { minWidth: spacing.lg },
 });

@@ -104,7 +104,7 @@ export function TimetablePreview({
       )}
       {shownOrientation && (
         <Card>
-          <Text variant="meta" color="textSecondary">
+          <Text aria-hidden variant="meta" color="textSecondary">
             your sheet has its stops in
           </Text>
           <SegmentedControl

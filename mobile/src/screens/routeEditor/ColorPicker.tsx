@@ -6,10 +6,13 @@ import { Icon } from '../../components/Icon/Icon';
 import { Pressable } from '../../components/Pressable/Pressable';
 import { listColorOptions } from '../../domain/routeThemes';
 import { useIsPremium } from '../../hooks/useIsPremium';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { ColorSwatch, SWATCH_SIZE } from '../premium/ColorSwatch';
 import { ThemeColorSheet } from '../premium/ThemeColorSheet';
+
+const TABLET_ROW_WIDTH = 400;
 
 export interface ColorPickerProps {
   color: string;
@@ -19,6 +22,7 @@ export interface ColorPickerProps {
 export function ColorPicker({ color, onChange }: ColorPickerProps): ReactElement {
   const { colors } = useTheme();
   const isPremium = useIsPremium();
+  const { isTablet } = useWindowLayout();
   const [initialColor] = useState(color);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
@@ -33,7 +37,7 @@ export function ColorPicker({ color, onChange }: ColorPickerProps): ReactElement
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTablet && styles.tabletRow]}>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -78,6 +82,8 @@ export function ColorPicker({ color, onChange }: ColorPickerProps): ReactElement
 const styles = StyleSheet.create({
   // Extends into the card's padding, so that eight targets fit on a 390-point screen.
   row: { flexDirection: 'row', marginHorizontal: 3 - spacing.lg },
+  // Keeps the targets together, with the first disc under the fields' left edge.
+  tabletRow: { maxWidth: TABLET_ROW_WIDTH, marginHorizontal: -spacing.sm },
   options: { flexGrow: 1, justifyContent: 'space-around' },
   moreTarget: { padding: (sizes.touchTarget - SWATCH_SIZE) / 2 },
   moreDisc: {

@@ -1,14 +1,13 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { fitRegion } from '../../domain/geometry';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { MapPadding } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
 import { EditorMapControls } from '../stopEditor/EditorMapControls';
+import { useEditorMapStyle } from '../stopEditor/useEditorMapStyle';
 import { DraftMap, type DraftMapProps } from './DraftMap';
 import type { DraftCamera } from './useDraftCamera';
 
@@ -31,7 +30,7 @@ export function EmbeddedMap({
   ...mapProps
 }: EmbeddedMapProps): ReactElement {
   const { MapView } = useServices();
-  const { isTablet } = useWindowLayout();
+  const mapStyle = useEditorMapStyle();
   return (
     <Card variant="flush">
       <DraftMap
@@ -40,7 +39,7 @@ export function EmbeddedMap({
         region={camera.region}
         padding={MapView ? CONTROLS_PADDING : undefined}
         onRegionChange={camera.setVisibleRegion}
-        style={isTablet ? styles.tabletMap : styles.map}
+        style={mapStyle}
       />
       {MapView && (
         <EditorMapControls
@@ -55,8 +54,3 @@ export function EmbeddedMap({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 210 },
-  tabletMap: { height: 340 },
-});

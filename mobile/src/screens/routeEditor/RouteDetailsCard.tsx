@@ -11,8 +11,8 @@ import { ColorPicker } from './ColorPicker';
 
 /** Stacks the two fields on a narrow phone, where each would show only part of a name. */
 const MIN_FIELD_WIDTH = 140;
-/** Stacks them on any phone, for a text longer than `MAX_SHORT_TEXT_LENGTH`. */
-const MIN_LONG_FIELD_WIDTH = 240;
+/** Stacks them on a tablet too, for a text longer than `MAX_SHORT_TEXT_LENGTH`. */
+const MIN_LONG_FIELD_WIDTH = 320;
 const MAX_SHORT_TEXT_LENGTH = 16;
 
 export interface RouteDetailsCardProps {

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { Icon } from '../../components/Icon/Icon';
@@ -81,9 +82,9 @@ export function StopMatchList({
 
   function listOptions(nameIndex: number): SheetOption<StopMatch>[] {
     const stopOptions = routeStopNames
-      .map((stopName, value) => ({ value, label: `${value + 1}. ${stopName}` }))
+      .map((stopName, value) => ({ value, label: `${value + 1}. ${stopName}`, icon: MapPin }))
       .filter(({ value }) => value === matches[nameIndex] || !matches.includes(value));
-    return [{ value: 'ignored', label: 'Leave out its times' }, ...stopOptions];
+    return [{ value: 'ignored', label: 'Leave out its times', icon: CircleDashed }, ...stopOptions];
   }
 
   return (

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
@@ -16,7 +17,11 @@ import { compareByName } from '../../domain/text';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSaveServiceRanges } from '../../hooks/useSaveServiceRanges';
 import { useToast } from '../../hooks/useToast';
+import { spacing } from '../../theme/tokens';
 import { ExportRouteRow } from '../sharing/ExportRouteRow';
+
+/** Up to this count, the sheet is only as tall as its rows. A longer list is virtualised. */
+const MAX_FITTED_ROUTE_COUNT = 8;
 
 export interface CopyDatesSheetProps {
   source: Route;
@@ -34,6 +39,7 @@ export function CopyDatesSheet({ source, today, onClose }: CopyDatesSheetProps):
     () => [...routes.values()].filter(({ id }) => id !== source.id).sort(compareByName),
     [routes, source.id],
   );
+  const isFitted = otherRoutes.length <= MAX_FITTED_ROUTE_COUNT;
   const targets = selectedIds.flatMap(id => routes.get(id) ?? []);
   const targetText = formatCount(targets.length, 'route');
   const areAllSelected = targets.length === otherRoutes.length;
@@ -50,6 +56,17 @@ export function CopyDatesSheet({ source, today, onClose }: CopyDatesSheetProps):
       onClose();
       toast.show({ message: `Dates copied to ${targetText}` });
     });
+  }
+
+  function renderRoute(route: Route, index: number): ReactElement {
+    return (
+      <ExportRouteRow
+        route={route}
+        position={getRowPosition(index, otherRoutes.length)}
+        isSelected={selectedIds.includes(route.id)}
+        onToggle={() => toggleRoute(route)}
+      />
+    );
   }
 
   const footer = (
@@ -78,25 +95,30 @@ export function CopyDatesSheet({ source, today, onClose }: CopyDatesSheetProps):
 
   return (
     <Sheet
-      title="Copy dates to"
+      title="Copy dates"
       subtitle={describeServiceRanges(source, today)}
-      layout="fixed"
+      layout={isFitted ? 'scroll' : 'fixed'}
       footer={footer}
       onClose={onClose}
     >
-      <FlashList
-        data={otherRoutes}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <ExportRouteRow
-            route={item}
-            position={getRowPosition(index, otherRoutes.length)}
-            isSelected={selectedIds.includes(item.id)}
-            onToggle={() => toggleRoute(item)}
-          />
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      {isFitted ? (
+        <View style={styles.rows}>
+          {otherRoutes.map((route, index) => (
+            <Fragment key={route.id}>{renderRoute(route, index)}</Fragment>
+          ))}
+        </View>
+      ) : (
+        <FlashList
+          data={otherRoutes}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => renderRoute(item, index)}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -spacing.lg },
+});

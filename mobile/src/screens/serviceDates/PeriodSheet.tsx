@@ -19,6 +19,9 @@ import {
 } from '../../domain/serviceRanges';
 import { useSaveServiceRanges } from '../../hooks/useSaveServiceRanges';
 
+/** Fits a date with its year, such as "Fri 24 Mar 2028". */
+const MIN_FIELD_WIDTH = 160;
+
 export interface PeriodSheetProps {
   route: Route;
   /** Absent for a new period. */
@@ -52,7 +55,7 @@ export function PeriodSheet({
         />
       }
     >
-      <FieldRow>
+      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
         <DateField
           label="First day"
           value={range.startDate}

@@ -59,3 +59,13 @@ test('copying names the route that loses its dates, and changes all routes in on
   expect([campus, festival].map(getRanges)).toEqual([[TERM], [TERM]]);
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('a long list of routes offers each as a copy target', async () => {
+  const targets = Array.from({ length: 9 }, (_, index) => buildRoute({ name: `Line ${index}` }));
+  const options = seedNetwork(buildNetwork({ routes: [school, ...targets] }));
+  await renderScreen('ServiceDates', { routeId: school.id }, options);
+
+  await pressButton('Copy to other routes');
+
+  expect(await screen.findAllByRole('checkbox')).toHaveLength(9);
+});

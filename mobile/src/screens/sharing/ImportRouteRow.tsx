@@ -8,13 +8,13 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import type { RowPosition } from '../../components/ListRow/rowPosition';
 import { RouteBadge } from '../../components/RouteBadge/RouteBadge';
 import { Tag } from '../../components/Tag/Tag';
-import { Text } from '../../components/Text/Text';
+import { MAX_FONT_SCALE, Text } from '../../components/Text/Text';
 import { toIsoDate } from '../../domain/dates';
 import type { RoutePreview } from '../../domain/exportFile/importPreview';
 import type { Network } from '../../domain/network';
 import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../services/ServicesContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing, typography } from '../../theme/tokens';
 import { describeChange, type ChangeLine } from './changeLines';
 import { describeCalendar, formatRouteSummary } from './routeText';
 
@@ -70,9 +70,11 @@ interface ChangeRowProps extends ChangeLine {
 }
 
 function ChangeRow({ icon, text, color = 'text' }: ChangeRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.change}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} color={color} size={sizes.smallIcon} />
       </View>
       <Text color={color} style={styles.text}>
@@ -85,6 +87,6 @@ function ChangeRow({ icon, text, color = 'text' }: ChangeRowProps): ReactElement
 const styles = StyleSheet.create({
   tag: { alignSelf: 'flex-start' },
   change: { flexDirection: 'row', gap: spacing.sm },
-  icon: { paddingTop: 2.5 },
+  icon: { justifyContent: 'center' },
   text: { flex: 1, minWidth: 0 },
 });

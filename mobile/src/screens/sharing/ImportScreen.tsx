@@ -83,7 +83,7 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
             icon={FileX}
             tone="danger"
             title="Nothing was imported"
-            message="Your routes are as they were. Ask the sender for a new export, or try another file."
+            message="Your routes are as they were. If the problem continues, ask the sender for a new export."
           >
             {!deletedRouteId && renderPickButton('Choose another file')}
           </EmptyState>

@@ -1,5 +1,4 @@
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
@@ -17,6 +16,7 @@ import { useServices } from '../../services/ServicesContext';
 import { CoordinateFields } from './CoordinateFields';
 import { EditorMapControls } from './EditorMapControls';
 import { PlaceSearchPanel } from './PlaceSearchPanel';
+import { useEditorMapStyle } from './useEditorMapStyle';
 import { toCoordinateTexts, type StopFields, type StopFormState } from './useStopForm';
 
 export interface StopFormProps {
@@ -60,6 +60,7 @@ export function StopForm({
   footer,
 }: StopFormProps): ReactElement {
   const { MapView } = useServices();
+  const mapStyle = useEditorMapStyle();
   const mapRef = useRef<MapHandle>(null);
   const { lat, lng } = coordinate ?? {};
   const pins = useMemo(
@@ -123,7 +124,7 @@ export function StopForm({
           region={coordinate ? fitRegion([coordinate]) : defaultRegion}
           fitMode="once"
           onPress={position => updateTexts(toCoordinateTexts(position))}
-          style={styles.map}
+          style={mapStyle}
         />
         {MapView && (
           <EditorMapControls
@@ -163,7 +164,3 @@ export function StopForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 210 },
-});

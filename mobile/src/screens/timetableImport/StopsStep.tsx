@@ -14,6 +14,7 @@ import { StopPin } from '../../components/StopPin/StopPin';
 import { formatCoordinate, formatCount, joinDetails } from '../../domain/format';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useTheme } from '../../theme/useTheme';
+import { useEditorMapStyle } from '../stopEditor/useEditorMapStyle';
 import { ImportedStopEditor } from './ImportedStopEditor';
 import type { ImportedRoute, ImportedStop } from './useImportedRoute';
 
@@ -41,6 +42,7 @@ export function StopsStep({ draft, onBack, onSave }: StopsStepProps): ReactEleme
   const { color } = draft.details;
   const { colors } = useTheme();
   const contentStyle = useListContentStyle({ hasFooter: true });
+  const mapStyle = useEditorMapStyle();
   const [editedKey, setEditedKey] = useState<string>();
   const editedStop = stops.find(({ key }) => key === editedKey);
   const pendingStops = stops.filter(({ stop }) => !stop);
@@ -130,7 +132,7 @@ export function StopsStep({ draft, onBack, onSave }: StopsStepProps): ReactEleme
               <>
                 {path.coordinates.length > 0 && (
                   <Card variant="flush">
-                    <RouteMap paths={paths} pins={pins} style={styles.map} />
+                    <RouteMap paths={paths} pins={pins} style={mapStyle} />
                   </Card>
                 )}
                 <SectionLabel placement="list">
@@ -157,5 +159,4 @@ export function StopsStep({ draft, onBack, onSave }: StopsStepProps): ReactEleme
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  map: { height: 210 },
 });
