@@ -23,6 +23,9 @@ export interface Switches extends BillingSwitches, MemoryServerSwitches {
   /** Replaces the bundled banner with the empty fake. */
   isAdSlotEmpty: boolean;
   failsStorageWrites: boolean;
+  failsSharing: boolean;
+  /** While true, a picked or opened file yields no text. */
+  pausesFileReads: boolean;
   /** While true, the app stays on its launch screen. */
   pausesSettingsReads: boolean;
   /** While true, the store returns no prices and completes no purchase or restore. */
@@ -47,6 +50,8 @@ const DEFAULT_SWITCHES: Switches = {
   hasMapKey: true,
   isAdSlotEmpty: false,
   failsStorageWrites: false,
+  failsSharing: false,
+  pausesFileReads: false,
   pausesSettingsReads: false,
   pausesStoreRequests: false,
   notificationPermission: 'undetermined',
@@ -85,7 +90,7 @@ export function subscribeToSwitches(
 
 /** Resolves once the switch `name` is false. */
 export async function waitUntilResumed(
-  name: 'pausesSettingsReads' | 'pausesStoreRequests',
+  name: 'pausesFileReads' | 'pausesSettingsReads' | 'pausesStoreRequests',
 ): Promise<void> {
   if (getSwitches()[name]) {
     await new Promise<void>(resolve => {

@@ -1,4 +1,10 @@
-import { buildLongNameNetwork, captureScene, LONG_ROUTE_NAME, test } from './support';
+import {
+  buildExportFile,
+  buildLongNameNetwork,
+  captureScene,
+  LONG_ROUTE_NAME,
+  test,
+} from './support';
 
 test('return route with long names', async ({ app, page }) => {
   await app.open({ data: buildLongNameNetwork() });
@@ -11,4 +17,14 @@ test('return route with long names', async ({ app, page }) => {
   await app.pickTime('15:30');
   await app.getButton('Done').tap();
   await captureScene(page, 'stops', { scrollTo: app.getText('5 shared stops, reversed') });
+});
+
+test('return route without trips', async ({ app, page }) => {
+  const route = { name: 'Shuttle', stopNames: ['Gate', 'Library', 'Depot'] };
+  await app.open({ data: buildExportFile({ routes: [route] }) });
+  await app.openRoute('Shuttle');
+  await app.getButton('More actions').tap();
+  await app.getButton(/^Create return route/).tap();
+
+  await captureScene(page, 'without-trips');
 });

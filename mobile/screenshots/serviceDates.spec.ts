@@ -1,4 +1,4 @@
-import { buildLongNameNetwork, captureScene, LONG_ROUTE_NAME, test } from './support';
+import { buildLongNameNetwork, captureScene, expect, LONG_ROUTE_NAME, test } from './support';
 
 test('periods', async ({ app, page }) => {
   await app.open({ data: buildLongNameNetwork() });
@@ -15,10 +15,17 @@ test('periods', async ({ app, page }) => {
   await captureScene(page, 'date-picker');
 
   await app.getButton('Done').tap();
+  await captureScene(page, 'period-with-year');
+
   await app.getButton('Save').tap();
   await captureScene(page, 'periods');
 
   await app.getButton('Copy to other routes').tap();
   await app.getButton('Select all').tap();
   await captureScene(page, 'copy-dates');
+
+  await app.getButton('Close').tap();
+  await app.setClock('2028-04-03T08:00');
+  await expect(app.getText('Every period has ended')).toBeVisible();
+  await captureScene(page, 'ended');
 });

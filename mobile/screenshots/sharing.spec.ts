@@ -34,7 +34,12 @@ test('Import, from the file picker to the preview', async ({ app, page }) => {
   await expect(app.getText('Unsupported file')).toBeVisible();
   await captureScene(page, 'import-refused');
 
+  await app.setSwitches({ pausesFileReads: true });
   await app.pickFile(app.getButton('Choose another file'), buildSampleNetwork());
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScene(page, 'import-progress');
+
+  await app.setSwitches({ pausesFileReads: false });
   await expect(app.getButton('Import 5 routes')).toBeVisible();
   await captureScene(page, 'import-preview');
 });
@@ -50,6 +55,34 @@ test('Import with a clash and long names', async ({ app, page }) => {
   await expect(app.getButton('Keep both')).toBeVisible();
 
   await captureScene(page, 'import-clash');
+
+  await captureScene(page, 'import-changes', { scrollTo: app.getText(/^New stop/) });
+
+  await app.getButton('Replace').tap();
+  await expect(app.getText('1 route replaced')).toBeVisible();
+  await app.reload();
+  await openFromSettings(app, 'Recently deleted');
+  await app.getButton(`Restore ${LONG_ROUTE_NAME}`).tap();
+  await expect(app.getButton('Keep both')).toBeVisible();
+  await captureScene(page, 'restore-preview');
+});
+
+test('Import that loses a favourite and moves a shared stop', async ({ app, page }) => {
+  const gate = { name: 'Gate', lat: 52.2, lng: 0.12 };
+  const library = { name: 'Library', lat: 52.21, lng: 0.13, isFavorite: true };
+  const routes = [
+    { name: 'Shuttle', stopNames: ['Gate', 'Library'] },
+    { name: 'Night bus', stopNames: ['Gate', 'Halls'] },
+  ];
+  await app.open({ data: buildExportFile({ stops: [gate, library], routes }) });
+  await app.openFile(
+    buildExportFile({
+      stops: [{ ...gate, lat: 52.201 }],
+      routes: [{ name: 'Shuttle', stopNames: ['Gate', 'Depot'] }],
+    }),
+  );
+
+  await captureScene(page, 'import-warnings', { scrollTo: app.getText(/^Replacing also affects/) });
 });
 
 test('Export and Recently deleted without routes', async ({ app, page }) => {
@@ -69,6 +102,11 @@ test('Export and Recently deleted with long names', async ({ app, page }) => {
   await openFromSettings(app, 'Export');
   await page.getByRole('checkbox').last().tap();
   await captureScene(page, 'export-long-names');
+
+  await app.setSwitches({ failsSharing: true });
+  await app.getButton(/^Share \d/).tap();
+  await expect(app.getText('The file couldn’t be shared')).toBeVisible();
+  await captureScene(page, 'export-failed');
 
   await deleteRoute(app, '空港リムジンバス');
   await deleteRoute(app, LONG_ROUTE_NAME);

@@ -46,6 +46,8 @@ export function DataSection({ controls }: { controls: PreviewControls }): ReactE
       </div>
       <input ref={fileInputRef} type="file" hidden onChange={openSelectedFile} />
       <SwitchCheckbox name="failsStorageWrites" label="Fail storage writes" />
+      <SwitchCheckbox name="failsSharing" label="Fail sharing" />
+      <SwitchCheckbox name="pausesFileReads" label="Pause file reads" />
       <SwitchCheckbox name="pausesSettingsReads" label="Pause the next launch" />
       {errorMessage && <p role="alert">{errorMessage}</p>}
     </Section>

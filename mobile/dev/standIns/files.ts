@@ -1,4 +1,5 @@
 import type { FileKind, Files, IncomingFile, OutgoingFile } from '../../src/services/files';
+import { getSwitches, waitUntilResumed } from '../switches';
 
 type OpenedFileListener = (file: Promise<IncomingFile>) => void;
 
@@ -9,7 +10,11 @@ const listeners = new Set<OpenedFileListener>();
 const undeliveredFiles: File[] = [];
 
 function toIncomingFile(file: File): IncomingFile {
-  return { name: file.name, byteCount: file.size, readText: () => file.text() };
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readText: () => waitUntilResumed('pausesFileReads').then(() => file.text()),
+  };
 }
 
 function pickFile(kind: FileKind): Promise<IncomingFile | null> {
@@ -48,7 +53,12 @@ export function openFileWithApp(file: File): void {
 
 export const files: Files = {
   pickFile,
-  shareFiles: async outgoingFiles => outgoingFiles.forEach(downloadFile),
+  async shareFiles(outgoingFiles) {
+    if (getSwitches().failsSharing) {
+      throw new Error('shareFiles failed because the switch failsSharing is on.');
+    }
+    outgoingFiles.forEach(downloadFile);
+  },
   subscribeToOpenedFiles(listener) {
     listeners.add(listener);
     undeliveredFiles.splice(0).forEach(openFileWithApp);
