@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Text } from '../../components/Text/Text';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { listDates, toIsoDate } from '../../domain/dates';
 import { formatDateRange } from '../../domain/dateText';
 import { formatCount, joinDetails } from '../../domain/format';
@@ -109,12 +109,11 @@ export function HolidaysScreen(): ReactElement {
             />
           }
         >
-          <FlashList
+          <VirtualList
             data={items}
             renderItem={renderItem}
             keyExtractor={item => (typeof item === 'string' ? item : item.range.startDate)}
             getItemType={item => typeof item}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={contentStyle}
             ListFooterComponent={ListFooter}
           />

@@ -1,4 +1,3 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Tag } from '../../components/Tag/Tag';
 import { Text } from '../../components/Text/Text';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { toIsoDate } from '../../domain/dates';
 import { listReminderEntries, type ReminderEntry } from '../../domain/reminders/reminderList';
 import { formatDayAndTime } from '../../domain/reminders/reminderText';
@@ -57,7 +57,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
     );
   }
 
-  function renderItem({ item }: ListRenderItemInfo<ReminderItem>): ReactElement {
+  function renderItem({ item }: { item: ReminderItem }): ReactElement {
     switch (item.kind) {
       case 'day':
         return <SectionLabel placement="list">{item.label}</SectionLabel>;
@@ -92,12 +92,11 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
       layout="fixed"
       header={<ScreenHeader title="Reminders" subtitle={subtitle} leading="back" />}
     >
-      <FlashList
+      <VirtualList
         data={listReminderItems(entries, now)}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
         ListFooterComponent={AdSpacer}
         ListHeaderComponent={

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
@@ -13,6 +12,7 @@ import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { StopPin } from '../../components/StopPin/StopPin';
 import { Text } from '../../components/Text/Text';
 import { TimeField } from '../../components/TimeField/TimeField';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { formatCount, formatServiceTime } from '../../domain/format';
 import type { Route } from '../../domain/model';
 import { getStopName } from '../../domain/network';
@@ -125,12 +125,10 @@ function ReturnRouteForm({ outwardRoute }: { outwardRoute: Route }): ReactElemen
       header={<ScreenHeader title="Return route" subtitle={outwardRoute.name} leading="close" />}
       footer={<Button label="Create route" isDisabled={!draft.isValid} onPress={saveRoute} />}
     >
-      <FlashList
+      <VirtualList
         data={route.stopIds}
         keyExtractor={(_, index) => String(index)}
         renderItem={renderStop}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={listHeader}
         contentContainerStyle={contentStyle}
       />

@@ -12,10 +12,10 @@ import { formatCount, formatDirection, joinDetails } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import { describeNextTrip } from '../../domain/routeSummary';
 import { compareByName, filterByName } from '../../domain/text';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
-import { useIsKeyboardVisible } from '../scheduleEditor/useIsKeyboardVisible';
 import { listRouteItems, type RouteListItem } from './routeItems';
 import { RouteRow } from './RouteRow';
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { Button } from '../../components/Button/Button';
 import { getRowPosition } from '../../components/ListRow/rowPosition';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Text } from '../../components/Text/Text';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { formatCount } from '../../domain/format';
 import { findOffsetsError } from '../../domain/generator';
 import { setStopOffset, toggleStopSkipped, toOffsets } from '../../domain/stopOffsets';
@@ -44,7 +44,7 @@ export function OffsetList({ editor, title, header, footer }: OffsetListProps): 
     isCollapsible && !isExpanded ? Math.max(COLLAPSED_ROW_COUNT, errorIndex + 1) : stopNames.length;
 
   return (
-    <FlashList
+    <VirtualList
       data={isShown ? stopNames.slice(0, rowCount) : []}
       renderItem={({ item: stopName, index }) => (
         <OffsetRow
@@ -59,9 +59,6 @@ export function OffsetList({ editor, title, header, footer }: OffsetListProps): 
           onToggleSkipped={() => updateForm({ stopOffsets: toggleStopSkipped(stopOffsets, index) })}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <>

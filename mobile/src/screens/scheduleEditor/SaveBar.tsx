@@ -7,9 +7,9 @@ import { formatCount, formatInteger, formatNameList } from '../../domain/format'
 import type { DayType, Route } from '../../domain/model';
 import type { SavePlan } from '../../domain/scheduleDraft';
 import { getTrips } from '../../domain/trips';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../theme/tokens';
 import { MergeModeControl } from './MergeModeControl';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { EditorProps } from './useScheduleEditor';
 
 /** "Saves 9 weekday trips instead of 60. Deletes the weekend schedule." */

@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { OptionSheet, type SheetOption } from '../../components/OptionSheet/OptionSheet';

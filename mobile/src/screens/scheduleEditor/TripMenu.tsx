@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { formatCount, formatServiceTime } from '../../domain/format';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
@@ -6,6 +5,7 @@ import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { getRowPosition } from '../../components/ListRow/rowPosition';
 import { Sheet } from '../../components/Sheet/Sheet';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { formatCount, formatNameList } from '../../domain/format';
 import type { IsoDate, Route } from '../../domain/model';
 import {
@@ -108,11 +108,10 @@ export function CopyDatesSheet({ source, today, onClose }: CopyDatesSheetProps):
           ))}
         </View>
       ) : (
-        <FlashList
+        <VirtualList
           data={otherRoutes}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => renderRoute(item, index)}
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </Sheet>

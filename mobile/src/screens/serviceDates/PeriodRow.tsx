@@ -1,5 +1,5 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { IconTile } from '../../components/IconTile/IconTile';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,6 +10,7 @@ import { getRowPosition } from '../../components/ListRow/rowPosition';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { toIsoDate } from '../../domain/dates';
 import { formatCount } from '../../domain/format';
 import type { DateRange, Route } from '../../domain/model';
@@ -120,7 +120,7 @@ function ServiceDates({ route, hasOtherRoutes }: ServiceDatesProps): ReactElemen
             {addButton}
           </EmptyState>
         ) : (
-          <FlashList
+          <VirtualList
             data={ranges}
             keyExtractor={range => range.startDate}
             renderItem={({ item, index }) => (
@@ -132,7 +132,6 @@ function ServiceDates({ route, hasOtherRoutes }: ServiceDatesProps): ReactElemen
                 onDelete={() => deleteRange(item)}
               />
             )}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={listHeader}
             contentContainerStyle={contentStyle}
           />

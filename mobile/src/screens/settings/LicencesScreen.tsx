@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { getRowPosition } from '../../components/ListRow/rowPosition';
@@ -7,6 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { Text } from '../../components/Text/Text';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { LICENCE_GROUPS, type Licence } from './licences';
 
@@ -29,7 +29,7 @@ export function LicencesScreen(): ReactElement {
         <ScreenHeader title="Licences" subtitle="what Timepoint is built on" leading="back" />
       }
     >
-      <FlashList
+      <VirtualList
         data={ITEMS}
         contentContainerStyle={contentStyle}
         getItemType={item => typeof item}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { Switch } from '../../components/Switch/Switch';
 import { Text } from '../../components/Text/Text';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import type { ClashResolution } from '../../domain/exportFile/importPlan';
 import type { ImportPreview } from '../../domain/exportFile/importPreview';
 import type { ImportContent } from '../../domain/exportFile/read';
@@ -134,7 +134,7 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
         />
       }
     >
-      <FlashList
+      <VirtualList
         // The rows are not pressable, so a keyboard scrolls the list itself.
         tabIndex={0}
         data={preview.routes}

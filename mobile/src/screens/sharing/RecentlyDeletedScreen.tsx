@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { getRowPosition } from '../../components/ListRow/rowPosition';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { hasClash } from '../../domain/exportFile/importPlan';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useDialog } from '../../hooks/useDialog';
@@ -94,11 +94,10 @@ export function RecentlyDeletedScreen({
 
   return (
     <Screen header={header} layout="fixed">
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={entry => entry.id}
         contentContainerStyle={contentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <DeletedRouteRow
             entry={item}

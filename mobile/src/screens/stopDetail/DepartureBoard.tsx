@@ -1,7 +1,7 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { toIsoDate } from '../../domain/dates';
 import type { Departure } from '../../domain/departures';
 import { listBoardingRouteNames } from '../../domain/directTrips';
@@ -68,7 +68,7 @@ export const DepartureBoard = memo(function DepartureBoardView({
   const board = buildStopBoard(network, stop.id, { now, limit, routeName, destinationId, date });
   const items = listBoardItems(board);
 
-  function renderItem({ item, target }: ListRenderItemInfo<BoardItem>): ReactElement {
+  function renderItem({ item, target }: { item: BoardItem }): ReactElement {
     if (item.kind === 'day') {
       const stickyStyle = [styles.stickyLabel, { backgroundColor: colors.background }];
       return (
@@ -122,13 +122,12 @@ export const DepartureBoard = memo(function DepartureBoardView({
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       stickyHeaderIndices={items.flatMap((item, index) => (item.kind === 'day' ? index : []))}
       keyExtractor={item => item.key}
       getItemType={item => item.kind}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={board.hasMore ? () => setLimit(limit + PAGE_SIZE) : undefined}
       onEndReachedThreshold={2}
       contentContainerStyle={contentStyle}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
@@ -11,6 +10,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { StopPin } from '../../components/StopPin/StopPin';
+import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { formatCoordinate, formatCount, joinDetails } from '../../domain/format';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useTheme } from '../../theme/useTheme';
@@ -106,7 +106,7 @@ export function StopsStep({ draft, onBack, onSave }: StopsStepProps): ReactEleme
           }
           footer={footer}
         >
-          <FlashList
+          <VirtualList
             data={stops}
             keyExtractor={({ key }) => key}
             renderItem={({ item, index }) => (
@@ -126,7 +126,6 @@ export function StopsStep({ draft, onBack, onSave }: StopsStepProps): ReactEleme
                 onPress={() => setEditedKey(item.key)}
               />
             )}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={contentStyle}
             ListHeaderComponent={
               <>
