@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
@@ -68,7 +69,7 @@ export const DepartureBoard = memo(function DepartureBoardView({
   const board = buildStopBoard(network, stop.id, { now, limit, routeName, destinationId, date });
   const items = listBoardItems(board);
 
-  function renderItem({ item, target }: { item: BoardItem }): ReactElement {
+  function renderItem({ item, target }: ListRenderItemInfo<BoardItem>): ReactElement {
     if (item.kind === 'day') {
       const stickyStyle = [styles.stickyLabel, { backgroundColor: colors.background }];
       return (
