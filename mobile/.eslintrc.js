@@ -35,6 +35,11 @@ function restrictImports(directories, packages) {
         paths: [
           ...packages,
           { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
+          {
+            name: 'react',
+            importNames: ['useEffectEvent'],
+            message: 'React 19.2 never updates it in a memo component. Use useLatestCallback.',
+          },
         ],
         patterns: [...directories, 'dev', 'test'].flatMap(directory => [
           `./${directory}/**`,

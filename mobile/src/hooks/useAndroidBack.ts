@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** While `isEnabled` and the screen has focus, Android's back calls `onBack` and does not navigate. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   const isFocused = useIsFocused();
-  const handleBack = useEffectEvent((): boolean => {
+  const handleBack = useLatestCallback((): boolean => {
     if (isFocused) {
       onBack();
     }
@@ -16,7 +17,7 @@ export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
     if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBack);
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isEnabled, handleBack]);
 }

@@ -1,6 +1,7 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { DateTimePicker, DateTimePickerViewProps } from '../services/dateTimePicker';
 
 function InlinePicker(props: DateTimePickerViewProps): ReactElement {
@@ -26,9 +27,9 @@ function InlinePicker(props: DateTimePickerViewProps): ReactElement {
  */
 function DialogPicker(props: DateTimePickerViewProps): null {
   const { mode } = props;
-  const handleChange = useEffectEvent((value: Date) => props.onChange(value));
-  const handleDismiss = useEffectEvent(() => props.onDismiss());
-  const getInitialOptions = useEffectEvent(() => ({
+  const handleChange = useLatestCallback((value: Date) => props.onChange(value));
+  const handleDismiss = useLatestCallback(() => props.onDismiss());
+  const getInitialOptions = useLatestCallback(() => ({
     value: props.value,
     minimumDate: props.minimumDate,
     is24Hour: props.is24Hour,
@@ -44,7 +45,7 @@ function DialogPicker(props: DateTimePickerViewProps): null {
     return () => {
       void DateTimePickerAndroid.dismiss(mode);
     };
-  }, [mode]);
+  }, [mode, getInitialOptions, handleChange, handleDismiss]);
 
   return null;
 }

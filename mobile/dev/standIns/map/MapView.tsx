@@ -1,12 +1,12 @@
 import {
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
   useRef,
   useState,
   type MouseEvent,
   type ReactElement,
 } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Region } from '../../../src/domain/geometry';
 import type { MapViewProps } from '../../../src/services/mapView';
 import { Backdrop } from './Backdrop';
@@ -52,15 +52,15 @@ export function MapView({
   }
   useImperativeHandle(ref, () => ({ showRegion: setRequestedRegion }), []);
 
-  const applyMove = useEffectEvent((move: CameraMove) => {
+  const applyMove = useLatestCallback((move: CameraMove) => {
     setCamera(current => current && viewport && moveCamera(current, move, viewport));
   });
   useEffect(() => {
     const element = elementRef.current;
     return element && isInteractive ? subscribeToGestures(element, applyMove) : undefined;
-  }, [isInteractive]);
+  }, [isInteractive, applyMove]);
 
-  const reportRegion = useEffectEvent((region: Region) => onRegionChange?.(region));
+  const reportRegion = useLatestCallback((region: Region) => onRegionChange?.(region));
   useEffect(() => {
     if (!camera || !viewport) {
       return undefined;
@@ -70,7 +70,7 @@ export function MapView({
       reportRegion(getVisibleRegion(camera, viewport));
     }, IDLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [camera, viewport]);
+  }, [camera, viewport, reportRegion]);
 
   function reportPress(event: MouseEvent): void {
     if (camera && viewport) {

@@ -1,7 +1,8 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { MapDrawerContext } from '../../components/MapDrawer/MapDrawerContext';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useTheme } from '../../theme/useTheme';
@@ -27,12 +28,12 @@ function SheetBehavior({ selectedId }: DrawerBehaviorProps): ReactElement {
   const { fontScale } = useWindowLayout();
   const { animatedIndex, collapse } = useBottomSheet();
 
-  const collapseDrawer = useEffectEvent(collapse);
+  const collapseDrawer = useLatestCallback(collapse);
   useEffect(() => {
     if (selectedId) {
       collapseDrawer();
     }
-  }, [selectedId]);
+  }, [selectedId, collapseDrawer]);
 
   const fadeStyle = useAnimatedStyle(() => {
     const opacity = Math.min(1, 1 - animatedIndex.get() / FADE_FRACTION);

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { MapPin } from '../../components/RouteMap/mapFeatures';
 import { RouteMap } from '../../components/RouteMap/RouteMap';
 import { formatCount } from '../../domain/format';
@@ -69,11 +70,11 @@ export function NetworkMap({
     [markers, color, isDark, userCoordinate],
   );
 
-  const reportFirstFrame = useEffectEvent(onFirstFrame);
+  const reportFirstFrame = useLatestCallback(onFirstFrame);
   useEffect(() => {
     const requestId = requestAnimationFrame(() => reportFirstFrame());
     return () => cancelAnimationFrame(requestId);
-  }, []);
+  }, [reportFirstFrame]);
 
   function handleMarkerPress(markerId: string): void {
     const cluster = markers.clusters.find(item => getClusterMarkerId(item) === markerId);

@@ -1,13 +1,6 @@
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { fitRegion, type Region } from '../../domain/geometry';
 import { createViewport, type MapViewport } from '../../domain/mapViewport';
 import type { Coordinate } from '../../domain/model';
@@ -52,8 +45,8 @@ export function useMapCamera(stops: Network['stops']): MapCamera {
   }, []);
 
   const hasStops = stops.size > 0;
-  const handleStopsPresenceChange = useEffectEvent(showAllStops);
-  useEffect(() => handleStopsPresenceChange(), [hasStops]);
+  const handleStopsPresenceChange = useLatestCallback(showAllStops);
+  useEffect(() => handleStopsPresenceChange(), [hasStops, handleStopsPresenceChange]);
 
   return {
     mapRef,
