@@ -20,6 +20,13 @@ test('the card reads aloud with its countdown and its time', async () => {
   expect(within(card).getByLabelText('in 6 minutes, 08:12')).toBeOnTheScreen();
 });
 
+test('the card says the day of tomorrow’s bus once', async () => {
+  await renderHome({ routes: [buildRoute({ weekday: ['07:25 07:40'] })] });
+
+  const card = screen.getByRole('button', { name: /^Next departure · tomorrow/ });
+  expect(within(card).getByLabelText('at 07:25')).toBeOnTheScreen();
+});
+
 test('the card names the days of a trip that runs on certain days only', async () => {
   const [schedule] = route.schedules;
   const trips = schedule.trips.map(trip => ({ ...trip, daysOfWeek: [2] }));

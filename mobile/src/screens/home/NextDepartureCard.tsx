@@ -41,8 +41,11 @@ export function NextDepartureCard({
   const label = isArrival ? 'Next arrival' : 'Next departure';
   const direction = formatDirection(stops, route, trip);
   const daysLabel = formatDaysOfWeek(trip.daysOfWeek, getTripDayType(departure));
-  const spokenTime = formatSpokenTime(departsAt, now, use24h);
   const countdown = getCountdown(departsAt, now, use24h);
+  const clockTime = formatClockTime(departsAt, use24h);
+  // The heading has already given the day of a bus that is an hour or more away.
+  const spokenTime =
+    countdown.kind === 'clock' ? `at ${clockTime}` : formatSpokenTime(departsAt, now, use24h);
   const textStyle = { color: getTextColorOn(route.color) };
 
   return (
@@ -57,18 +60,18 @@ export function NextDepartureCard({
           </Text>
           <RouteBadge route={route} variant="inverted" />
         </View>
-        <View role="img" aria-label={spokenTime} style={styles.times}>
+        <View collapsable={false} role="img" aria-label={spokenTime} style={styles.times}>
           <Countdown value={countdown} size="hero" color={textStyle.color} />
           {countdown.kind !== 'clock' && (
             <Text variant="timeLarge" style={[styles.clockTime, textStyle]}>
-              {formatClockTime(departsAt, use24h)}
+              {clockTime}
             </Text>
           )}
         </View>
         <Text variant="cardTitle" numberOfLines={2} style={textStyle}>
           {stopName}
         </Text>
-        <Text numberOfLines={3} style={textStyle}>
+        <Text numberOfLines={2} style={textStyle}>
           {joinDetails(route.name, direction, daysLabel)}
         </Text>
       </Pressable>

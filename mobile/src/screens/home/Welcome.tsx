@@ -50,7 +50,7 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 1, minHeight: 96, maxHeight: 480, borderRadius: radii.sheet },
+  illustration: { flexGrow: 1, minHeight: 96, borderRadius: radii.sheet },
   hint: { position: 'absolute', top: spacing.md, left: spacing.md },
   texts: { gap: spacing.sm, paddingVertical: spacing.xs, paddingHorizontal: spacing.xs },
 });
