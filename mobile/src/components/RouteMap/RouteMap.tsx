@@ -17,8 +17,8 @@ import { toMapLines } from './mapLines';
 const NO_PATHS: readonly RoutePath[] = [];
 const NO_PINS: readonly MapPin[] = [];
 const NO_MARKERS: readonly MapMarker[] = [];
-/** Keeps the drawing's pins clear of the notice. */
-const NOTICE_HEIGHT = 32;
+/** Keeps the drawing's pins clear of the notice, at its largest text size. */
+const NOTICE_HEIGHT = 48;
 
 export interface RouteMapProps extends Pick<
   MapViewProps,
