@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { durations, radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -28,6 +29,7 @@ export function OverlayLayer({ entry, isTopmost, onExited }: OverlayLayerProps):
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const { isTablet } = useWindowLayout();
+  const acceptPress = useDoubleTapGuard();
   const isDocked = placement === 'bottom' && !isTablet;
   const travel = isDocked ? DOCKED_TRAVEL : CENTERED_TRAVEL;
   const progress = useSharedValue(0);
@@ -59,7 +61,7 @@ export function OverlayLayer({ entry, isTopmost, onExited }: OverlayLayerProps):
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={() => onRequestClose()}
+        onPress={event => acceptPress(event) && onRequestClose()}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView

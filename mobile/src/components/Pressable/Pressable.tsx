@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 
 export interface PressableProps extends Omit<
   NativePressableProps,
@@ -30,9 +31,11 @@ export function Pressable({
   feedback = 'scale',
   isDisabled = false,
   style,
+  onPress,
   ...pressableProps
 }: PressableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const acceptPress = useDoubleTapGuard(pressableProps['aria-label']);
   const pressedStyle = feedback === 'scale' && !isMotionReduced ? styles.scaled : styles.faded;
   // A busy control ignores presses, but its label must stay readable.
   const isDimmed = isDisabled && !pressableProps['aria-busy'];
@@ -41,6 +44,7 @@ export function Pressable({
       role={role}
       disabled={isDisabled}
       style={({ pressed }) => [style, pressed && pressedStyle, isDimmed && styles.disabled]}
+      onPress={onPress && (event => acceptPress(event) && onPress(event))}
       {...pressableProps}
     />
   );

@@ -1,10 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createTestServices } from '../../../test/createTestServices';
+import { ServicesContext } from '../../services/ServicesContext';
 import { Stepper } from './Stepper';
 
 function renderStepper(value: number): jest.Mock {
   const onChange = jest.fn();
-  render(<Stepper aria-label="Lead time" value={value} min={5} max={60} onChange={onChange} />);
+  render(
+    <ServicesContext value={createTestServices()}>
+      <Stepper aria-label="Lead time" value={value} min={5} max={60} onChange={onChange} />
+    </ServicesContext>,
+  );
   return onChange;
 }
 
