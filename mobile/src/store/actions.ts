@@ -8,7 +8,7 @@ import type { ImportContent } from '../domain/exportFile/read';
 import { compareRoutes } from '../domain/exportFile/routeChanges';
 import { InputError } from '../domain/InputError';
 import type { DateRange, Holiday, IsoDate, Route, Stop } from '../domain/model';
-import { invertChanges, type Network, type NetworkChange } from '../domain/network';
+import { EMPTY_NETWORK, invertChanges, type Network, type NetworkChange } from '../domain/network';
 import {
   planFavorite,
   planRouteDeletion,
@@ -40,14 +40,14 @@ export type Undo = () => void;
 export interface Actions {
   /**
    * Saves a route with the stops that its editor created or changed, and restores each of its stops
-   * that is deleted. `baseUpdatedAt` is the `updatedAt` of the route when the editor opened: a
-   * version that arrived since then goes to Recently deleted.
+   * that is deleted. `baseNetwork` is the network when the editor opened: a version of the route or
+   * of an edited stop that arrived since then goes to Recently deleted.
    */
-  saveRoute(route: Route, editedStops?: readonly Stop[], baseUpdatedAt?: string): void;
+  saveRoute(route: Route, editedStops?: readonly Stop[], baseNetwork?: Network): void;
   /** Moves a route to Recently deleted. */
   deleteRoute(routeId: string): Undo;
-  /** A version that arrived since `stop.updatedAt` goes to Recently deleted. */
-  saveStop(stop: Stop): void;
+  /** A version that arrived since `baseNetwork` goes to Recently deleted. */
+  saveStop(stop: Stop, baseNetwork?: Network): void;
   /** Swaps an entry of Recently deleted with the stop's current version. */
   restoreStop(entry: DeletedStop): void;
   /** Its `Undo` restores only colours, so it also works after other edits. */
@@ -65,21 +65,29 @@ export interface Actions {
   importContent(content: ImportContent, options: ImportOptions, restoredEntryId?: string): Undo;
 }
 
-/** Returns the network's version of each of `drafts` that has changed since the draft was read. */
-function findOverwrittenStops(network: Network, drafts: readonly Stop[]): Stop[] {
-  return drafts.flatMap(draft => {
-    const stop = network.stops.get(draft.id);
-    return stop && stop.updatedAt !== draft.updatedAt && !isSameStop(stop, draft) ? stop : [];
-  });
+function isSameRoute(local: Route, incoming: Route): boolean {
+  return compareRoutes({ local, incoming }).length === 0;
 }
 
-function findOverwrittenRoutes(network: Network, draft: Route, baseUpdatedAt: string): Route[] {
-  const local = network.routes.get(draft.id);
-  return local &&
-    local.updatedAt !== baseUpdatedAt &&
-    compareRoutes({ local, incoming: draft }).length > 0
-    ? [local]
-    : [];
+/**
+ * Returns the current version of each of `drafts` that has changed since the draft was read. An
+ * import can change a record and keep its `updatedAt`, so that decides only without a base version.
+ */
+function findOverwrittenVersions<Value extends Route | Stop>(
+  drafts: readonly Value[],
+  currentById: ReadonlyMap<string, Value>,
+  baseById: ReadonlyMap<string, Value>,
+  isSame: (first: Value, second: Value) => boolean,
+): Value[] {
+  return drafts.flatMap(draft => {
+    const current = currentById.get(draft.id);
+    const base = baseById.get(draft.id);
+    if (!current || current === base) {
+      return [];
+    }
+    const hasChanged = base ? !isSame(current, base) : current.updatedAt !== draft.updatedAt;
+    return hasChanged && !isSame(current, draft) ? [current] : [];
+  });
 }
 
 export function createActions(
@@ -123,7 +131,7 @@ export function createActions(
   }
 
   return {
-    saveRoute(route, editedStops = [], baseUpdatedAt = route.updatedAt) {
+    saveRoute(route, editedStops = [], baseNetwork = EMPTY_NETWORK) {
       const limitError = findRouteLimitError(route);
       if (limitError) {
         throw new InputError(limitError);
@@ -134,14 +142,21 @@ export function createActions(
       const deletedStops = [...new Set(route.stopIds)]
         .filter(id => !network.stops.has(id) && !usedStops.some(stop => stop.id === id))
         .flatMap(id => findStopData(networkStore.records, id) ?? []);
+      const overwrittenRoutes = findOverwrittenVersions(
+        [route],
+        network.routes,
+        baseNetwork.routes,
+        isSameRoute,
+      );
+      const overwrittenStops = findOverwrittenVersions(
+        usedStops,
+        network.stops,
+        baseNetwork.stops,
+        isSameStop,
+      );
       const archive = joinArchives([
-        archiveRoutes(
-          network,
-          findOverwrittenRoutes(network, route, baseUpdatedAt),
-          'conflict',
-          now,
-        ),
-        archiveStops(findOverwrittenStops(network, usedStops), 'conflict', now),
+        archiveRoutes(network, overwrittenRoutes, 'conflict', now),
+        archiveStops(overwrittenStops, 'conflict', now),
       ]);
       const changes = planRouteSave(network, [route], [...usedStops, ...deletedStops]);
       commitArchives(changes, archive, EMPTY_ARCHIVE, false);
@@ -153,8 +168,13 @@ export function createActions(
       return commitWithUndo(planRouteDeletion(network, routeId), route ? [route] : [], 'deleted');
     },
 
-    saveStop(stop) {
-      const overwrittenStops = findOverwrittenStops(getNetwork(), [stop]);
+    saveStop(stop, baseNetwork = EMPTY_NETWORK) {
+      const overwrittenStops = findOverwrittenVersions(
+        [stop],
+        getNetwork().stops,
+        baseNetwork.stops,
+        isSameStop,
+      );
       const archive = archiveStops(overwrittenStops, 'conflict', clock.getNow());
       commitArchives([planStopSave(stop)], archive, EMPTY_ARCHIVE, false);
     },

@@ -1,6 +1,6 @@
 import { buildNetwork, buildRoute, STOP_A, STOP_B, STOP_C } from '../../test/builders';
-import { openTestStores } from '../../test/dataStores';
-import { readExportText } from '../../test/exportFiles';
+import { openTestStores, REPLACE_OPTIONS } from '../../test/dataStores';
+import { readExportText, toImportContent } from '../../test/exportFiles';
 
 const route = buildRoute({ stops: [STOP_A, STOP_B, STOP_C] });
 const NETWORK = buildNetwork({ routes: [route] });
@@ -24,13 +24,62 @@ test('saving a stale draft puts the newer route in Recently deleted', () => {
   ]);
 });
 
-test('baseUpdatedAt marks a draft as stale although it was built on the newer route', () => {
+test('baseNetwork marks a draft as stale although it was built on the newer route', () => {
   const { actions, deletedRoutesStore, getNetwork } = openTestStores(NETWORK);
   actions.saveRoute({ ...route, name: 'Pulled' });
 
-  actions.saveRoute({ ...getNetwork().routes.get(route.id), name: 'Draft' }, [], route.updatedAt);
+  actions.saveRoute({ ...getNetwork().routes.get(route.id), name: 'Draft' }, [], NETWORK);
 
   expect(deletedRoutesStore.getState().entries).toMatchObject([{ name: 'Pulled' }]);
+});
+
+describe('after an import that keeps updatedAt', () => {
+  function importDuringEdit(importedRoute, importedStop = STOP_A) {
+    const stores = openTestStores(NETWORK);
+    const baseNetwork = stores.getNetwork();
+    const imported = buildNetwork({
+      routes: [importedRoute],
+      stops: [importedStop, STOP_B, STOP_C],
+    });
+    stores.actions.importContent(toImportContent(imported), REPLACE_OPTIONS);
+    const listConflicts = () =>
+      stores.deletedRoutesStore.getState().entries.filter(({ reason }) => reason === 'conflict');
+    return { actions: stores.actions, baseNetwork, listConflicts };
+  }
+
+  test('saving a route archives the imported route', () => {
+    const { actions, baseNetwork, listConflicts } = importDuringEdit({ ...route, name: 'File' });
+
+    actions.saveRoute({ ...route, name: 'Draft' }, [], baseNetwork);
+
+    expect(listConflicts()).toMatchObject([{ kind: 'route', name: 'File' }]);
+  });
+
+  test('saving a route archives the imported version of an edited stop', () => {
+    const importedStop = { ...STOP_A, name: 'File' };
+    const { actions, baseNetwork, listConflicts } = importDuringEdit(route, importedStop);
+
+    actions.saveRoute(route, [{ ...STOP_A, name: 'Draft' }], baseNetwork);
+
+    expect(listConflicts()).toMatchObject([{ kind: 'stop', name: 'File' }]);
+  });
+
+  test('saving a stop archives the imported stop', () => {
+    const importedStop = { ...STOP_A, name: 'File' };
+    const { actions, baseNetwork, listConflicts } = importDuringEdit(route, importedStop);
+
+    actions.saveStop({ ...STOP_A, name: 'Draft' }, baseNetwork);
+
+    expect(listConflicts()).toMatchObject([{ kind: 'stop', name: 'File' }]);
+  });
+
+  test('saving archives nothing if the import had the same content', () => {
+    const { actions, baseNetwork, listConflicts } = importDuringEdit(route);
+
+    actions.saveRoute({ ...route, name: 'Draft' }, [{ ...STOP_A, name: 'Draft' }], baseNetwork);
+
+    expect(listConflicts()).toEqual([]);
+  });
 });
 
 test('saving a draft restores a stop that was deleted meanwhile', () => {

@@ -9,6 +9,7 @@ import {
   type RouteDetails,
 } from '../../domain/routeDraft';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useBaseNetwork } from '../../hooks/useBaseNetwork';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -31,6 +32,7 @@ export interface RouteFormState {
 export function useRouteForm(initialRoute: Route, isNew: boolean): RouteFormState {
   const navigation = useNavigation<StackScreenProps<'RouteEditor'>['navigation']>();
   const network = useNetwork();
+  const baseNetwork = useBaseNetwork();
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
   const editor = useRouteDraft(initialRoute);
@@ -51,7 +53,9 @@ export function useRouteForm(initialRoute: Route, isNew: boolean): RouteFormStat
     const route = applyRouteDetails(editor.draft.route, details);
     void runSaveAction(
       // Without changes, a write would only overwrite a newer edit from another device.
-      () => hasChanges && actions.saveRoute(route, listUnsavedStops(network, editor.draft)),
+      () =>
+        hasChanges &&
+        actions.saveRoute(route, listUnsavedStops(network, editor.draft), baseNetwork),
       () => leaveWithoutPrompt(openRouteDetail),
     );
   }

@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import List from 'lucide-react-native/icons/list';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { Chip } from '../../components/Chip/Chip';
@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import type { DayType, Route } from '../../domain/model';
 import type { EditorMode } from '../../domain/scheduleDraft';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useBaseNetwork } from '../../hooks/useBaseNetwork';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useDialog } from '../../hooks/useDialog';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -83,7 +84,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
   const dialog = useDialog();
   const toast = useToast();
   const isCompact = useIsCompact();
-  const [baseUpdatedAt] = useState(route.updatedAt);
+  const baseNetwork = useBaseNetwork();
   const editor = useScheduleEditor(route, initialDayType);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(editor.hasChanges);
   const { Fields, AboveOffsets, offsetsTitle, BelowOffsets } = MODE_VIEWS[editor.mode];
@@ -95,7 +96,7 @@ export function ScheduleEditor({ route, initialDayType }: ScheduleEditorProps): 
       return;
     }
     await runSaveAction(
-      () => actions.saveRoute(editor.savePlan.route, [], baseUpdatedAt),
+      () => actions.saveRoute(editor.savePlan.route, [], baseNetwork),
       () => {
         toast.show({ message: 'Schedule changes saved' });
         leaveWithoutPrompt();

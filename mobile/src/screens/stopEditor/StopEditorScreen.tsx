@@ -1,9 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen/DeletedRecordScreen';
 import type { RoutePath } from '../../components/RouteMap/mapFeatures';
 import type { Stop } from '../../domain/model';
 import { getRoutesAtStop, getRouteStops } from '../../domain/network';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useBaseNetwork } from '../../hooks/useBaseNetwork';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -23,7 +24,7 @@ function StoredStopEditor({ stop }: { stop: Stop }): ReactElement {
   const network = useNetwork();
   const { actions } = useAppStores();
   const runSaveAction = useSaveAction();
-  const [baseUpdatedAt] = useState(stop.updatedAt);
+  const baseNetwork = useBaseNetwork();
   const form = useStopForm(stop);
   const { leaveWithoutPrompt } = useUnsavedChangesGuard(form.hasChanges);
 
@@ -42,7 +43,7 @@ function StoredStopEditor({ stop }: { stop: Stop }): ReactElement {
 
   function saveStop(fields: StopFields): void {
     void runSaveAction(
-      () => form.hasChanges && actions.saveStop({ ...stop, ...fields, updatedAt: baseUpdatedAt }),
+      () => form.hasChanges && actions.saveStop({ ...stop, ...fields }, baseNetwork),
       () => leaveWithoutPrompt(),
     );
   }
