@@ -114,11 +114,30 @@ test.each([
   expect(followTrips(network, reminders, new Date(time))).toHaveLength(expectedCount);
 });
 
-test('removing one visit of a repeated stop loses no reminder', () => {
-  const loop = buildRoute({ stops: [STOP_A, STOP_B, STOP_A], weekday: ['10:00 10:10 10:25'] });
-  const reminders = [buildReminder(loop), buildReminder(loop, { stopIndex: 1 }), reminder];
+describe('countRemindersLostByRemoval on the loop A, B, C, A', () => {
+  const stops = [STOP_A, STOP_B, STOP_C, STOP_A];
+  const loop = buildRoute({ stops, weekday: ['10:00 10:10 10:20 10:30'] });
+  const loopNetwork = buildNetwork({ routes: [route, loop] });
 
-  expect([0, 1].map(index => countRemindersLostByRemoval(reminders, loop, index))).toEqual([0, 1]);
+  test.each([
+    ['the first visit of A', 0, [1, 0, 0, 0]],
+    ['the only visit of B', 1, [0, 1, 0, 0]],
+    ['the last visit of A', 3, [0, 0, 0, 1]],
+  ])('a reminder for %s is lost only with that visit', (_, stopIndex, expectedCounts) => {
+    const reminders = [buildReminder(loop, { stopIndex }), reminder];
+
+    const counts = stops.map((_stop, index) =>
+      countRemindersLostByRemoval(reminders, loop, index, loopNetwork),
+    );
+
+    expect(counts).toEqual(expectedCounts);
+  });
+
+  test('a reminder that already needs attention is not lost with another stop', () => {
+    const unmatched = { ...buildReminder(loop), tripId: 'deleted', minutes: 60 };
+
+    expect(countRemindersLostByRemoval([unmatched], loop, 1, loopNetwork)).toBe(0);
+  });
 });
 
 describe('after any replacement of the timetable', () => {

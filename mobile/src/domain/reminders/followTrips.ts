@@ -1,8 +1,9 @@
 import { ALLOWED_DAYS_OF_WEEK } from '../daysOfWeek';
 import type { Route } from '../model';
-import type { Network } from '../network';
+import { applyChanges, type Network } from '../network';
 import { isTripRunning, resolveServiceDay } from '../serviceDays';
-import { findStopIndexes, getStopTimeIndex, type ScheduledTime } from '../timeIndex';
+import { removeStop } from '../stopEdits';
+import { getStopTimeIndex, type ScheduledTime } from '../timeIndex';
 import { isSameReference } from '../tripTracking';
 import { createReminderTarget, isExpired, resolveReminderTime, type Reminder } from './reminder';
 
@@ -104,15 +105,23 @@ export function acknowledgeMove(reminder: Reminder): Reminder {
   return reminder.movedFrom ? { ...reminder, movedFrom: undefined } : reminder;
 }
 
-/** Counts the reminders lost by removing the visit at `stopIndex`: none while the stop remains. */
+/**
+ * Counts the reminders that removing the visit at `stopIndex` deletes or leaves without a trip.
+ * `route` is a draft, which can differ from its version in `network`.
+ */
 export function countRemindersLostByRemoval(
   reminders: readonly Reminder[],
   route: Route,
   stopIndex: number,
+  network: Network,
 ): number {
-  const stopId = route.stopIds[stopIndex] ?? '';
-  return findStopIndexes(route, stopId).length > 1
-    ? 0
-    : reminders.filter(reminder => reminder.routeId === route.id && reminder.stopId === stopId)
-        .length;
+  const applyRoute = (value: Route): Network =>
+    applyChanges(network, [{ kind: 'route', id: route.id, value }]);
+  const before = applyRoute(route);
+  const after = applyRoute(removeStop(route, stopIndex));
+  return reminders.filter(
+    reminder =>
+      isStopRemoved(before, after, reminder) ||
+      (findCurrentTime(before, reminder) && !findCurrentTime(after, reminder)),
+  ).length;
 }

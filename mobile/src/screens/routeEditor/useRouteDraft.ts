@@ -102,7 +102,7 @@ export function useRouteDraft(route: Route): RouteDraftEditor {
           title: `Remove ${getStopName(draft.stops, draft.route.stopIds[stopIndex])}?`,
           message: addReminderLoss(
             describeVisitRemoval(network, draft, stopIndex),
-            countRemindersLostByRemoval(reminders, draft.route, stopIndex),
+            countRemindersLostByRemoval(reminders, draft.route, stopIndex, network),
           ),
           confirmLabel: 'Remove stop',
           isDestructive: true,
