@@ -17,6 +17,11 @@ export interface StepperProps {
   'aria-label': string;
   value: number;
   onChange(value: number): void;
+  /**
+   * Called when the text becomes empty or less than `min`. With it, that text stays after a blur,
+   * for the owner to show an error; without it, a blur restores `value`.
+   */
+  onIncomplete?(): void;
   min?: number;
   max: number;
   step?: number;
@@ -29,6 +34,7 @@ export function Stepper({
   'aria-label': ariaLabel,
   value,
   onChange,
+  onIncomplete,
   min = 0,
   max,
   step = 1,
@@ -55,6 +61,7 @@ export function Stepper({
     const digits = text.replace(/\D/g, '');
     if (digits === '' || Number(digits) < min) {
       setIncompleteText(digits);
+      onIncomplete?.();
     } else {
       commitValue(Number(digits));
     }
@@ -75,7 +82,7 @@ export function Stepper({
         selectTextOnFocus
         value={incompleteText ?? `${prefix}${value}`}
         onChangeText={handleChangeText}
-        onBlur={() => setIncompleteText(null)}
+        onBlur={onIncomplete ? undefined : () => setIncompleteText(null)}
         style={[styles.input, { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
       />
       <StepButton

@@ -32,6 +32,7 @@ interface OutcomeProps {
 export interface ReminderFieldsProps extends OutcomeProps {
   showsOutcome: boolean;
   onChange(options: ReminderOptions): void;
+  onValidityChange(isValid: boolean): void;
   onChangeStop?(): void;
 }
 
@@ -39,6 +40,7 @@ export interface ReminderFieldsProps extends OutcomeProps {
 export function ReminderFields({
   showsOutcome,
   onChange,
+  onValidityChange,
   onChangeStop,
   ...outcomeProps
 }: ReminderFieldsProps): ReactElement {
@@ -70,6 +72,7 @@ export function ReminderFields({
         <LeadTimeField
           initialValue={options.leadMin}
           onChange={leadMin => onChange({ ...options, leadMin })}
+          onValidityChange={onValidityChange}
         />
         <ListRow
           title="Repeat"

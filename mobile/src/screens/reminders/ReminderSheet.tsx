@@ -44,6 +44,7 @@ export function ReminderSheet({
   // Fixed on opening, so that a save does not change the sheet while it slides away.
   const [savedReminder] = useState(() => reminder ?? findReminder(reminders, departure));
   const [isSaving, setIsSaving] = useState(false);
+  const [isValid, setIsValid] = useState(true);
   const [options, setOptions] = useState<ReminderOptions>(
     savedReminder ?? { leadMin: defaultLeadMin, repeat: false },
   );
@@ -71,14 +72,14 @@ export function ReminderSheet({
     }
   }
 
-  const isShortened = proposal !== undefined && proposal.leadMin < options.leadMin;
+  const isShortened = isValid && proposal !== undefined && proposal.leadMin < options.leadMin;
   const saveLabel = savedReminder ? 'Save' : 'Set reminder';
   const primaryButton = isDenied ? (
     <Button label="Enable in Settings" onPress={reminderTask.openPermissionSettings} />
   ) : (
     <Button
       label={isShortened ? `Remind me ${proposal.leadMin} min before` : saveLabel}
-      isDisabled={!proposal}
+      isDisabled={!isValid || !proposal}
       isLoading={isSaving}
       onPress={handleSave}
     />
@@ -116,8 +117,9 @@ export function ReminderSheet({
         options={options}
         proposal={proposal}
         now={now}
-        showsOutcome={!isDenied}
+        showsOutcome={isValid && !isDenied}
         onChange={setOptions}
+        onValidityChange={setIsValid}
         onChangeStop={onChangeStop}
       />
     </Sheet>

@@ -51,6 +51,32 @@ test('the sheet edits the lead time and the repeat flag of the same reminder', a
   ]);
 });
 
+describe.each(['0', ''])('with the lead time "%s"', text => {
+  async function typeLeadTime() {
+    const list = await renderList();
+    await pressButton(/^09:00 · A/);
+    fireEvent.changeText(screen.getByLabelText('Lead time in minutes'), text);
+    fireEvent(screen.getByLabelText('Lead time in minutes'), 'blur');
+    return list;
+  }
+
+  test('the sheet shows an error and cannot save', async () => {
+    await typeLeadTime();
+
+    expect(screen.getByText('Enter 1 to 60 minutes.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('a preset replaces the text', async () => {
+    await typeLeadTime();
+
+    await pressButton('10 min');
+
+    expect(screen.getByLabelText('Lead time in minutes')).toHaveDisplayValue('10');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+});
+
 test('a deleted reminder comes back with Undo', async () => {
   const { getReminders } = await renderList();
 
