@@ -14,7 +14,7 @@ export interface LeadTimeFieldProps {
   initialValue: number;
   onChange(leadMin: number): void;
   /** While the typed text is invalid, the last value of `onChange` must not be saved. */
-  onValidityChange?(isValid: boolean): void;
+  onValidityChange(isValid: boolean): void;
 }
 
 /**
@@ -32,7 +32,7 @@ export function LeadTimeField({
 
   function changeValidity(isNowValid: boolean): void {
     setIsValid(isNowValid);
-    onValidityChange?.(isNowValid);
+    onValidityChange(isNowValid);
   }
 
   function changeValue(leadMin: number): void {

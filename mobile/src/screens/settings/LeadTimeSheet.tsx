@@ -15,14 +15,19 @@ export function LeadTimeSheet({
   onClose,
 }: LeadTimeSheetProps): ReactElement {
   const [minutes, setMinutes] = useState(initialMinutes);
+  const [isValid, setIsValid] = useState(true);
   return (
     <Sheet
       title="Default reminder"
       subtitle="how long before the bus leaves"
-      footer={<Button label="Save" onPress={() => onSave(minutes)} />}
+      footer={<Button label="Save" isDisabled={!isValid} onPress={() => onSave(minutes)} />}
       onClose={onClose}
     >
-      <LeadTimeField initialValue={initialMinutes} onChange={setMinutes} />
+      <LeadTimeField
+        initialValue={initialMinutes}
+        onChange={setMinutes}
+        onValidityChange={setIsValid}
+      />
     </Sheet>
   );
 }

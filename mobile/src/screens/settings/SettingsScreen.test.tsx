@@ -25,6 +25,15 @@ test('Settings limits the default lead time to 60 minutes', async () => {
   expect(stores.settingsStore.getState().defaultLeadMin).toBe(60);
 });
 
+test('Settings cannot save a default lead time of 0', async () => {
+  await renderComponent(<SettingsScreen />);
+
+  await pressButton(/^Default reminder/);
+  fireEvent.changeText(screen.getByLabelText('Lead time in minutes'), '0');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('Settings reports a failed write and keeps the saved lead time', async () => {
   const settingsStorage = {
     getItem: async () => null,
