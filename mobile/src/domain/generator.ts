@@ -2,14 +2,12 @@ import type { DaysOfWeek } from './daysOfWeek';
 import { createId } from './ids';
 import { MAX_GENERATED_TRIPS, MAX_INTERVAL_MINUTES, MAX_SERVICE_MINUTES } from './limits';
 import type { GeneratorRule, StopMinutes, Trip } from './model';
-import { findDecreasingIndex, listTimes } from './trips';
+import { findDecreasingIndex, LATEST_TIME_MESSAGE, listTimes } from './trips';
 
 export interface GeneratorError {
   field: keyof GeneratorRule;
   message: string;
 }
-
-const LATEST_TIME_MESSAGE = 'A trip must end by 03:59 the next day.';
 
 function countGeneratedTrips({ first, last, intervalMin }: GeneratorRule): number {
   return Math.floor((last - first) / intervalMin) + 1;

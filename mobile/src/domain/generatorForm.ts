@@ -1,7 +1,7 @@
 import { normalizeDaysOfWeek, type DaysOfWeek } from './daysOfWeek';
 import { MINUTES_PER_DAY } from './limits';
 import type { Coordinate, DayType, GeneratorRule, Route } from './model';
-import { DEFAULT_START_MINUTES } from './scheduleEdits';
+import { DEFAULT_START_MINUTES, type MergeMode } from './scheduleEdits';
 import { getBaseMinutes, toOffsets, toStopOffsets, type StopOffset } from './stopOffsets';
 import { suggestOffsets } from './timeEstimates';
 import { getSchedule } from './trips';
@@ -17,7 +17,7 @@ export interface GeneratorForm {
   intervalText: string;
   stopOffsets: readonly StopOffset[];
   daysOfWeek: DaysOfWeek;
-  mergeMode: 'replace' | 'append';
+  mergeMode: MergeMode;
 }
 
 /** Restores the schedule's rule, or suggests one. `path` holds the position of each visit. */

@@ -11,7 +11,7 @@ import {
 } from './model';
 import { getRouteStops, type Network } from './network';
 import { findRouteLimitError } from './routeLimits';
-import { appendTrips, replaceTrips, setTrips } from './scheduleEdits';
+import { mergeTrips, setTrips } from './scheduleEdits';
 import { getSchedule, getTrips } from './trips';
 
 export type EditorMode = 'repeat' | 'list' | 'paste';
@@ -98,13 +98,8 @@ export function runGenerator(form: GeneratorForm, trips: readonly Trip[]): Gener
     return { error };
   }
   const generatedTrips = generateTrips(generatorRule, form.daysOfWeek);
-  const isAppending = form.mergeMode === 'append';
-  const mergedTrips = (isAppending ? appendTrips : replaceTrips)(trips, generatedTrips);
-  return {
-    generatedTrips,
-    duplicateCount: isAppending ? trips.length + generatedTrips.length - mergedTrips.length : 0,
-    edit: { trips: mergedTrips, generatorRule },
-  };
+  const { trips: mergedTrips, duplicateCount } = mergeTrips(trips, generatedTrips, form.mergeMode);
+  return { generatedTrips, duplicateCount, edit: { trips: mergedTrips, generatorRule } };
 }
 
 /**

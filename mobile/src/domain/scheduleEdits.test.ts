@@ -7,12 +7,13 @@ import {
   findTimeError,
   findTripConflict,
   findTripError,
+  mergeTrips,
   moveTripTime,
   replaceTrips,
   setTrips,
   setTripTime,
   shiftTrip,
-  suggestStartMinutes,
+  suggestTrip,
 } from './scheduleEdits';
 
 test('setTrips keeps one schedule, with the same id, per day type', () => {
@@ -64,6 +65,17 @@ test('replaceTrips reuses an id only once', () => {
     old[0].id,
     replacements[1].id,
   ]);
+});
+
+test.each([
+  ['append', 1],
+  ['replace', 0],
+])('mergeTrips in the %s mode counts %i duplicates', (mergeMode, expectedCount) => {
+  const newTrips = [buildTrip('07:00 07:10'), buildTrip('08:00 08:10')];
+
+  const { duplicateCount } = mergeTrips([buildTrip('07:00 07:10')], newTrips, mergeMode);
+
+  expect(duplicateCount).toBe(expectedCount);
 });
 
 describe('setTripTime', () => {
@@ -120,9 +132,9 @@ test.each([
 
 test.each([
   [-10, undefined],
-  [-11, 'A time must be between 00:00 and 03:59 the next day.'],
+  [-11, 'A trip can’t start on the day before.'],
   [9, undefined],
-  [10, 'A time must be between 00:00 and 03:59 the next day.'],
+  [10, 'A trip must end before 4 am the next day.'],
   [NaN, 'Enter a whole number of minutes.'],
 ])('findShiftError checks a shift of %d minutes', (minuteCount, expected) => {
   const trips = [buildTrip('00:10 00:20'), buildTrip('27:40 27:50')];
@@ -165,8 +177,26 @@ test.each([
   [[], 420],
   [['08:00 08:10'], 510],
   [['08:00 08:10', '08:20 08:30'], 520],
-])('suggestStartMinutes continues %j', (times, expected) => {
-  expect(suggestStartMinutes(times.map(time => buildTrip(time)))).toBe(expected);
+])('suggestTrip continues %j', (times, expectedStart) => {
+  const trips = times.map(time => buildTrip(time));
+
+  expect(suggestTrip(trips, [0, 10]).stopMinutes[0]).toBe(expectedStart);
+});
+
+test('suggestTrip ends within the service day', () => {
+  const trips = [buildTrip('26:00 26:10'), buildTrip('27:00 27:10')];
+
+  expect(suggestTrip(trips, [0, 10]).stopMinutes).toEqual([1669, 1679]);
+});
+
+test('suggestTrip does not repeat a trip that ends with the service day', () => {
+  expect(suggestTrip([buildTrip('27:49 27:59')], [0, 10]).stopMinutes).toEqual([1668, 1678]);
+});
+
+test('duplicateTrip of the last trip ends within the service day', () => {
+  const trips = [buildTrip('26:00 26:10'), buildTrip('27:00 27:10')];
+
+  expect(duplicateTrip(trips, trips[1]).stopMinutes).toEqual([1669, 1679]);
 });
 
 test('duplicateTrip starts halfway to the next trip', () => {

@@ -1,21 +1,30 @@
 import { normalizeDaysOfWeek } from './daysOfWeek';
+import { createTrip } from './generator';
 import { createId } from './ids';
 import { MAX_SERVICE_MINUTES, MINUTES_PER_DAY } from './limits';
-import { DAY_TYPES, type DayType, type GeneratorRule, type Route, type Trip } from './model';
 import {
-  clampMinutes,
+  DAY_TYPES,
+  type DayType,
+  type GeneratorRule,
+  type Route,
+  type StopMinutes,
+  type Trip,
+} from './model';
+import {
   findDecreasingIndex,
   getDurationMinutes,
   getSchedule,
   getStartMinutes,
   getTripKey,
+  LATEST_TIME_MESSAGE,
   listTimes,
   sortTrips,
 } from './trips';
 
 export const DEFAULT_START_MINUTES = 7 * 60;
 const DEFAULT_GAP_MINUTES = 30;
-const TIME_RANGE_MESSAGE = 'A time must be between 00:00 and 03:59 the next day.';
+
+export type MergeMode = 'replace' | 'append';
 
 /**
  * Returns `route` with `trips` as its schedule for `dayType`; no trips removes the schedule.
@@ -72,15 +81,34 @@ export function replaceTrips(trips: readonly Trip[], newTrips: readonly Trip[]):
   return sortTrips(newTrips).map(trip => ({ ...trip, id: idByNewTrip.get(trip) ?? trip.id }));
 }
 
+/** `duplicateCount` is the number of `newTrips` that an append leaves out. */
+export function mergeTrips(
+  trips: readonly Trip[],
+  newTrips: readonly Trip[],
+  mergeMode: MergeMode,
+): { trips: Trip[]; duplicateCount: number } {
+  if (mergeMode === 'replace') {
+    return { trips: replaceTrips(trips, newTrips), duplicateCount: 0 };
+  }
+  const mergedTrips = appendTrips(trips, newTrips);
+  return {
+    trips: mergedTrips,
+    duplicateCount: trips.length + newTrips.length - mergedTrips.length,
+  };
+}
+
 /**
- * Reads `minutes` as the next day when it is earlier than `previousMinutes` and that reading fits
- * the service day: 00:05 after 23:59 is 1445. A step back of under 12 hours stays an earlier time.
+ * Reads `minutes` as the next day when it is over 12 hours before `previousMinutes`: 00:05 after
+ * 23:59 is 1445. The result can exceed `MAX_SERVICE_MINUTES`.
  */
+export function unwrapMidnight(minutes: number, previousMinutes: number): number {
+  return previousMinutes - minutes > MINUTES_PER_DAY / 2 ? minutes + MINUTES_PER_DAY : minutes;
+}
+
+/** Like `unwrapMidnight`, but returns `minutes` if the next-day reading is past the service day. */
 export function continuePastMidnight(minutes: number, previousMinutes: number): number {
-  const nextDayMinutes = minutes + MINUTES_PER_DAY;
-  const hasCrossedMidnight =
-    previousMinutes - minutes > MINUTES_PER_DAY / 2 && nextDayMinutes <= MAX_SERVICE_MINUTES;
-  return hasCrossedMidnight ? nextDayMinutes : minutes;
+  const unwrappedMinutes = unwrapMidnight(minutes, previousMinutes);
+  return unwrappedMinutes <= MAX_SERVICE_MINUTES ? unwrappedMinutes : minutes;
 }
 
 /** Sets or clears one time. The result may be invalid: check it with `findTripError`. */
@@ -100,15 +128,23 @@ export interface TripError {
   message: string;
 }
 
+/** Returns the message for a time outside the service day, or `undefined`. */
+function findRangeError(minutes: number): string | undefined {
+  if (minutes < 0) {
+    return 'A trip can’t start on the day before.';
+  }
+  return minutes > MAX_SERVICE_MINUTES ? LATEST_TIME_MESSAGE : undefined;
+}
+
 export function findTripError({ stopMinutes }: Trip): TripError | undefined {
   if (listTimes(stopMinutes).length === 0) {
     return { stopIndex: 0, message: 'A trip needs at least one time.' };
   }
-  const outOfRangeIndex = stopMinutes.findIndex(
-    minutes => minutes !== null && (minutes < 0 || minutes > MAX_SERVICE_MINUTES),
-  );
-  if (outOfRangeIndex !== -1) {
-    return { stopIndex: outOfRangeIndex, message: TIME_RANGE_MESSAGE };
+  for (const [stopIndex, minutes] of stopMinutes.entries()) {
+    const message = minutes === null ? undefined : findRangeError(minutes);
+    if (message) {
+      return { stopIndex, message };
+    }
   }
   const stopIndex = findDecreasingIndex(stopMinutes);
   return stopIndex === -1
@@ -170,15 +206,27 @@ export function copyTrips(trips: readonly Trip[], dayType: DayType): Trip[] {
   return [...new Map(copies.map(trip => [getTripKey(trip), trip])).values()];
 }
 
-/** Returns the start that continues the pattern of `trips`: the last start plus the last gap. */
-export function suggestStartMinutes(trips: readonly Trip[]): number {
-  const [lastStart, previousStart] = trips.slice(-2).map(getStartMinutes).reverse();
-  if (lastStart === undefined) {
-    return DEFAULT_START_MINUTES;
+/**
+ * Returns the last start of `trips` plus their last gap. If a trip of `durationMinutes` would then
+ * end after the service day, returns the latest unused start that fits.
+ */
+function suggestStartMinutes(trips: readonly Trip[], durationMinutes: number): number {
+  const starts = trips.map(getStartMinutes);
+  const [lastStart, previousStart] = starts.slice(-2).reverse();
+  const nextStart =
+    lastStart === undefined
+      ? DEFAULT_START_MINUTES
+      : lastStart + (lastStart - (previousStart ?? lastStart) || DEFAULT_GAP_MINUTES);
+  let start = Math.min(nextStart, MAX_SERVICE_MINUTES - durationMinutes);
+  while (starts.includes(start)) {
+    start -= 1;
   }
-  return clampMinutes(
-    lastStart + (lastStart - (previousStart ?? lastStart) || DEFAULT_GAP_MINUTES),
-  );
+  return Math.max(start, 0);
+}
+
+/** Returns a new trip that continues the pattern of `trips`. `offsets` must pass `findOffsetsError`. */
+export function suggestTrip(trips: readonly Trip[], offsets: StopMinutes): Trip {
+  return createTrip(suggestStartMinutes(trips, Math.max(...listTimes(offsets))), offsets);
 }
 
 /** Returns why `trips` cannot all move by `minuteCount`, which is negative for earlier. */
@@ -186,11 +234,12 @@ export function findShiftError(trips: readonly Trip[], minuteCount: number): str
   if (!Number.isInteger(minuteCount) || minuteCount === 0) {
     return 'Enter a whole number of minutes.';
   }
-  const isOutOfRange = trips.some(trip => {
-    const start = getStartMinutes(trip) + minuteCount;
-    return start < 0 || start + getDurationMinutes(trip) > MAX_SERVICE_MINUTES;
-  });
-  return isOutOfRange ? TIME_RANGE_MESSAGE : undefined;
+  return trips
+    .map(trip => {
+      const start = getStartMinutes(trip) + minuteCount;
+      return findRangeError(start) ?? findRangeError(start + getDurationMinutes(trip));
+    })
+    .find(message => message !== undefined);
 }
 
 /** Returns a copy of `trip`, with a new id, halfway to the next of `trips` or after the last. */
@@ -198,6 +247,8 @@ export function duplicateTrip(trips: readonly Trip[], trip: Trip): Trip {
   const start = getStartMinutes(trip);
   const nextStart = trips.map(getStartMinutes).find(minutes => minutes > start);
   const gap =
-    nextStart === undefined ? suggestStartMinutes(trips) - start : (nextStart - start) / 2;
+    nextStart === undefined
+      ? suggestStartMinutes(trips, getDurationMinutes(trip)) - start
+      : (nextStart - start) / 2;
   return { ...shiftTrip(trip, Math.floor(gap)), id: createId() };
 }

@@ -1,6 +1,9 @@
 import { MAX_SERVICE_MINUTES } from './limits';
 import type { DayType, Route, Schedule, StopMinutes, Trip } from './model';
 
+/** States `MAX_SERVICE_MINUTES` in words that suit both the 12-hour and the 24-hour format. */
+export const LATEST_TIME_MESSAGE = 'A trip must end before 4 am the next day.';
+
 export function clampMinutes(minutes: number): number {
   return Math.min(Math.max(minutes, 0), MAX_SERVICE_MINUTES);
 }

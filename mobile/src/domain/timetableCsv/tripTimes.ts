@@ -1,6 +1,7 @@
-import { formatMinutes, formatServiceTime } from '../format';
+import { formatMinutes } from '../format';
 import { MAX_SERVICE_MINUTES, MINUTES_PER_DAY } from '../limits';
-import { continuePastMidnight } from '../scheduleEdits';
+import { continuePastMidnight, unwrapMidnight } from '../scheduleEdits';
+import { LATEST_TIME_MESSAGE } from '../trips';
 import { MINUTES_PER_HALF_DAY, type TimeValue } from './cellValue';
 import type { Cell } from './sheet';
 import { quoteText } from './timetable';
@@ -18,6 +19,12 @@ export interface TripContext {
 export interface TripTimes {
   stopMinutes: (number | null)[];
   errors: { stopIndex: number; message: string }[];
+}
+
+/** A cell's text, and the service minutes that it was read as. */
+interface CellTime {
+  text: string;
+  minutes: number;
 }
 
 /** Trips that are out of order by up to this much are unsorted, not afternoon trips without "pm". */
@@ -90,23 +97,26 @@ function describeInvalidTime(text: string): string {
     : `${quoteText(text)} isn’t a time. Write it like 7:05, or use - for a skipped stop.`;
 }
 
-function findTimeError(text: string, minutes: number, previous: number): string | undefined {
+function findTimeError(
+  { text, minutes }: CellTime,
+  previous: CellTime | undefined,
+): string | undefined {
   if (minutes > MAX_SERVICE_MINUTES) {
-    return `${quoteText(text)} is too late. A timetable ends at 27:59, which is 03:59 the next day.`;
+    return `${quoteText(text)} is too late. ${LATEST_TIME_MESSAGE}`;
   }
-  if (minutes >= previous) {
+  if (!previous || minutes >= previous.minutes) {
     return undefined;
   }
-  const isMissingPm = minutes >= 60 && previous - minutes > MINUTES_PER_QUARTER_DAY;
+  const isMissingPm = minutes >= 60 && previous.minutes - minutes > MINUTES_PER_QUARTER_DAY;
   const hint = isMissingPm ? ' Add “pm” if it is in the afternoon.' : '';
-  return `${quoteText(text)} is earlier than the stop before it (${formatServiceTime(previous, true)}).${hint}`;
+  return `${quoteText(text)} is earlier than the stop before it (${quoteText(previous.text)}).${hint}`;
 }
 
 /** Converts one trip's cells to service minutes. A cell with an error becomes `null`. */
 export function readTripTimes(cells: readonly Cell[], context: TripContext): TripTimes {
   const errors: TripTimes['errors'] = [];
   const certainStart = findCertainStart(cells, context.labelMeridiem);
-  let previous: number | undefined;
+  let previous: CellTime | undefined;
   let usesTwelveHourClock = false;
 
   function readStart(value: TimeValue): number | undefined {
@@ -120,7 +130,7 @@ export function readTripTimes(cells: readonly Cell[], context: TripContext): Tri
       value.minutes >= previousMinutes && value.minutes - previousMinutes < MINUTES_PER_QUARTER_DAY;
     return usesTwelveHourClock && !isCertain(value) && !isLiteral
       ? selectNearestReading(value.minutes, previousMinutes)
-      : continuePastMidnight(value.minutes, previousMinutes);
+      : unwrapMidnight(value.minutes, previousMinutes);
   }
 
   const stopMinutes = cells.map(({ text, value }, stopIndex) => {
@@ -130,20 +140,20 @@ export function readTripTimes(cells: readonly Cell[], context: TripContext): Tri
       }
       return null;
     }
-    const minutes = previous === undefined ? readStart(value) : readLaterTime(value, previous);
+    const minutes = previous ? readLaterTime(value, previous.minutes) : readStart(value);
     if (minutes === undefined) {
       const clockText = formatMinutes(value.minutes, false).slice(0, -3);
       const message = `${quoteText(text)} could be morning or afternoon. Write ${clockText} am or ${clockText} pm.`;
       errors.push({ stopIndex, message });
-      previous = value.minutes;
+      previous = { text, minutes: value.minutes };
       return null;
     }
-    const message = findTimeError(text, minutes, previous ?? 0);
+    const message = findTimeError({ text, minutes }, previous);
     if (message) {
       errors.push({ stopIndex, message });
       return null;
     }
-    previous = minutes;
+    previous = { text, minutes };
     return minutes;
   });
   return { stopMinutes, errors };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { FieldError } from '../../components/FieldError/FieldError';
 import { formatCount } from '../../domain/format';
-import { appendTrips, replaceTrips } from '../../domain/scheduleEdits';
+import { mergeTrips } from '../../domain/scheduleEdits';
 import { useToast } from '../../hooks/useToast';
 import { MergeModeControl } from './MergeModeControl';
 import type { EditorProps } from './useScheduleEditor';
@@ -16,9 +16,7 @@ export function PasteBar({ editor }: EditorProps): ReactElement {
 
   function applyPastedTrips(): void {
     const newTrips = pastedTrips ?? [];
-    const isAppending = editor.form.mergeMode === 'append';
-    const trips = (isAppending ? appendTrips : replaceTrips)(editor.trips, newTrips);
-    const duplicateCount = isAppending ? editor.trips.length + newTrips.length - trips.length : 0;
+    const { trips, duplicateCount } = mergeTrips(editor.trips, newTrips, editor.form.mergeMode);
     if (editor.applyEdit({ trips })) {
       input.setText('');
       if (duplicateCount > 0) {

@@ -10,9 +10,9 @@ import { Text } from '../../components/Text/Text';
 import { TimetableGrid } from '../../components/TimetableGrid/TimetableGrid';
 import { formatDaysOfWeek } from '../../domain/daysOfWeek';
 import { formatCount } from '../../domain/format';
-import { createTrip, findOffsetsError } from '../../domain/generator';
+import { findOffsetsError } from '../../domain/generator';
 import type { Trip } from '../../domain/model';
-import { duplicateTrip, suggestStartMinutes, upsertTrip } from '../../domain/scheduleEdits';
+import { duplicateTrip, suggestTrip, upsertTrip } from '../../domain/scheduleEdits';
 import { toOffsets } from '../../domain/stopOffsets';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme/tokens';
@@ -81,9 +81,7 @@ export function TripList({ editor }: EditorProps): ReactElement {
       variant="outline"
       size="medium"
       isDisabled={findOffsetsError(offsets) !== undefined}
-      onPress={() =>
-        setSheet({ kind: 'add', trip: createTrip(suggestStartMinutes(trips), offsets) })
-      }
+      onPress={() => setSheet({ kind: 'add', trip: suggestTrip(trips, offsets) })}
     />
   );
 
