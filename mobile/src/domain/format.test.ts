@@ -5,6 +5,7 @@ import {
   formatDistance,
   formatDuration,
   formatNameList,
+  formatOrigin,
   formatServiceTime,
   formatSpokenTime,
   getBadgeText,
@@ -98,6 +99,36 @@ describe('formatDirection', () => {
 
   test('names the last stop that the trip serves when there is no label', () => {
     expect(formatDirection(stops, route, buildTrip('07:00 07:10 -'))).toBe('to B');
+  });
+});
+
+describe('on a loop without a label', () => {
+  const route = buildRoute({ stops: [STOP_A, STOP_C, STOP_B, STOP_A] });
+  const { stops } = buildNetwork({ routes: [route] });
+  const trip = buildTrip('07:00 07:10 07:20 07:30');
+
+  test('formatDirection names the farthest stop', () => {
+    expect(formatDirection(stops, route)).toBe('loop via C');
+  });
+
+  test('formatDirection ignores a stop that the trip skips', () => {
+    expect(formatDirection(stops, route, buildTrip('07:00 - 07:20 07:30'))).toBe('loop via B');
+  });
+
+  test('formatDirection names the last stop of a trip that starts midway', () => {
+    expect(formatDirection(stops, route, buildTrip('- 07:10 07:20 07:30'))).toBe('to A');
+  });
+
+  test.each([
+    [0, 'loop via C'],
+    [1, 'to A'],
+    [3, 'loop via C'],
+  ])('formatDirection at stop index %i is "%s"', (stopIndex, expected) => {
+    expect(formatDirection(stops, route, trip, stopIndex)).toBe(expected);
+  });
+
+  test('formatOrigin names the farthest stop', () => {
+    expect(formatOrigin(stops, route, trip)).toBe('from C');
   });
 });
 

@@ -2,9 +2,10 @@ import { format } from 'date-fns/format';
 import { countDaysBetween, toIsoDate, toLocalDate } from './dates';
 import { floorToMinute, MILLISECONDS_PER_MINUTE } from './departures';
 import { MINUTES_PER_DAY } from './limits';
+import { findLoopViaStop } from './loops';
 import type { Coordinate, DayType, IsoDate, Route, Trip } from './model';
 import { getStopName, type Network } from './network';
-import { findLastStopIndex } from './trips';
+import { findFirstStopIndex, findLastStopIndex } from './trips';
 
 const COUNTDOWN_LIMIT_MINUTES = 60;
 /** The Hebrew and Arabic blocks, and those between them. */
@@ -87,10 +88,32 @@ export function formatSpokenTime(departsAt: number, now: Date, use24h: boolean):
   }
 }
 
-/** Returns the route's direction label as typed, or else "to" the last stop of `trip` or `route`. */
-export function formatDirection(stops: Network['stops'], route: Route, trip?: Trip): string {
+/**
+ * Returns the route's direction label as typed, or else "to" the last stop of `trip` or `route`.
+ * A ride that ends where it starts is "loop via" its farthest stop. The ride starts at `stopIndex`
+ * if the bus departs from there, or else at the first stop.
+ */
+export function formatDirection(
+  stops: Network['stops'],
+  route: Route,
+  trip?: Trip,
+  stopIndex?: number,
+): string {
+  if (route.direction) {
+    return route.direction;
+  }
   const lastStopIndex = trip ? findLastStopIndex(trip) : route.stopIds.length - 1;
-  return route.direction || `to ${getStopName(stops, route.stopIds[lastStopIndex])}`;
+  const startIndex = stopIndex === lastStopIndex ? 0 : stopIndex;
+  const viaStop = findLoopViaStop(stops, route, trip, startIndex);
+  return viaStop
+    ? `loop via ${viaStop.name}`
+    : `to ${getStopName(stops, route.stopIds[lastStopIndex])}`;
+}
+
+/** Returns "from" the first stop of `trip`, or from its farthest stop if it is a loop. */
+export function formatOrigin(stops: Network['stops'], route: Route, trip: Trip): string {
+  const viaStop = findLoopViaStop(stops, route, trip);
+  return `from ${getStopName(stops, viaStop?.id ?? route.stopIds[findFirstStopIndex(trip)])}`;
 }
 
 /** Joins the parts that are set: "6 stops · next 08:09". */

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildNetwork, buildRoute, STOP_A } from '../../../test/builders';
+import { buildNetwork, buildRoute, STOP_A, STOP_B } from '../../../test/builders';
 import { renderScreen } from '../../../test/renderApp';
 import { seedNetwork } from '../../../test/seedNetwork';
 
@@ -26,6 +26,18 @@ test('a row for a distant bus names its route only in the badge label', async ()
 
   expect(screen.getAllByLabelText('North Campus').length).toBeGreaterThan(0);
   expect(screen.queryByText('North Campus')).toBeNull();
+});
+
+test.each([
+  ['A', 'loop via B', STOP_A],
+  ['A', 'from B', STOP_A],
+  ['B', 'to A', STOP_B],
+])('a loop’s row at %s reads "%s"', async (_, expectedTitle, stop) => {
+  const routes = [buildRoute({ stops: [STOP_A, STOP_B, STOP_A], weekday: ['08:12 08:30 08:48'] })];
+
+  await renderScreen('StopDetail', { stopId: stop.id }, seedNetwork(buildNetwork({ routes })));
+
+  expect(screen.getAllByText(expectedTitle)[0]).toBeOnTheScreen();
 });
 
 test.each(['North Campus', 'in 6 minutes'])(

@@ -8,13 +8,13 @@ import {
   formatCount,
   formatDirection,
   formatDuration,
+  formatOrigin,
   formatSpokenTime,
   getCountdown,
   joinDetails,
 } from '../../domain/format';
-import { getStopName, type Network } from '../../domain/network';
+import type { Network } from '../../domain/network';
 import { getTripDayType } from '../../domain/tripRuns';
-import { findFirstStopIndex } from '../../domain/trips';
 import { useSettings } from '../../hooks/useSettings';
 import { useTheme } from '../../theme/useTheme';
 import { Countdown } from '../Countdown/Countdown';
@@ -48,12 +48,12 @@ export function DepartureRow({
 }: DepartureRowProps): ReactElement {
   const { colors } = useTheme();
   const { use24h } = useSettings();
-  const { route, trip, departsAt, isArrival } = departure;
+  const { route, trip, stopIndex, departsAt, isArrival } = departure;
   const countdown = getCountdown(departsAt, now, use24h);
   const isClock = countdown.kind === 'clock';
   const direction = isArrival
-    ? `from ${getStopName(stops, route.stopIds[findFirstStopIndex(trip)])}`
-    : formatDirection(stops, route, trip);
+    ? formatOrigin(stops, route, trip)
+    : formatDirection(stops, route, trip, stopIndex);
   const arrivalText = ride && `Arrive ${formatClockTime(ride.arrivesAt, use24h)}`;
   const subtitle = joinDetails(
     isArrival && 'Arrives',
