@@ -116,7 +116,7 @@ test('planServiceRanges skips a deleted route', () => {
 test.each([
   ['2027-01-12', 'Runs 4 Jan – 12 Feb and 2 more'],
   ['2027-02-13', 'Runs 22 Feb – 26 Mar and 6 Dec 2027 – 14 Jan 2028'],
-  ['2028-01-14', 'Runs 6 Dec 2027 – 14 Jan'],
+  ['2028-01-14', 'Runs 6 Dec 2027 – 14 Jan 2028'],
   ['2028-01-15', 'Ended 14 Jan'],
 ])('describeServiceRanges on %s is "%s"', (today, expectedText) => {
   const route = buildRoute({ serviceRanges: [THIRD_TERM, FIRST_TERM, SECOND_TERM] });

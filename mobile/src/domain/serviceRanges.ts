@@ -100,15 +100,15 @@ export function planServiceRanges(
     .map(route => ({ kind: 'route', id: route.id, value: setServiceRanges(route, ranges) }));
 }
 
-/** "6 Sep", or "6 Sep 2028" in a year other than that of `referenceDate`. It never wraps. */
-function formatShortDate(date: IsoDate, referenceDate: IsoDate): string {
-  const isSameYear = date.slice(0, 4) === referenceDate.slice(0, 4);
+/** "6 Sep", or "6 Sep 2028" if any of `referenceDates` is in another year. It never wraps. */
+function formatShortDate(date: IsoDate, ...referenceDates: IsoDate[]): string {
+  const isSameYear = referenceDates.every(other => other.slice(0, 4) === date.slice(0, 4));
   return format(toLocalDate(date), isSameYear ? 'd MMM' : 'd MMM yyyy').replace(/ /g, '\u00a0');
 }
 
-/** "6 Sep – 22 Oct", "2 Nov – 18 Dec 2026", "2 Nov 2026 – 8 Jan", or one date for one day. */
+/** "6 Sep – 22 Oct", "2 Nov – 18 Dec 2026", "2 Nov 2026 – 8 Jan 2027", or one date for one day. */
 export function formatShortRange({ startDate, endDate }: DateRange, today: IsoDate): string {
-  const endText = formatShortDate(endDate, today);
+  const endText = formatShortDate(endDate, today, startDate);
   return startDate === endDate ? endText : `${formatShortDate(startDate, endDate)} – ${endText}`;
 }
 
