@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../IconButton/IconButton';
 import { Overlay } from '../Overlay/Overlay';
 import { Subtitle } from '../Subtitle/Subtitle';
@@ -34,6 +35,7 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactElement {
+  const { colors } = useTheme();
   const { height } = useWindowDimensions();
   useAnnouncement(title);
   return (
@@ -63,7 +65,7 @@ export function Sheet({
             {children}
           </View>
         )}
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -80,4 +82,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: 2, paddingLeft: 2 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });
