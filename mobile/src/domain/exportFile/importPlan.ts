@@ -65,6 +65,13 @@ export function findNewHolidays(network: Network, content: ImportContent): Holid
   return content.holidays.filter(holiday => !network.holidays.has(holiday.date));
 }
 
+/** Returns the file's favourites that an import adds, unless it keeps both sides of a clash. */
+export function findNewFavoriteIds(network: Network, content: ImportContent): string[] {
+  // A backup restores its favourites; an update must not add the sender's to the user's own.
+  const isUpdate = findClashingRoutes(network, content).length > 0;
+  return isUpdate ? [] : [...content.favoriteIds].filter(id => !network.stops.has(id));
+}
+
 /** Returns `name` if it is free, or else "name (2)", "name (3)" and so on, within the limit. */
 export function createUniqueRouteName(name: string, usedNames: ReadonlySet<string>): string {
   let candidate = name;
@@ -123,11 +130,6 @@ function planCopies(network: Network, content: ImportContent): NetworkChange[] {
 function planUpserts(network: Network, content: ImportContent): NetworkChange[] {
   const newStops = [...content.stops.values()].filter(stop => !network.stops.has(stop.id));
   const stops = [...newStops, ...findClashingStops(network, content)];
-  // A backup restores its favourites; an update must not add the sender's to the user's own.
-  const isUpdate = findClashingRoutes(network, content).length > 0;
-  const newFavoriteIds = isUpdate
-    ? []
-    : [...content.favoriteIds].filter(id => !network.stops.has(id));
   const identicalRouteIds = new Set(
     content.routes
       .filter(route => isSameRoute(network.routes.get(route.id), route))
@@ -137,7 +139,7 @@ function planUpserts(network: Network, content: ImportContent): NetworkChange[] 
     ...planRouteSave(network, remapSharedIds(network, content), stops).filter(
       ({ id }) => !identicalRouteIds.has(id),
     ),
-    ...newFavoriteIds.flatMap(id => planFavorite(network, id, true)),
+    ...findNewFavoriteIds(network, content).flatMap(id => planFavorite(network, id, true)),
   ];
 }
 

@@ -54,6 +54,23 @@ test.each([
   expect(previewImport(local, { routes: [rerouted] }).lostFavoriteStops).toEqual(expected);
 });
 
+describe('newFavoriteIds', () => {
+  const other = buildRoute({ stops: [STOP_A, STOP_C] });
+  const favoriteIds = [other.id, STOP_A.id, STOP_C.id];
+
+  test('holds the starred routes and stops that the network lacks', () => {
+    const { newFavoriteIds } = previewImport(network, { routes: [other], favoriteIds });
+
+    expect(new Set(newFavoriteIds)).toEqual(new Set([other.id, STOP_C.id]));
+  });
+
+  test('is empty for an update', () => {
+    const { newFavoriteIds } = previewImport(network, { routes: [route, other], favoriteIds });
+
+    expect(newFavoriteIds).toEqual([]);
+  });
+});
+
 describe('isOlder', () => {
   const isOlder = (stores, source) => previewImport(stores.getNetwork(), source).routes[0].isOlder;
 

@@ -5,7 +5,13 @@ import type { Reminder } from '../reminders/reminder';
 import type { Steps } from '../steps';
 import { compareByName } from '../text';
 import { listAllTrips } from '../trips';
-import { findClashingStops, findNewHolidays, hasClash, isSameStop } from './importPlan';
+import {
+  findClashingStops,
+  findNewFavoriteIds,
+  findNewHolidays,
+  hasClash,
+  isSameStop,
+} from './importPlan';
 import type { ImportContent } from './read';
 import { compareReminders } from './reminderChanges';
 import { compareRoutes, compareStops, type RouteChange, type Versions } from './routeChanges';
@@ -31,6 +37,8 @@ export interface ImportPreview {
   affectedRoutes: Route[];
   /** The favourite stops that no route would use after Replace. */
   lostFavoriteStops: Stop[];
+  /** The file's routes and stops that become favourites. Keep both adds none. */
+  newFavoriteIds: string[];
   newHolidays: Holiday[];
   /** The network's stops and the file's, for naming the stops in `changes`. */
   stops: ReadonlyMap<string, Stop>;
@@ -110,6 +118,7 @@ export function* buildImportPreview(
     lostFavoriteStops: findOrphanedStops(network, stopIdsByRouteId).filter(stop =>
       network.favorites.has(stop.id),
     ),
+    newFavoriteIds: findNewFavoriteIds(network, content),
     newHolidays: findNewHolidays(network, content),
     stops: new Map([...network.stops, ...content.stops]),
   };

@@ -1,10 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
-import { SHARING_FAILURE } from '../../hooks/sharingFailure';
 import { useLaunch } from '../../hooks/useLaunch';
 import { useServices } from '../../services/ServicesContext';
+import { SharingStatus } from '../sharing/SharingStatus';
 import { useRouteSharing } from '../sharing/useRouteSharing';
 
 /** Offers an export of every route after a crash. It opens the stores anew, from the storage. */
@@ -25,7 +24,7 @@ export function RescueExport(): ReactElement | null {
         isLoading={state.status === 'writing'}
         onPress={() => shareRoutes(network, [...network.routes.values()])}
       />
-      {state.status === 'failed' && <Banner variant="danger" {...SHARING_FAILURE} />}
+      <SharingStatus state={state} />
     </>
   );
 }

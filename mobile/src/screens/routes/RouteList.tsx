@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { SectionLabel } from '../../components/SectionLabel/SectionLabel';
 import { VirtualList, type VirtualListRef } from '../../components/VirtualList/VirtualList';
-import { formatCount, formatDirection, joinDetails } from '../../domain/format';
+import { formatCount, joinDetails } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import { describeNextTrip } from '../../domain/routeSummary';
 import { compareByName, filterByName } from '../../domain/text';
@@ -16,7 +16,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
-import { listRouteItems, type RouteListItem } from './routeItems';
+import { getDistinguishingDirections, listRouteItems, type RouteListItem } from './routeItems';
 import { RouteRow } from './RouteRow';
 
 export interface RouteListProps {
@@ -37,8 +37,12 @@ export const RouteList = memo(function RouteListView({
   const [query, setQuery] = useState('');
   const [swipedRouteId, setSwipedRouteId] = useState<string | null>(null);
 
-  const { routes, favorites } = network;
+  const { routes, stops, favorites } = network;
   const sortedRoutes = useMemo(() => [...routes.values()].sort(compareByName), [routes]);
+  const directions = useMemo(
+    () => getDistinguishingDirections(sortedRoutes, stops),
+    [sortedRoutes, stops],
+  );
   const items = useMemo(
     () => listRouteItems(filterByName(sortedRoutes, query), favorites),
     [sortedRoutes, query, favorites],
@@ -54,13 +58,12 @@ export const RouteList = memo(function RouteListView({
     if (item.kind === 'label') {
       return <SectionLabel placement="list">{item.key}</SectionLabel>;
     }
-    const { route, position, hasDuplicateName } = item;
-    const showsDirection = hasDuplicateName && route.stopIds.length > 0;
+    const { route, position } = item;
     return (
       <RouteRow
         route={route}
         position={position}
-        direction={showsDirection ? formatDirection(network.stops, route) : undefined}
+        direction={directions.get(route.id)}
         details={joinDetails(
           formatCount(route.stopIds.length, 'stop'),
           describeNextTrip(network, route, now, use24h),

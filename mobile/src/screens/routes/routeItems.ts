@@ -1,4 +1,5 @@
 import { getRowPosition, type RowPosition } from '../../components/ListRow/rowPosition';
+import { formatDirection } from '../../domain/format';
 import type { Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
 
@@ -7,20 +8,29 @@ export interface RouteItem {
   key: string;
   route: Route;
   position: RowPosition;
-  /** Whether another listed route has the same name, so that the row needs its direction. */
-  hasDuplicateName: boolean;
 }
 
 export type RouteListItem = RouteItem | { kind: 'label'; key: string };
+
+/** Returns, by route id, the direction of each of `routes` that shares its name with another. */
+export function getDistinguishingDirections(
+  routes: readonly Route[],
+  stops: Network['stops'],
+): ReadonlyMap<string, string> {
+  const countByName = new Map<string, number>();
+  routes.forEach(({ name }) => countByName.set(name, (countByName.get(name) ?? 0) + 1));
+  return new Map(
+    routes
+      .filter(route => countByName.get(route.name) !== 1 && route.stopIds.length > 0)
+      .map(route => [route.id, formatDirection(stops, route)]),
+  );
+}
 
 /** Splits `routes`, which are sorted by name, into the favourites and the others. */
 export function listRouteItems(
   routes: readonly Route[],
   favorites: Network['favorites'],
 ): RouteListItem[] {
-  const duplicateNames = new Set(
-    routes.map(route => route.name).filter((name, index, names) => name === names[index + 1]),
-  );
   const listSectionItems = (label: string, isFavorite: boolean): RouteListItem[] => {
     const items = routes
       .filter(route => favorites.has(route.id) === isFavorite)
@@ -29,7 +39,6 @@ export function listRouteItems(
         key: route.id,
         route,
         position: getRowPosition(index, sectionRoutes.length),
-        hasDuplicateName: duplicateNames.has(route.name),
       }));
     return items.length > 0 ? [{ kind: 'label', key: label }, ...items] : [];
   };

@@ -18,6 +18,7 @@ import { useNetwork } from '../../hooks/useNetwork';
 import { useSaveServiceRanges } from '../../hooks/useSaveServiceRanges';
 import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme/tokens';
+import { getDistinguishingDirections } from '../routes/routeItems';
 import { ExportRouteRow } from '../sharing/ExportRouteRow';
 
 /** Up to this count, the sheet is only as tall as its rows. A longer list is virtualised. */
@@ -31,13 +32,17 @@ export interface CopyDatesSheetProps {
 
 /** Gives the service dates of `source` to the routes that the user selects. */
 export function CopyDatesSheet({ source, today, onClose }: CopyDatesSheetProps): ReactElement {
-  const { routes } = useNetwork();
+  const { routes, stops } = useNetwork();
   const toast = useToast();
   const saveServiceRanges = useSaveServiceRanges();
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const otherRoutes = useMemo(
     () => [...routes.values()].filter(({ id }) => id !== source.id).sort(compareByName),
     [routes, source.id],
+  );
+  const directions = useMemo(
+    () => getDistinguishingDirections([...routes.values()], stops),
+    [routes, stops],
   );
   const isFitted = otherRoutes.length <= MAX_FITTED_ROUTE_COUNT;
   const targets = selectedIds.flatMap(id => routes.get(id) ?? []);
@@ -62,6 +67,7 @@ export function CopyDatesSheet({ source, today, onClose }: CopyDatesSheetProps):
     return (
       <ExportRouteRow
         route={route}
+        direction={directions.get(route.id)}
         position={getRowPosition(index, otherRoutes.length)}
         isSelected={selectedIds.includes(route.id)}
         onToggle={() => toggleRoute(route)}

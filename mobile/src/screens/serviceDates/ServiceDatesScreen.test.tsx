@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildNetwork, buildRoute } from '../../../test/builders';
+import { buildNetwork, buildRoute, STOP_A, STOP_B } from '../../../test/builders';
 import { pressButton, renderScreen } from '../../../test/renderApp';
 import { seedNetwork } from '../../../test/seedNetwork';
 
@@ -68,4 +68,13 @@ test('a long list of routes offers each as a copy target', async () => {
   await pressButton('Copy to other routes');
 
   expect(await screen.findAllByRole('checkbox')).toHaveLength(9);
+});
+
+test('a copy target with the name of the source shows its direction', async () => {
+  const routes = [school, buildRoute({ name: 'School', stops: [STOP_B, STOP_A] })];
+  await renderScreen('ServiceDates', { routeId: school.id }, seedNetwork(buildNetwork({ routes })));
+
+  await pressButton('Copy to other routes');
+
+  expect(await screen.findByText('to A')).toBeOnTheScreen();
 });

@@ -12,6 +12,8 @@ import { formatRouteSummary } from './routeText';
 
 export interface ExportRouteRowProps {
   route: Route;
+  /** Set when another route has the same name. */
+  direction: string | undefined;
   position: RowPosition;
   isSelected: boolean;
   onToggle(): void;
@@ -19,6 +21,7 @@ export interface ExportRouteRowProps {
 
 export function ExportRouteRow({
   route,
+  direction,
   position,
   isSelected,
   onToggle,
@@ -33,13 +36,17 @@ export function ExportRouteRow({
       aria-checked={isSelected}
       isNamedByContent
       title={route.name}
-      subtitle={formatRouteSummary(route)}
+      description={direction}
+      subtitle={formatRouteSummary(route, direction)}
       position={position}
-      leading={<RouteBadge route={route} />}
-      trailing={
-        <View style={[styles.mark, markStyle]}>
-          {isSelected && <Icon icon={Check} color="onAccent" size={sizes.smallIcon} />}
-        </View>
+      // At large text sizes, `trailing` would move the mark under the text.
+      leading={
+        <>
+          <View style={[styles.mark, markStyle]}>
+            {isSelected && <Icon icon={Check} color="onAccent" size={sizes.smallIcon} />}
+          </View>
+          <RouteBadge route={route} />
+        </>
       }
       onPress={onToggle}
     />

@@ -3,6 +3,7 @@ import { buildRoute, STOP_A, STOP_B } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { readExportText } from '../../../test/exportFiles';
 import { pressButton, renderScreen } from '../../../test/renderApp';
+import { MAX_FILE_BYTES } from '../../domain/limits';
 
 const ROUTES = ['North', 'South', 'South late'].map(name => buildRoute({ name }));
 
@@ -43,6 +44,21 @@ test('an export over 5 MB is shared as numbered files', async () => {
     'Timepoint 2 routes 2027-01-12 (1 of 2).json',
     'Timepoint 2 routes 2027-01-12 (2 of 2).json',
   ]);
+});
+
+test('a route that an import would refuse is named in a warning', async () => {
+  const route = buildRoute({ description: 'x'.repeat(MAX_FILE_BYTES) });
+  await openExport(undefined, jest.fn(), [route]);
+
+  await pressButton('Share 1 route');
+
+  expect(await screen.findByText(/^“North Campus” won’t import/)).toBeOnTheScreen();
+});
+
+test('routes with the same name show their directions', async () => {
+  await openExport(undefined, jest.fn(), [buildRoute(), buildRoute({ stops: [STOP_B, STOP_A] })]);
+
+  expect(screen.getByText('to A')).toBeOnTheScreen();
 });
 
 test('Select all selects the search results', async () => {

@@ -4,25 +4,24 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { getRowPosition } from '../../components/ListRow/rowPosition';
-import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { VirtualList } from '../../components/VirtualList/VirtualList';
 import { formatCount, formatInteger } from '../../domain/format';
 import { compareByName, filterByName } from '../../domain/text';
-import { SHARING_FAILURE } from '../../hooks/sharingFailure';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
+import { getDistinguishingDirections } from '../routes/routeItems';
 import { ExportRouteRow } from './ExportRouteRow';
-import { useRouteSharing, type SharingState } from './useRouteSharing';
+import { SharingStatus } from './SharingStatus';
+import { useRouteSharing } from './useRouteSharing';
 
 export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>): ReactElement {
   const network = useNetwork();
@@ -41,6 +40,10 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
           Number(initialIds.has(b.id)) - Number(initialIds.has(a.id)) || compareByName(a, b),
       ),
     [initialIds, network.routes],
+  );
+  const directions = useMemo(
+    () => getDistinguishingDirections(routes, network.stops),
+    [routes, network.stops],
   );
   const matches = useMemo(() => filterByName(routes, query), [routes, query]);
   const selectedRoutes = routes.filter(({ id }) => selectedIds.has(id));
@@ -132,6 +135,7 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
         renderItem={({ item, index }) => (
           <ExportRouteRow
             route={item}
+            direction={directions.get(item.id)}
             position={getRowPosition(index, matches.length)}
             isSelected={selectedIds.has(item.id)}
             onToggle={() => setSelection([item], !selectedIds.has(item.id))}
@@ -140,24 +144,6 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>):
       />
     </Screen>
   );
-}
-
-function SharingStatus({ state }: { state: SharingState }): ReactElement | null {
-  switch (state.status) {
-    case 'idle':
-      return null;
-    case 'writing':
-      return <ProgressBar aria-label="Preparing the file" progress={state.progress} />;
-    case 'failed':
-      return <Banner variant="danger" {...SHARING_FAILURE} />;
-    case 'offered':
-      return state.fileCount > 1 ? (
-        <Banner
-          title={`Split into ${state.fileCount} files`}
-          message="A file holds up to 5 MB. Each one imports on its own."
-        />
-      ) : null;
-  }
 }
 
 const styles = StyleSheet.create({

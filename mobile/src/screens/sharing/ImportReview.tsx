@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactElement } from 'react';
+import Star from 'lucide-react-native/icons/star';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
@@ -25,10 +26,11 @@ import { useToast } from '../../hooks/useToast';
 import type { Undo } from '../../store/actions';
 import { yieldToUi } from '../../store/runInSlices';
 import { spacing } from '../../theme/tokens';
+import { getDistinguishingDirections } from '../routes/routeItems';
 import { ImportProgress } from './ImportProgress';
 import { ImportRouteRow } from './ImportRouteRow';
 import { ImportSummary } from './ImportSummary';
-import { describeClash, describeImportResult } from './importText';
+import { describeClash, describeImportResult, describeNewFavorites } from './importText';
 import { ImportWarnings } from './ImportWarnings';
 import { useImportPreview } from './useImportPreview';
 
@@ -49,6 +51,10 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
   const [includesHolidays, setIncludesHolidays] = useState(true);
   const [pendingResolution, setPendingResolution] = useState<ClashResolution | null>(null);
   const preview = useImportPreview(content, pendingResolution !== null);
+  const directions = useMemo(
+    () => getDistinguishingDirections(content.routes, content.stops),
+    [content],
+  );
 
   if (!preview) {
     return (
@@ -60,6 +66,7 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
 
   const isRestore = deletedRouteId !== undefined;
   const holidayCount = includesHolidays ? preview.newHolidays.length : 0;
+  const favoritesText = describeNewFavorites(preview);
 
   const showResult = (clashResolution: ClashResolution, undo: Undo): void => {
     const undoImport = (): Promise<boolean> =>
@@ -92,7 +99,9 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
   const listHeader = (
     <>
       <View style={styles.listHeader}>
-        <ImportSummary content={content} tripCount={preview.tripCount} />
+        {preview.routes.length > 0 && (
+          <ImportSummary content={content} tripCount={preview.tripCount} />
+        )}
         <ImportWarnings preview={preview} isRestore={isRestore} />
         {preview.routes.length === 0 && preview.newHolidays.length === 0 && (
           <Banner
@@ -100,6 +109,7 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
             message="You already have all of its holidays."
           />
         )}
+        {favoritesText && <Banner icon={Star} title={favoritesText} />}
         {preview.newHolidays.length > 0 && (
           <ListRow
             title={`Add ${formatCount(preview.newHolidays.length, 'holiday')}`}
@@ -145,6 +155,7 @@ export function ImportReview({ header, content, deletedRouteId }: ImportReviewPr
           <ImportRouteRow
             preview={item}
             stops={preview.stops}
+            direction={directions.get(item.route.id)}
             position={getRowPosition(index, preview.routes.length)}
           />
         )}

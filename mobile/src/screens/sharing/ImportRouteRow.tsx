@@ -11,6 +11,7 @@ import { Tag } from '../../components/Tag/Tag';
 import { MAX_FONT_SCALE, Text } from '../../components/Text/Text';
 import { toIsoDate } from '../../domain/dates';
 import type { RoutePreview } from '../../domain/exportFile/importPreview';
+import { joinDetails } from '../../domain/format';
 import type { Network } from '../../domain/network';
 import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../services/ServicesContext';
@@ -24,14 +25,22 @@ const MIN_INLINE_TAG_WIDTH = 360;
 export interface ImportRouteRowProps {
   preview: RoutePreview;
   stops: Network['stops'];
+  /** Set when another route in the file has the same name. */
+  direction: string | undefined;
   position: RowPosition;
 }
 
-export function ImportRouteRow({ preview, stops, position }: ImportRouteRowProps): ReactElement {
+export function ImportRouteRow({
+  preview,
+  stops,
+  direction,
+  position,
+}: ImportRouteRowProps): ReactElement {
   const { use24h } = useSettings();
   const { route, isNew, changes, isOlder } = preview;
-  const subtitle = formatRouteSummary(route);
-  const description = describeCalendar(route, toIsoDate(useServices().clock.getNow()));
+  const subtitle = formatRouteSummary(route, direction);
+  const today = toIsoDate(useServices().clock.getNow());
+  const description = joinDetails(direction, describeCalendar(route, today));
   const status = isNew ? 'New' : 'You have this';
   const tag = <Tag label={status} tone={isNew ? 'accent' : 'warning'} />;
   const isTagInline = useWindowDimensions().width >= MIN_INLINE_TAG_WIDTH || isNew;

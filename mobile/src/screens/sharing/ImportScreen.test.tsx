@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildNetwork, buildRoute } from '../../../test/builders';
+import { buildNetwork, buildRoute, STOP_A, STOP_B } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { REPLACE_OPTIONS } from '../../../test/dataStores';
 import { exportNetwork, toImportContent } from '../../../test/exportFiles';
@@ -65,6 +65,30 @@ test('a file with only known holidays says that nothing is new', async () => {
   );
 
   expect(await screen.findByText('Nothing new in this file')).toBeOnTheScreen();
+});
+
+test('routes with the same name show their directions', async () => {
+  const routes = [route, buildRoute({ stops: [STOP_B, STOP_A] })];
+
+  await chooseFile(async () => buildFile(exportNetwork(buildNetwork({ routes }))[0]));
+
+  expect(await screen.findByText('to A')).toBeOnTheScreen();
+});
+
+test('the preview says that the file’s stars become favourites', async () => {
+  const favoriteIds = [route.id, STOP_A.id, STOP_B.id];
+  const [text] = exportNetwork(buildNetwork({ routes: [route], favoriteIds }));
+
+  await chooseFile(async () => buildFile(text));
+
+  expect(await screen.findByText('Adds 1 route and 2 stops to your favourites')).toBeOnTheScreen();
+});
+
+test('the preview of a file without stars does not mention favourites', async () => {
+  await chooseFile(async () => buildFile(EXPORT_TEXT));
+
+  await screen.findByRole('button', { name: 'Import 1 route' });
+  expect(screen.queryByText(/favourites/)).toBeNull();
 });
 
 test('a failed write is reported, and the import can be retried', async () => {

@@ -1,7 +1,7 @@
 import type { ClashResolution } from '../../domain/exportFile/importPlan';
 import type { ImportPreview } from '../../domain/exportFile/importPreview';
 import { UNSUPPORTED_FILE_TITLE, UnsupportedFileError } from '../../domain/exportFile/read';
-import { formatCount, formatInteger } from '../../domain/format';
+import { formatCount, formatInteger, formatNameList } from '../../domain/format';
 import { InputError } from '../../domain/InputError';
 
 const BYTES_PER_KILOBYTE = 1024;
@@ -30,6 +30,24 @@ export function describeRefusal(error: unknown): Refusal {
     title: 'The file couldn’t be opened',
     message: 'Save it to this device first, then choose it here.',
   };
+}
+
+/** "Adds 1 route and 2 stops to your favourites", or `undefined` if the import adds none. */
+export function describeNewFavorites({
+  newFavoriteIds,
+  stops,
+  hasClash,
+}: ImportPreview): string | undefined {
+  if (newFavoriteIds.length === 0) {
+    return undefined;
+  }
+  const stopCount = newFavoriteIds.filter(id => stops.has(id)).length;
+  const routeCount = newFavoriteIds.length - stopCount;
+  const counts = [
+    routeCount > 0 ? formatCount(routeCount, 'route') : '',
+    stopCount > 0 ? formatCount(stopCount, 'stop') : '',
+  ].filter(Boolean);
+  return `${hasClash ? 'Replacing adds' : 'Adds'} ${formatNameList(counts)} to your favourites`;
 }
 
 /** The sentence above "Keep both" and "Replace". */

@@ -4,13 +4,13 @@ import type { IsoDate, Route } from '../../domain/model';
 import { describeServiceRanges } from '../../domain/serviceRanges';
 import { listAllTrips } from '../../domain/trips';
 
-/** "12 stops · 8 trips · to Science Park" */
-export function formatRouteSummary(route: Route): string {
+/** "12 stops · 8 trips · to Science Park". It does not repeat the row's `shownDirection`. */
+export function formatRouteSummary(route: Route, shownDirection: string | undefined): string {
   const tripCount = listAllTrips(route).length;
   return joinDetails(
     formatCount(route.stopIds.length, 'stop'),
     formatCount(tripCount, 'trip'),
-    route.direction,
+    route.direction !== shownDirection && route.direction,
   );
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { createExportFileName } from '../../domain/exportFile/fileName';
-import { writeExportFiles } from '../../domain/exportFile/write';
+import { describeOversizedFiles, writeExportFiles } from '../../domain/exportFile/write';
 import type { Route } from '../../domain/model';
 import type { Network } from '../../domain/network';
 import { useServices } from '../../services/ServicesContext';
@@ -10,7 +10,7 @@ export type SharingState =
   | { status: 'idle' }
   | { status: 'writing'; progress: number }
   /** The share sheet does not report whether the user sent the files or cancelled. */
-  | { status: 'offered'; fileCount: number }
+  | { status: 'offered'; fileCount: number; sizeWarning: string | undefined }
   | { status: 'failed' };
 
 export interface RouteSharing {
@@ -47,7 +47,11 @@ export function useRouteSharing(): RouteSharing {
           text,
         })),
       );
-      setState({ status: 'offered', fileCount: texts.length });
+      setState({
+        status: 'offered',
+        fileCount: texts.length,
+        sizeWarning: describeOversizedFiles(texts),
+      });
     } catch {
       setState({ status: 'failed' });
     }
