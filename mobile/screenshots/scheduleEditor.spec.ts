@@ -35,6 +35,10 @@ test('List times with long names', async ({ app, page }) => {
   await captureScene(page, 'time-sheet');
 
   await app.getButton('Close').tap();
+  await app.getButton('Trip 1').tap();
+  await captureScene(page, 'trip-menu');
+
+  await app.getButton('Close').tap();
   await app.getButton('Add trip').tap();
   await captureScene(page, 'trip-sheet');
 

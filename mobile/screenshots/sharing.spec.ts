@@ -1,11 +1,16 @@
+import type { ExportFileJson } from '../dev/buildExportFile';
 import { deleteRoute } from '../e2e/support/deleteRoute';
+import { MAX_FILE_BYTES } from '../src/domain/limits';
+import { archiveStops } from '../src/store/archive';
 import {
   buildExportFile,
   buildLongNameNetwork,
   buildSampleNetwork,
   captureScene,
+  deriveId,
   expect,
   LONG_ROUTE_NAME,
+  LONG_STOP_NAME,
   repeatTrips,
   test,
   type AppDriver,
@@ -16,8 +21,23 @@ async function openFromSettings(app: AppDriver, rowTitle: string): Promise<void>
   await app.getButton(new RegExp(`^${rowTitle}`)).tap();
 }
 
+async function relaunchWithRecords(
+  app: AppDriver,
+  records: [string, string | null][],
+): Promise<void> {
+  await app.page.evaluate(entries => {
+    window.previewControls.terminateApp();
+    entries.forEach(([key, text]) => window.previewControls.writeRecord(key, String(text)));
+    window.previewControls.relaunchApp();
+  }, records);
+}
+
+function updateRoutes(file: ExportFileJson, fields: object): ExportFileJson {
+  return { ...file, routes: file.routes.map(route => ({ ...route, ...fields })) };
+}
+
 /** Builds a file of about 3 MB, so that two of them exceed one export file. */
-function buildLargeFile(name: string): ReturnType<typeof buildExportFile> {
+function buildLargeFile(name: string): ExportFileJson {
   const offsets = Array.from({ length: 50 }, (_, index) => index);
   const stopNames = offsets.map(index => `${name} ${index}`);
   const trips = { weekday: repeatTrips('05:00', '20:00', 1, offsets) };
@@ -85,6 +105,60 @@ test('Import that loses a favourite and moves a shared stop', async ({ app, page
   await captureScene(page, 'import-warnings', { scrollTo: app.getText(/^Replacing also affects/) });
 });
 
+test('Import of a file that is older than the route', async ({ app, page }) => {
+  const file = buildExportFile({ routes: [{ name: 'Shuttle', stopNames: ['Gate', 'Depot'] }] });
+  const edit = { name: 'Spring shuttle', updatedAt: '2027-01-11T09:00:00.000Z' };
+  await app.open({ data: updateRoutes(file, edit) });
+  await app.openFile(file);
+
+  await captureScene(page, 'import-older', { scrollTo: app.getText(/^This file is older/) });
+});
+
+test('Import of a file with only known holidays', async ({ app, page }) => {
+  const file = buildExportFile({ routes: [], holidays: [{ date: '2027-02-15' }] });
+  await app.open({ data: file });
+  await app.openFile(file);
+  await expect(app.getText('Nothing new in this file')).toBeVisible();
+
+  await captureScene(page, 'import-nothing-new');
+});
+
+test('Import and Export of two routes with one name', async ({ app, page }) => {
+  const file = buildExportFile({
+    routes: [
+      { name: 'Outbound', stopNames: ['Gate', 'Depot'] },
+      { name: 'Loop', stopNames: ['Gate', LONG_STOP_NAME, 'Gate'] },
+    ],
+  });
+  await app.open();
+  await app.openFile(updateRoutes(file, { name: 'Shuttle' }));
+  await captureScene(page, 'import-same-name', { scrollTo: app.getText('to Depot') });
+
+  await app.getButton('Import 2 routes').tap();
+  await expect(app.getText('2 routes imported')).toBeVisible();
+  await app.reload();
+  await openFromSettings(app, 'Export');
+  await captureScene(page, 'export-same-name');
+});
+
+test('Recently deleted with a stop that sync overwrote', async ({ app, page }) => {
+  const stop = {
+    id: deriveId('stop', 'Library Square'),
+    name: 'Library Square',
+    lat: 52.2053,
+    lng: 0.1218,
+    note: 'Outside the main entrance',
+    updatedAt: '2027-01-04T09:00:00.000Z',
+  };
+  const { writes } = archiveStops([stop], 'conflict', new Date('2027-01-11T17:30Z'));
+  await app.open({ data: 'sample' });
+  await relaunchWithRecords(app, [...writes]);
+  await openFromSettings(app, 'Recently deleted');
+  await expect(app.getButton('Restore Library Square')).toBeVisible();
+
+  await captureScene(page, 'deleted-stop');
+});
+
 test('Export and Recently deleted without routes', async ({ app, page }) => {
   await app.open();
   await openFromSettings(app, 'Export');
@@ -127,4 +201,17 @@ test('an export that is split into two files', async ({ app, page }) => {
   await app.getButton('Share 2 routes').tap();
   await expect(app.getText('Split into 2 files')).toBeVisible();
   await captureScene(page, 'export-split');
+});
+
+test('an export that is too large to import', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  const key = `record/route/${deriveId('route', 'North Campus')}`;
+  const record = JSON.parse(String((await app.getRecords())[key]));
+  record.data.description = 'x'.repeat(MAX_FILE_BYTES);
+  await relaunchWithRecords(app, [[key, JSON.stringify(record)]]);
+  await openFromSettings(app, 'Export');
+
+  await app.getButton('Share 5 routes').tap();
+  await expect(app.getText('Too large to import')).toBeVisible();
+  await captureScene(page, 'export-too-large');
 });
