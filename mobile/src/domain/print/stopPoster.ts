@@ -89,7 +89,7 @@ function renderService(
   stopName: string,
   use24h: boolean,
 ): Html {
-  const { route, isArrival, lineStops } = service;
+  const { route, stopIndex, isArrival, lineStops } = service;
   const lineItems = lineStops.map(
     ({ name, minuteCount }, index) =>
       html`<li class="${getStopClass(index, lineStops.length)}">
@@ -97,7 +97,9 @@ function renderService(
         ${minuteCount !== undefined && html`<span>${formatDuration(minuteCount)}</span>`}
       </li>`,
   );
-  const direction = isArrival ? 'Arrivals only' : formatDirection(network.stops, route);
+  const direction = isArrival
+    ? 'Arrivals only'
+    : formatDirection(network.stops, route, undefined, stopIndex);
   const bodyClass = lineStops.length <= MAX_SIDE_LINE_STOPS ? 'beside' : 'below';
   return html`<section class="service" style="--route: ${route.color}">
     <div class="service-heading">

@@ -21,6 +21,7 @@ export interface PosterStop {
 /** The times of one visit of a route to the poster's stop. */
 export interface StopService {
   route: Route;
+  stopIndex: number;
   isArrival: boolean;
   /** Sorted by `minutes`. */
   times: readonly PosterTime[];
@@ -67,6 +68,7 @@ function buildService(
   const firstIndex = isArrival ? 0 : stopIndex;
   return {
     route,
+    stopIndex,
     isArrival,
     times: times.sort((first, second) => first.minutes - second.minutes),
     lineStops: route.stopIds.slice(firstIndex, lastIndex + 1).map((_, offset) => ({

@@ -35,7 +35,7 @@ export function describeNotification(
       ? `Arrives in ${leadMin} min at ${stopName}`
       : joinDetails(
           `Leaves in ${leadMin} min from ${stopName}`,
-          formatDirection(stops, route, trip),
+          formatDirection(stops, route, trip, departure.stopIndex),
         ),
   };
 }

@@ -39,7 +39,7 @@ export function NextDepartureCard({
   const stopId = getDepartureStopId(departure);
   const stopName = getStopName(stops, stopId);
   const label = isArrival ? 'Next arrival' : 'Next departure';
-  const direction = formatDirection(stops, route, trip);
+  const direction = formatDirection(stops, route, trip, departure.stopIndex);
   const daysLabel = formatDaysOfWeek(trip.daysOfWeek, getTripDayType(departure));
   const countdown = getCountdown(departsAt, now, use24h);
   const clockTime = formatClockTime(departsAt, use24h);

@@ -37,7 +37,10 @@ export function ReminderRow({
       {...rowProps}
       isNamedByContent
       title={joinDetails(clockTime, stopName)}
-      description={joinDetails(route.name, formatDirection(stops, route, departure?.trip))}
+      description={joinDetails(
+        route.name,
+        formatDirection(stops, route, departure?.trip, departure?.stopIndex),
+      )}
       subtitle={joinDetails(
         `${reminder.leadMin} min before`,
         reminder.repeat ? formatRepeatDays(reminder.dayType, reminder.daysOfWeek) : 'once',

@@ -88,7 +88,7 @@ export function ReminderSheet({
   return (
     <Sheet
       title={savedReminder ? 'Edit reminder' : 'Remind me'}
-      subtitle={joinDetails(route.name, formatDirection(stops, route, trip))}
+      subtitle={joinDetails(route.name, formatDirection(stops, route, trip, departure.stopIndex))}
       footer={
         <ButtonRow>
           {savedReminder && (

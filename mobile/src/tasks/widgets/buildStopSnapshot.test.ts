@@ -37,6 +37,17 @@ test('every 15 minutes, built at 07:00: at 12:05 the widget shows 12:15', () => 
   expect(getWidgetContent(snapshot, '2027-01-12T12:05').departures[0].clockTime).toBe('12:15');
 });
 
+test.each([
+  [STOP_A, 'loop via B'],
+  [STOP_B, 'to A'],
+])('a loop has the direction from its own stop: %#', (stop, expectedDirection) => {
+  const loop = { stops: [STOP_A, STOP_B, STOP_A], weekday: ['08:10 08:20 08:30'] };
+
+  const { routes } = buildSnapshot(loop, { stop });
+
+  expect(routes.map(route => route.direction)).toEqual([expectedDirection]);
+});
+
 test('a snapshot covers today and 8 whole days', () => {
   const snapshot = buildSnapshot({ weekday: ['08:10 08:25'], weekend: ['09:00 09:15'] });
 

@@ -5,11 +5,11 @@ import {
   MILLISECONDS_PER_MINUTE,
   type Departure,
 } from '../../domain/departures';
-import type { IsoDate, Stop, Trip } from '../../domain/model';
+import { formatDirection } from '../../domain/format';
+import type { IsoDate, Stop } from '../../domain/model';
 import type { Network } from '../../domain/network';
 import { describeNoService } from '../../domain/serviceStatus';
 import { getStopTimeIndex } from '../../domain/timeIndex';
-import { findLastStopIndex } from '../../domain/trips';
 import {
   WIDGET_SNAPSHOT_VERSION,
   type WidgetRoute,
@@ -43,29 +43,31 @@ function describeServiceAfter(network: Network, stopId: string, date: IsoDate): 
   return nextService ?? title;
 }
 
-/** Lists each combination of route and destination once, since a direction names the latter. */
+/** Lists each combination of route and direction once. */
 function buildRows(
   stops: Network['stops'],
   departures: readonly Departure[],
 ): Pick<WidgetStopSnapshot, 'routes' | 'rows'> {
   const routes: WidgetRoute[] = [];
-  const indexByDestination = new Map<string, number>();
-  const indexByTrip = new Map<Trip, number>();
+  const indexByDirection = new Map<string, number>();
+  // A trip recurs on each service date, and a loop's direction is slow to find.
+  const indexByVisit = new Map<string, number>();
 
-  function addTrip(departure: Departure): number {
-    const destination = `${departure.route.id}/${findLastStopIndex(departure.trip)}`;
+  function addRoute(departure: Departure): number {
+    const { route, trip, stopIndex } = departure;
+    const key = `${route.id}/${formatDirection(stops, route, trip, stopIndex)}`;
     const routeIndex =
-      indexByDestination.get(destination) ?? routes.push(buildWidgetRoute(stops, departure)) - 1;
-    indexByDestination.set(destination, routeIndex);
-    indexByTrip.set(departure.trip, routeIndex);
+      indexByDirection.get(key) ?? routes.push(buildWidgetRoute(stops, departure)) - 1;
+    indexByDirection.set(key, routeIndex);
     return routeIndex;
   }
 
-  const rows = departures.map(departure => ({
-    departsAt: departure.departsAt,
-    routeIndex: indexByTrip.get(departure.trip) ?? addTrip(departure),
-    isArrival: departure.isArrival,
-  }));
+  const rows = departures.map(departure => {
+    const visitKey = `${departure.trip.id}/${departure.stopIndex}`;
+    const routeIndex = indexByVisit.get(visitKey) ?? addRoute(departure);
+    indexByVisit.set(visitKey, routeIndex);
+    return { departsAt: departure.departsAt, routeIndex, isArrival: departure.isArrival };
+  });
   return { routes, rows };
 }
 

@@ -6,13 +6,13 @@ import { getTextColorOn } from '../../theme/contrast';
 
 export function buildWidgetRoute(
   stops: Network['stops'],
-  { route, trip }: ScheduledTime,
+  { route, trip, stopIndex }: ScheduledTime,
 ): WidgetRoute {
   return {
     badge: getBadgeText(route.name),
     color: route.color,
     textColor: getTextColorOn(route.color),
     name: route.name,
-    direction: formatDirection(stops, route, trip),
+    direction: formatDirection(stops, route, trip, stopIndex),
   };
 }
