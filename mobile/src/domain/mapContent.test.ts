@@ -35,6 +35,7 @@ describe('searchNetwork', () => {
       routes: [ROUTE_2],
       stops: [stop],
       omittedCount: 0,
+      areStopsCloser: false,
     });
   });
 

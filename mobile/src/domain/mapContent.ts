@@ -1,6 +1,6 @@
 import type { Route, Stop } from './model';
 import type { Network } from './network';
-import { compareByName, filterByName } from './text';
+import { compareByName, filterByName, normalizeText } from './text';
 
 const MAX_ROUTE_RESULT_COUNT = 8;
 const MAX_STOP_RESULT_COUNT = 20;
@@ -13,6 +13,8 @@ export interface MapContent {
 export interface MapSearchResult extends MapContent {
   /** The number of matches that `routes` and `stops` omit. */
   omittedCount: number;
+  /** True when a stop's name starts with the query, and no route's does. */
+  areStopsCloser: boolean;
 }
 
 /**
@@ -42,5 +44,8 @@ export function searchNetwork(network: Network, query: string): MapSearchResult 
   const routes = matchingRoutes.slice(0, MAX_ROUTE_RESULT_COUNT);
   const stops = matchingStops.slice(0, MAX_STOP_RESULT_COUNT);
   const omittedCount = matchingRoutes.length + matchingStops.length - routes.length - stops.length;
-  return { routes, stops, omittedCount };
+  const prefix = normalizeText(query);
+  const hasPrefix = ({ name }: Route | Stop): boolean => normalizeText(name).startsWith(prefix);
+  const areStopsCloser = stops.some(hasPrefix) && !routes.some(hasPrefix);
+  return { routes, stops, omittedCount, areStopsCloser };
 }

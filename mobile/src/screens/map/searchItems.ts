@@ -1,5 +1,5 @@
 import { getRowPosition, type RowPosition } from '../../components/ListRow/rowPosition';
-import type { MapContent } from '../../domain/mapContent';
+import type { MapSearchResult } from '../../domain/mapContent';
 import type { Route, Stop } from '../../domain/model';
 
 export type SearchItem = { key: string } & (
@@ -13,7 +13,7 @@ function addLabel(label: string, items: SearchItem[]): SearchItem[] {
 }
 
 /** Flattens the search results into the rows of a virtualised list. */
-export function listSearchItems({ routes, stops }: MapContent): SearchItem[] {
+export function listSearchItems({ routes, stops, areStopsCloser }: MapSearchResult): SearchItem[] {
   const routeItems = routes.map((route, index): SearchItem => ({
     kind: 'route',
     key: route.id,
@@ -26,5 +26,7 @@ export function listSearchItems({ routes, stops }: MapContent): SearchItem[] {
     stop,
     position: getRowPosition(index, stops.length),
   }));
-  return [...addLabel('Routes', routeItems), ...addLabel('Stops', stopItems)];
+  const routeSection = addLabel('Routes', routeItems);
+  const stopSection = addLabel('Stops', stopItems);
+  return areStopsCloser ? [...stopSection, ...routeSection] : [...routeSection, ...stopSection];
 }
