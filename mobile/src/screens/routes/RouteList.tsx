@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AdDock, AdSpacer } from '../../components/AdDock/AdDock';
 import { Button } from '../../components/Button/Button';
@@ -43,9 +43,11 @@ export const RouteList = memo(function RouteListView({
     () => getDistinguishingDirections(sortedRoutes, stops),
     [sortedRoutes, stops],
   );
+  // A star changes at once. Its row moves to the other section in an interruptible render.
+  const sectionFavorites = useDeferredValue(favorites);
   const items = useMemo(
-    () => listRouteItems(filterByName(sortedRoutes, query), favorites),
-    [sortedRoutes, query, favorites],
+    () => listRouteItems(filterByName(sortedRoutes, query), sectionFavorites),
+    [sortedRoutes, query, sectionFavorites],
   );
 
   function changeQuery(text: string): void {
