@@ -1,12 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 /** While `isEnabled` and the screen has focus, Android's back calls `onBack` and does not navigate. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const handleBack = useLatestCallback((): boolean => {
+    const isFocused = navigation.isFocused();
     if (isFocused) {
       onBack();
     }
