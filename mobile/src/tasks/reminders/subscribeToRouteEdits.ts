@@ -21,9 +21,9 @@ export function tryReplaceReminders(
 }
 
 /**
- * Updates the stored reminders within each commit of routes or holidays, so that no screen renders a reminder
- * against the wrong timetable. Undo commits the same `Route` object that an edit replaced, which
- * restores the reminders that the edit removed; an import of the same route does not.
+ * Updates the stored reminders within each commit of routes or holidays, so that no screen renders
+ * a reminder against the wrong timetable. Undo commits the same `Route` object that an edit
+ * replaced, which restores the reminders that the edit removed; an import of the route does not.
  */
 export function subscribeToRouteEdits(stores: ReminderStores, clock: Clock): Unsubscribe {
   const removedByRoute = new WeakMap<Route, Reminder[]>();
