@@ -156,9 +156,12 @@ export class AppDriver {
     await performGesture(this.page, [{ from, to }], { ...DRAG_OPTIONS, ...options });
   }
 
-  /** Swipes from the centre of `source` by `offset` pixels, without a long press. */
+  /**
+   * Swipes from the centre of `source` by `offset` pixels, without a long press. It ends at rest,
+   * because Chromium discards a tap that interrupts a fling.
+   */
   async swipe(source: Locator, offset: Point): Promise<void> {
-    await this.drag(source, offset, { holdMs: 0, settleMs: 0 });
+    await this.drag(source, offset, { holdMs: 0 });
   }
 
   /** Taps `trigger`, and answers the file picker that it opens with `source`. */
