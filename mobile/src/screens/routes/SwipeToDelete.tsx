@@ -1,14 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon/Icon';
 import { rowCornerStyles, type RowPosition } from '../../components/ListRow/rowPosition';
 import { Pressable } from '../../components/Pressable/Pressable';
 import { Text } from '../../components/Text/Text';
-import { spacing } from '../../theme/tokens';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useTheme } from '../../theme/useTheme';
+
+const ACTION_WIDTH = 88;
+const LARGE_TEXT_ACTION_WIDTH = 112;
 
 export interface SwipeToDeleteProps {
   /** Changes when the list recycles the row for another item. */
@@ -24,7 +27,7 @@ export interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-/** A row that reveals a Delete button when it is swiped left. */
+/** A row that reveals a Delete button when it is swiped left. The first swipe mounts the button. */
 export function SwipeToDelete({
   itemId,
   position,
@@ -34,6 +37,8 @@ export function SwipeToDelete({
   ...actionProps
 }: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const { isLargeText } = useWindowLayout();
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
   const { isOpen } = actionProps;
   const previous = useRef({ itemId, isOpen });
 
@@ -52,9 +57,18 @@ export function SwipeToDelete({
       ref={swipeableRef}
       overshootRight={false}
       containerStyle={rowCornerStyles[position]}
+      onSwipeableOpenStartDrag={() => setHasBeenDragged(true)}
       onSwipeableWillOpen={onOpen}
       onSwipeableWillClose={onClose}
-      renderRightActions={progress => <DeleteAction {...actionProps} progress={progress} />}
+      renderRightActions={progress => (
+        // The swipeable measures this view as the drag starts, before the button has mounted.
+        <View
+          collapsable={false}
+          style={{ width: isLargeText ? LARGE_TEXT_ACTION_WIDTH : ACTION_WIDTH }}
+        >
+          {(hasBeenDragged || isOpen) && <DeleteAction {...actionProps} progress={progress} />}
+        </View>
+      )}
     >
       {children}
     </Swipeable>
@@ -72,7 +86,7 @@ function DeleteAction({ name, isOpen, onDelete, progress }: DeleteActionProps): 
   return (
     <Animated.View
       aria-hidden={!isOpen}
-      style={[{ backgroundColor: colors.danger }, visibilityStyle]}
+      style={[styles.fill, { backgroundColor: colors.danger }, visibilityStyle]}
     >
       <Pressable
         aria-label={`Delete ${name}`}
@@ -90,12 +104,6 @@ function DeleteAction({ name, isOpen, onDelete, progress }: DeleteActionProps): 
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    minWidth: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.md,
-  },
+  fill: { flex: 1 },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });
