@@ -120,7 +120,7 @@ export function RouteForm({ initialRoute, isNew }: RouteFormProps): ReactElement
               color={color}
               untimedIndexes={editor.estimableIndexes}
               header={listHeader}
-              emptyContent={<NoStopsCard />}
+              EmptyContent={NoStopsCard}
               onEdit={editVisit}
               onMove={editor.moveStop}
               onRemove={editor.requestRemoval}

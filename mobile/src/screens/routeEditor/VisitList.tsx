@@ -1,4 +1,12 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { DraftVisit, RouteDraft } from '../../domain/routeDraft';
@@ -21,9 +29,15 @@ export interface VisitListProps extends VisitHandlers {
   draft: RouteDraft;
   color: string;
   untimedIndexes: readonly number[];
-  /** An element, not a component, so that its text fields keep their focus. */
   header: ReactElement;
-  emptyContent: ReactElement;
+  EmptyContent: ComponentType;
+}
+
+/** As a prop of the list, the header would render every row's cell on each keystroke in its fields. */
+const HeaderContext = createContext<ReactElement | null>(null);
+
+function ListHeader(): ReactElement | null {
+  return useContext(HeaderContext);
 }
 
 function getVisitKey(visit: DraftVisit): string {
@@ -32,16 +46,23 @@ function getVisitKey(visit: DraftVisit): string {
 }
 
 /** The editor's scrolling content. No other file imports react-native-draggable-flatlist. */
-export function VisitList({
+export function VisitList({ header, ...listProps }: VisitListProps): ReactElement {
+  return (
+    <HeaderContext value={header}>
+      <DraggableVisits {...listProps} />
+    </HeaderContext>
+  );
+}
+
+const DraggableVisits = memo(function DraggableVisitsView({
   draft: { visits, stops },
   color,
   untimedIndexes,
-  header,
-  emptyContent,
+  EmptyContent,
   onEdit,
   onMove,
   onRemove,
-}: VisitListProps): ReactElement {
+}: Omit<VisitListProps, 'header'>): ReactElement {
   const contentStyle = useListContentStyle({ hasFooter: true });
   const [isRowHeld, setIsRowHeld] = useState(false);
   // For gesture-handler's FlatList. Once active, its scroll gesture would cancel the library's pan.
@@ -83,14 +104,14 @@ export function VisitList({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyContent}
+      ListHeaderComponent={ListHeader}
+      ListEmptyComponent={EmptyContent}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={contentStyle}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
